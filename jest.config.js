@@ -1,0 +1,46 @@
+const ESM_ONLY_PACKAGES = [
+  'uuid',
+  'uqr',
+  'htmlparser2',
+  'domhandler',
+  'domutils',
+  'domelementtype',
+  'dom-serializer',
+  'entities',
+  '@exodus/bytes',
+];
+
+const NATIVE_ADAPTERS = '<rootDir>/src/services/device/native/';
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: [NATIVE_ADAPTERS],
+      transform: {
+        '\\.m?[jt]s$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [
+              ['@babel/preset-env', { targets: { node: 'current' } }],
+              '@babel/preset-typescript',
+            ],
+          },
+        ],
+      },
+      transformIgnorePatterns: [
+        `node_modules/(?!(.*/node_modules/)?(${ESM_ONLY_PACKAGES.join('|')})/)`,
+      ],
+    },
+    {
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      testMatch: [`${NATIVE_ADAPTERS}**/*.test.ts`],
+    },
+  ],
+};

@@ -1,0 +1,65 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
+
+/** A calendar day, `YYYY-MM-DD`. Its string order is its date order. */
+export type IsoDate = string;
+
+/** An instant in UTC, as `Date.toISOString` prints it. */
+export type IsoDateTime = string;
+
+/** Both ends are inclusive. */
+export interface DateRange {
+  from: IsoDate;
+  to: IsoDate;
+}
+
+const ISO_DATE_FORMAT = 'YYYY-MM-DD';
+
+export function isIsoDate(text: string): boolean {
+  // An impossible day such as 30 February rolls over to another day number.
+  return (
+    /^[12]\d{3}-\d{2}-\d{2}$/.test(text) &&
+    new Date(`${text}T00:00:00Z`).getUTCDate() === Number(text.slice(8))
+  );
+}
+
+/** The calendar day of `instant` in the phone's time zone. */
+export function toIsoDate(instant: Date): IsoDate {
+  return dayjs(instant).format(ISO_DATE_FORMAT);
+}
+
+/** The instant at which the phone's wall clock shows `time` (`HH:mm`) on `date`. */
+export function toLocalInstant(date: IsoDate, time: string): Date {
+  return dayjs(`${date}T${time}`).toDate();
+}
+
+// Calendar arithmetic runs in UTC, where every day has 24 hours.
+
+export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  return dayjs.utc(date).add(dayCount, 'day').format(ISO_DATE_FORMAT);
+}
+
+/** Clamps to the end of a shorter month: 31 January plus one is 28 February. */
+export function addMonths(date: IsoDate, monthCount: number): IsoDate {
+  return dayjs.utc(date).add(monthCount, 'month').format(ISO_DATE_FORMAT);
+}
+
+export function countDaysBetween(from: IsoDate, to: IsoDate): number {
+  return dayjs.utc(to).diff(dayjs.utc(from), 'day');
+}
+
+/** ISO weekday: 1 is Monday and 7 is Sunday. */
+export function getWeekday(date: IsoDate): number {
+  return dayjs.utc(date).day() || 7;
+}
+
+export function isInRange(date: IsoDate, range: DateRange): boolean {
+  return date >= range.from && date <= range.to;
+}
+
+export function listDays(range: DateRange): IsoDate[] {
+  const length = countDaysBetween(range.from, range.to) + 1;
+  return Array.from({ length }, (_, index) => addDays(range.from, index));
+}
