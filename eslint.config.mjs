@@ -23,6 +23,100 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
   message: 'Imports point down the layers listed in docs/architecture.md.',
 }));
 
+// Tests run on Node and Chromium, so only these lists catch what a phone lacks.
+
+const PHONE_ONLY_PACKAGES = {
+  group: [
+    '@dr.pogodin/react-native-fs',
+    '@notifee/*',
+    '@op-engineering/*',
+    '@react-native-async-storage/*',
+    '@react-native-community/datetimepicker',
+    '@react-native-documents/*',
+    '@react-native-firebase/*',
+    'react-native-background-fetch',
+    'react-native-get-random-values',
+    'react-native-html-to-pdf',
+    'react-native-image-picker',
+    'react-native-localize',
+    'react-native-pdf-renderer',
+    'react-native-share',
+  ],
+  message: 'Use DeviceServices. Only src/services/device/native imports this.',
+};
+
+const NODE_AND_BROWSER_PACKAGES = {
+  regex:
+    '^(node:.*|react-dom.*|react-native-web.*|styled-components|better-sqlite3)$',
+  message: 'This module is for Node or a browser, and does not run on a phone.',
+  allowTypeImports: true,
+};
+
+const UNAVAILABLE_GLOBALS = [
+  'Blob',
+  'Buffer',
+  'document',
+  'DOMParser',
+  'FileReader',
+  'FinalizationRegistry',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'navigator',
+  'process',
+  'ReadableStream',
+  'sessionStorage',
+  'structuredClone',
+  'window',
+].map(name => ({
+  name,
+  message: 'It is missing or incomplete in React Native.',
+}));
+
+// `*` stands for any object.
+const UNAVAILABLE_PROPERTIES = [
+  '*.encodeInto',
+  '*.formatRange',
+  '*.formatRangeToParts',
+  '*.formatToParts',
+  '*.isWellFormed',
+  '*.throwIfAborted',
+  '*.toSorted',
+  '*.toWellFormed',
+  'Array.fromAsync',
+  'crypto.randomUUID',
+  'crypto.subtle',
+  'Intl.DisplayNames',
+  'Intl.DurationFormat',
+  'Intl.ListFormat',
+  'Intl.Locale',
+  'Intl.RelativeTimeFormat',
+  'Intl.Segmenter',
+  'Intl.supportedValuesOf',
+  'Iterator.from',
+  'Map.groupBy',
+  'Object.groupBy',
+  'Promise.try',
+  'RegExp.escape',
+  'Uint8Array.fromBase64',
+  'URL.canParse',
+].map(name => {
+  const [object, property] = name.split('.');
+  return {
+    ...(object !== '*' && { object }),
+    property,
+    message: 'Hermes lacks it on at least one platform.',
+  };
+});
+
+const UNAVAILABLE_NUMBER_FORMAT_OPTIONS = [
+  'Property[key.name="signDisplay"]',
+  'Property[key.name="notation"][value.value="compact"]',
+].map(selector => ({
+  selector,
+  message: 'Hermes on iOS lacks this Intl.NumberFormat option.',
+}));
+
 export default defineConfig(
   { ignores: ['android', 'ios', 'build', 'test-results', 'playwright-report'] },
   js.configs.recommended,
@@ -60,15 +154,37 @@ export default defineConfig(
   },
   {
     files: ['src/**'],
-    ignores: ['**/*.test.ts'],
+    ignores: ['**/*.test.{ts,tsx}'],
     rules: {
       'no-console': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-globals': ['error', ...UNAVAILABLE_GLOBALS],
+      'no-restricted-properties': ['error', ...UNAVAILABLE_PROPERTIES],
+      'no-restricted-syntax': ['error', ...UNAVAILABLE_NUMBER_FORMAT_OPTIONS],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [NODE_AND_BROWSER_PACKAGES, PHONE_ONLY_PACKAGES] },
+      ],
     },
   },
   {
-    files: ['**/*.js', '**/*.cjs', '**/*.test.ts'],
+    files: ['src/services/device/native/**'],
+    ignores: ['**/*.test.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [NODE_AND_BROWSER_PACKAGES] },
+      ],
+    },
+  },
+  {
+    // Unit tests sit beside their code and use the helpers in test/.
+    files: ['src/**/*.test.{ts,tsx}'],
+    rules: { 'import-x/no-restricted-paths': 'off' },
+  },
+  {
+    files: ['**/*.js', '**/*.cjs', '**/*.test.{ts,tsx}'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 );
