@@ -1,0 +1,79 @@
+import type { FilePath } from '../../../src/services/device/files';
+import type { DatabaseStore } from '../../../src/services/device/sql';
+import { writeBlob } from '../files/fileStore';
+import { getBaseName } from '../files/opfs';
+import { createWorkerClient } from '../support/workerRpc';
+import type { SqliteWorkerMethods } from './sqlite.worker';
+
+const JOURNAL_SUFFIX = /-(wal|journal)$/;
+
+// Covers the moment after a reload in which the previous document holds the lock.
+const TAB_LOCK_TIMEOUT_MS = 3_000;
+
+const callWorker = createWorkerClient<SqliteWorkerMethods>(
+  () =>
+    new Worker(new URL('./sqlite.worker.ts', import.meta.url), {
+      type: 'module',
+    }),
+);
+
+function acquireTabLock(): Promise<boolean> {
+  return new Promise(resolve => {
+    const signal = AbortSignal.timeout(TAB_LOCK_TIMEOUT_MS);
+    navigator.locks
+      .request('databasePool', { signal }, () => {
+        resolve(true);
+        // Never settles, so the lock is held until the document unloads.
+        return new Promise(() => {});
+      })
+      .catch(() => resolve(false));
+  });
+}
+
+/** Call before using `databaseStore`. False when another tab has the pool. */
+export async function acquireDatabasePool(): Promise<boolean> {
+  const hasLock = await acquireTabLock();
+  if (hasLock) {
+    await callWorker('initialize');
+  }
+  return hasLock;
+}
+
+function getPath(name: string): string {
+  return `/${name}`;
+}
+
+export const databaseStore: DatabaseStore = {
+  getPath,
+  async open(name) {
+    const path = getPath(name);
+    await callWorker('open', path);
+    return {
+      execute: (sql, parameters = []) =>
+        callWorker('execute', path, sql, parameters),
+      close: () => callWorker('close', path),
+    };
+  },
+  async list() {
+    const paths = await callWorker('listPaths');
+    return paths.filter(path => !JOURNAL_SUFFIX.test(path)).map(getBaseName);
+  },
+  rename: (name, newName) =>
+    callWorker('rename', getPath(name), getPath(newName)),
+  remove: name => callWorker('remove', getPath(name)),
+  async copyToDirectory(name, directory) {
+    const paths = await callWorker('listPaths');
+    const walName = `${name}-wal`;
+    const fileNames = paths.includes(getPath(walName))
+      ? [name, walName]
+      : [name];
+    return Promise.all(
+      fileNames.map(async fileName => {
+        const destination: FilePath = `${directory}/${fileName}`;
+        const bytes = await callWorker('readFile', getPath(fileName));
+        await writeBlob(destination, new Blob([bytes]));
+        return destination;
+      }),
+    );
+  },
+};

@@ -1,0 +1,24 @@
+import { downloadFile } from './downloadFile';
+import { FileSummary } from './FileSummary';
+
+interface Props {
+  files: File[];
+}
+
+export function DownloadList({ files }: Props) {
+  return (
+    <ul>
+      {files.map((file, index) => (
+        <li key={index}>
+          <FileSummary file={file} />
+          <button
+            aria-label={`Download ${file.name}`}
+            onClick={() => downloadFile(file)}
+          >
+            Download
+          </button>
+        </li>
+      ))}
+    </ul>
+  );
+}

@@ -1,0 +1,15 @@
+interface Props {
+  file: File;
+}
+
+export function FileSummary({ file }: Props) {
+  return (
+    <div>
+      <strong>{file.name}</strong>
+      <p className="muted">
+        <span data-testid="mimeType">{file.type}</span> ·{' '}
+        {file.size.toLocaleString()} bytes
+      </p>
+    </div>
+  );
+}
