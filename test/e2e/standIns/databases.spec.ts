@@ -1,0 +1,105 @@
+import type { Page } from '@playwright/test';
+import { expect, reopenApp, test } from '../support';
+
+const CREATE_TABLE = [
+  'PRAGMA journal_mode = WAL',
+  'CREATE TABLE items (value UNIQUE)',
+  'INSERT INTO items VALUES (1)',
+];
+
+/** Runs `statements` on a new connection and returns the rows of the last. */
+function runSql(page: Page, name: string, statements: string[]) {
+  return page.evaluate(
+    async job => {
+      const connection = await window.devControls.device.databases.open(
+        job.name,
+      );
+      let result;
+      for (const sql of job.statements) {
+        result = await connection.execute(sql);
+      }
+      await connection.close();
+      return result?.rows;
+    },
+    { name, statements },
+  );
+}
+
+test('returns an integer above 32 bits as a number', async ({ page }) => {
+  const rows = await runSql(page, 'test.db', [
+    'SELECT 9007199254740991 AS value',
+  ]);
+
+  expect(rows).toEqual([{ value: Number.MAX_SAFE_INTEGER }]);
+});
+
+test('attaches the last of 20 snapshots', async ({ page }) => {
+  const snapshots = Array.from(
+    { length: 20 },
+    (_, index) => `VACUUM INTO '/copy-${index}.db'`,
+  );
+
+  const rows = await runSql(page, 'test.db', [
+    ...CREATE_TABLE,
+    ...snapshots,
+    "ATTACH '/copy-19.db' AS copy",
+    'SELECT * FROM copy.items',
+  ]);
+
+  expect(rows).toEqual([{ value: 1 }]);
+});
+
+test('keeps the rows of a renamed database', async ({ page }) => {
+  await runSql(page, 'old.db', CREATE_TABLE);
+
+  await page.evaluate(() =>
+    window.devControls.device.databases.rename('old.db', 'new.db'),
+  );
+
+  expect(await runSql(page, 'new.db', ['SELECT * FROM items'])).toEqual([
+    { value: 1 },
+  ]);
+});
+
+test("rejects with SQLite's message", async ({ page }) => {
+  const result = runSql(page, 'test.db', [
+    ...CREATE_TABLE,
+    'INSERT INTO items VALUES (1)',
+  ]);
+
+  await expect(result).rejects.toThrow('UNIQUE constraint failed');
+});
+
+test('rolls back a transaction that a reload interrupts', async ({ page }) => {
+  await runSql(page, 'test.db', CREATE_TABLE);
+  await page.evaluate(async () => {
+    const connection =
+      await window.devControls.device.databases.open('test.db');
+    // A small cache makes SQLite write uncommitted pages to the file.
+    await connection.execute('PRAGMA cache_size = 5');
+    await connection.execute('BEGIN');
+    const series =
+      'WITH RECURSIVE series(value) AS (SELECT 2 UNION ALL SELECT value + 1 FROM series)';
+    await connection.execute(
+      `${series} INSERT INTO items SELECT value FROM series LIMIT 20000`,
+    );
+    // Never finishes, so the worker still holds its files during the reload.
+    void connection.execute(`${series} SELECT max(value) FROM series`);
+  });
+
+  await reopenApp(page);
+
+  expect(await runSql(page, 'test.db', ['SELECT * FROM items'])).toEqual([
+    { value: 1 },
+  ]);
+});
+
+test('tells a second tab that the app is open elsewhere', async ({ page }) => {
+  const secondPage = await page.context().newPage();
+
+  await secondPage.goto('/');
+
+  await expect(
+    secondPage.getByText('Sumleaf is open in another tab'),
+  ).toBeVisible();
+});
