@@ -1,0 +1,66 @@
+import {
+  appendFile,
+  copyFile,
+  exists,
+  getFSInfo,
+  read,
+  readFile,
+  stat,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import type { FileStore } from '../files';
+import {
+  listIfExists,
+  moveToDestination,
+  prepareDestination,
+  removeIfExists,
+  toAbsolutePath,
+  toFileUri,
+} from './sandbox';
+
+export const fileStore: FileStore = {
+  async write(path, content, encoding) {
+    await writeFile(await prepareDestination(path), content, encoding);
+  },
+
+  async append(path, content, encoding) {
+    await appendFile(await prepareDestination(path), content, encoding);
+  },
+
+  async readBase64(path, range) {
+    if (!range) {
+      return readFile(toAbsolutePath(path), 'base64');
+    }
+    // On iOS a length of 0 reads to the end of the file.
+    if (range.length === 0) {
+      return '';
+    }
+    return read(toAbsolutePath(path), range.length, range.offset, 'base64');
+  },
+
+  async getSize(path) {
+    const absolutePath = toAbsolutePath(path);
+    if (!(await exists(absolutePath))) {
+      return null;
+    }
+    return (await stat(absolutePath)).size;
+  },
+
+  list: directory => listIfExists(toAbsolutePath(directory)),
+
+  async copy(source, destination) {
+    await copyFile(
+      toAbsolutePath(source),
+      await prepareDestination(destination),
+    );
+  },
+
+  move: (source, destination) =>
+    moveToDestination(toAbsolutePath(source), destination),
+
+  remove: path => removeIfExists(toAbsolutePath(path)),
+
+  getFreeBytes: async () => (await getFSInfo()).freeSpace,
+
+  getImageUri: async path => toFileUri(path),
+};
