@@ -12,6 +12,10 @@ const ESM_ONLY_PACKAGES = [
 
 const NATIVE_ADAPTERS = '<rootDir>/src/services/device/native/';
 
+function getTransformIgnorePattern(transformedPackages) {
+  return `node_modules/(?!(.*/node_modules/)?(${transformedPackages.join('|')})/)`;
+}
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -33,14 +37,20 @@ module.exports = {
           },
         ],
       },
-      transformIgnorePatterns: [
-        `node_modules/(?!(.*/node_modules/)?(${ESM_ONLY_PACKAGES.join('|')})/)`,
-      ],
+      transformIgnorePatterns: [getTransformIgnorePattern(ESM_ONLY_PACKAGES)],
     },
     {
       displayName: 'native',
       preset: '@react-native/jest-preset',
-      testMatch: [`${NATIVE_ADAPTERS}**/*.test.ts`],
+      testMatch: [`${NATIVE_ADAPTERS}**/*.test.{ts,tsx}`],
+      // The tests run each library's own JavaScript over a fake native module.
+      transformIgnorePatterns: [
+        getTransformIgnorePattern([
+          ...ESM_ONLY_PACKAGES,
+          '(@[^/]+/)?[^/]*react-native[^/]*',
+          '@op-engineering',
+        ]),
+      ],
     },
   ],
 };

@@ -1,0 +1,40 @@
+import { startNativeRuntime } from '../../../../test/nativeModules/nativeRuntime';
+
+jest.useFakeTimers();
+
+function loadPresenter(platform) {
+  startNativeRuntime(platform);
+  return require('./systemDialog').presentSystemDialog;
+}
+
+test('iOS waits for the previous dialog to close', async () => {
+  const presentSystemDialog = loadPresenter('ios');
+  const presentSecond = jest.fn();
+  await presentSystemDialog(async () => 'first');
+
+  presentSystemDialog(presentSecond);
+
+  await jest.advanceTimersByTimeAsync(500);
+  expect(presentSecond).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(100);
+  expect(presentSecond).toHaveBeenCalled();
+});
+
+test('a rejection releases the lock', async () => {
+  const presentSystemDialog = loadPresenter('android');
+  const failure = presentSystemDialog(() =>
+    Promise.reject(new Error('failed')),
+  );
+  await expect(failure).rejects.toThrow('failed');
+
+  expect(await presentSystemDialog(async () => 'second')).toBe('second');
+});
+
+test('the lock expires when a dialog never settles', async () => {
+  const presentSystemDialog = loadPresenter('ios');
+  presentSystemDialog(() => new Promise(() => {}));
+
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(await presentSystemDialog(async () => 'second')).toBe('second');
+});
