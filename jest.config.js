@@ -22,7 +22,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+      roots: ['src', 'test', 'dev', 'scripts'].map(name => `<rootDir>/${name}`),
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: [NATIVE_ADAPTERS],
       transform: {
