@@ -184,7 +184,12 @@ export default defineConfig(
     rules: { 'import-x/no-restricted-paths': 'off' },
   },
   {
-    files: ['**/*.js', '**/*.cjs', '**/*.test.{ts,tsx}'],
+    files: [
+      '**/*.js',
+      '**/*.cjs',
+      '**/*.test.{ts,tsx}',
+      'test/nativeModules/**',
+    ],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 );

@@ -20,8 +20,8 @@ function isJournal(fileName: string): boolean {
   return JOURNAL_SUFFIXES.some(suffix => fileName.endsWith(suffix));
 }
 
-async function removeJournals(name: string): Promise<void> {
-  for (const suffix of JOURNAL_SUFFIXES) {
+async function removeDatabase(name: string): Promise<void> {
+  for (const suffix of ['', ...JOURNAL_SUFFIXES]) {
     await removeIfExists(getPath(name + suffix));
   }
 }
@@ -52,12 +52,12 @@ export const databaseStore: DatabaseStore = {
   getPath,
 
   async rename(name, newName) {
-    // moveFile rejects on iOS, but would overwrite the database on Android.
-    if (await exists(getPath(newName))) {
-      throw new Error(`Cannot rename ${name}: ${newName} already exists`);
+    if (!(await exists(getPath(name)))) {
+      throw new Error(`Cannot rename database ${name}: it does not exist`);
     }
-    // SQLite would replay an orphaned journal into the renamed database.
-    await removeJournals(newName);
+    // moveFile does not overwrite on iOS, and SQLite would replay a journal
+    // left under newName into the renamed database.
+    await removeDatabase(newName);
     await moveFile(getPath(name), getPath(newName));
     for (const suffix of JOURNAL_SUFFIXES) {
       if (await exists(getPath(name + suffix))) {
@@ -66,10 +66,7 @@ export const databaseStore: DatabaseStore = {
     }
   },
 
-  async remove(name) {
-    await removeIfExists(getPath(name));
-    await removeJournals(name);
-  },
+  remove: removeDatabase,
 
   async copyToDirectory(name, directory) {
     const copies: FilePath[] = [];
