@@ -6,12 +6,18 @@ import { startNotificationDelivery } from './standIns/notifier/startNotification
 import { StartupNotice } from './StartupNotice';
 import { requestedTask, STARTUP_TASKS } from './startupTasks';
 
+// A phone has its fonts before the first layout.
+function loadFonts() {
+  return Promise.all(Array.from(document.fonts, font => font.load()));
+}
+
 async function renderApp(root: Root) {
   const taskName = requestedTask.get();
   // SQLite starts in its worker while the app's modules load.
   const [hasDatabasePool, { BrowserApp }] = await Promise.all([
     acquireDatabasePool(),
     import('./BrowserApp'),
+    loadFonts(),
   ]);
   if (!hasDatabasePool) {
     root.render(

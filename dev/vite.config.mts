@@ -27,7 +27,19 @@ export default defineConfig(({ mode }) => {
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     oxc: { jsx: { runtime: 'automatic' } },
     worker: { format: 'es' },
-    server: { host: LOOPBACK_HOST, cors: false },
+    server: {
+      host: LOOPBACK_HOST,
+      cors: false,
+      // Screens load lazily, and Vite skips its dependency scan when it has a cache.
+      warmup: {
+        clientFiles: [
+          './main.tsx',
+          './BrowserApp.tsx',
+          './sampleBooks/loadSampleBooks.ts',
+          '../src/screens/**/*.tsx',
+        ],
+      },
+    },
     preview: { host: LOOPBACK_HOST },
     optimizeDeps: {
       // The scan must find every dependency: a late one reloads the page.
@@ -39,6 +51,8 @@ export default defineConfig(({ mode }) => {
         resolve: { extensions },
         transform: { define, jsx: { runtime: 'automatic' } },
         plugins: [createWorkletsPlugin()],
+        // Source maps are served inline, so they add to every page load.
+        output: { sourcemapExcludeSources: true },
       },
     },
     build: {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getCountry, getCurrencies, getLocales } from 'react-native-localize';
 import type { DeviceServices } from '../../src/services/device/deviceServices';
+import { getDeviceLocale } from '../../src/services/device/native/locale';
 import { clock } from './clock';
 import { crashReporter } from './crashReporter';
 import { databaseStore } from './databases/databaseStore';
@@ -20,9 +20,5 @@ export const device: DeviceServices = {
   pickers,
   crashReporter,
   clock,
-  locale: {
-    languageTag: getLocales()[0]?.languageTag ?? 'en-US',
-    countryCode: getCountry(),
-    currencyCodes: getCurrencies(),
-  },
+  locale: getDeviceLocale(),
 };

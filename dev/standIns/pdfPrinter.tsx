@@ -1,3 +1,4 @@
+import { UserError } from '../../src/domain/errors';
 import {
   PAGE_MARGIN_POINTS,
   type PdfPrinter,
@@ -30,7 +31,7 @@ export const pdfPrinter: PdfPrinter = {
     if (!response.ok) {
       const message = await response.text();
       void showPrintFailure(message);
-      throw new Error(message);
+      throw new UserError('device.errors.pdfFailed');
     }
     await writeBlob(destination, await response.blob());
   },

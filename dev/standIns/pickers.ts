@@ -21,7 +21,7 @@ function chooseFile(accept = '') {
 /** As on a phone, a PNG stays a PNG and every other format becomes a JPEG. */
 async function scaleImage(file: File, maxDimension: number): Promise<File> {
   const image = await createImageBitmap(file).catch(() => {
-    throw new UserError('common.errors.fileUnreadable');
+    throw new UserError('device.errors.photoUnreadable');
   });
   const scale = Math.min(1, maxDimension / Math.max(image.width, image.height));
   const type = file.type === 'image/png' ? 'image/png' : 'image/jpeg';

@@ -57,5 +57,11 @@ export function openConnection(pool: SAHPoolUtil, path: string) {
     }
   }
 
-  return { execute, close: () => database.close() };
+  function close() {
+    // SQLite keeps the file open while any statement is not finalized.
+    statementCache.forEach(statement => statement.finalize());
+    database.close();
+  }
+
+  return { execute, close };
 }

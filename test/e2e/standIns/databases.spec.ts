@@ -61,6 +61,16 @@ test('keeps the rows of a renamed database', async ({ page }) => {
   ]);
 });
 
+test('closing a database checkpoints and deletes its WAL', async ({ page }) => {
+  await runSql(page, 'test.db', CREATE_TABLE);
+
+  const paths = await page.evaluate(() =>
+    window.devControls.device.databases.copyToDirectory('test.db', 'data/test'),
+  );
+
+  expect(paths).toEqual(['data/test/test.db']);
+});
+
 test("rejects with SQLite's message", async ({ page }) => {
   const result = runSql(page, 'test.db', [
     ...CREATE_TABLE,

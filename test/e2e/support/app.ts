@@ -10,16 +10,14 @@ export async function waitForApp(page: Page) {
       // In a desktop viewport the app runs in the phone frame.
       const appWindow = window.frames[0] ?? window;
       const error = appWindow.document.getElementById('startup-error');
-      return (
-        (error || appWindow.devControls) && { errorMessage: error?.textContent }
-      );
+      return error?.textContent ?? 'devControls' in appWindow;
     },
     undefined,
     { timeout: STARTUP_TIMEOUT_MS, polling: 50 },
   );
-  const { errorMessage } = await result.jsonValue();
-  if (errorMessage) {
-    throw new Error(`The app did not start: ${errorMessage}`);
+  const status = await result.jsonValue();
+  if (status !== true) {
+    throw new Error(`The app did not start: ${status}`);
   }
 }
 
