@@ -33,6 +33,8 @@ export interface TableRow {
   /** The 1-based line of the file on which the row starts. */
   line: number;
   cells: string[];
+  /** Set when the format itself says that the row is no transaction. */
+  skipReason?: SkipReason;
 }
 
 /** A decoded file. Every format becomes a table, so one reader serves all. */

@@ -1,0 +1,108 @@
+import countBy from 'lodash/countBy';
+import findLastIndex from 'lodash/findLastIndex';
+import maxBy from 'lodash/maxBy';
+import orderBy from 'lodash/orderBy';
+import { isAmountCell } from '../cells/amountCell';
+import { isDateCell } from '../cells/dateCell';
+import { toKeywords } from '../cells/textCell';
+import { countMatches } from '../counting';
+import { MAX_COLUMN_COUNT, MAX_TITLE_ROW_COUNT } from '../limits';
+import type { StatementSource, TableRow } from '../types';
+import * as words from '../vocabulary/headerWords';
+import { parseCsvRecords } from './csvRows';
+
+const DELIMITERS = ['\t', ';', ',', '|'];
+const DELIMITER_SAMPLE_LENGTH = 16 * 1024;
+const MIN_HEADER_WORD_COUNT = 2;
+
+const HEADER_WORDS = [
+  words.DATE_HEADER,
+  words.AMOUNT_HEADER,
+  words.GROSS_HEADER,
+  words.MONEY_IN_HEADER,
+  words.MONEY_OUT_HEADER,
+  words.BALANCE_HEADER,
+  ...words.PAYEE_HEADERS,
+  ...words.DESCRIPTION_HEADERS,
+];
+
+function isDataRow(cells: string[]): boolean {
+  return (
+    cells.some(isDateCell) &&
+    cells.some(cell => isAmountCell(cell) && !isDateCell(cell))
+  );
+}
+
+/**
+ * Prefers the delimiter that isolates dates and amounts. Counting cells alone,
+ * as Papa Parse does, is misled by title rows and decimal commas.
+ */
+export function detectDelimiter(text: string): string {
+  const sample = text.trimStart().slice(0, DELIMITER_SAMPLE_LENGTH);
+  const candidates = DELIMITERS.map(delimiter => {
+    const rows = parseCsvRecords(sample, delimiter)
+      .map(record => record.cells.slice(0, MAX_COLUMN_COUNT))
+      .filter(cells => cells.length > 1)
+      .slice(0, 2 * MAX_TITLE_ROW_COUNT);
+    return {
+      delimiter,
+      dataRowCount: countMatches(rows, isDataRow),
+      equalWidthCount: Math.max(0, ...Object.values(countBy(rows, 'length'))),
+    };
+  });
+  const [best] = orderBy(
+    candidates,
+    ['dataRowCount', 'equalWidthCount'],
+    ['desc', 'desc'],
+  );
+  return best?.delimiter ?? ',';
+}
+
+function countHeaderWords({ cells }: TableRow): number {
+  const labels = cells.filter(Boolean);
+  if (
+    labels.length < 2 ||
+    labels.some(cell => isDateCell(cell) || /\d[.,]\d/.test(cell))
+  ) {
+    return 0;
+  }
+  const keywords = labels.map(toKeywords);
+  return countMatches(HEADER_WORDS, pattern =>
+    keywords.some(label => pattern.test(label)),
+  );
+}
+
+/** True for a row of labels, in any language, that spans most of `dataRow`. */
+function isLabelRow({ cells }: TableRow, dataRow: TableRow): boolean {
+  const labels = cells.filter(Boolean);
+  return (
+    labels.length >= 0.75 * countMatches(dataRow.cells, Boolean) &&
+    !labels.some(cell => isDateCell(cell) || /^[\d\s.,+-]+$/.test(cell))
+  );
+}
+
+function findHeaderIndex(rows: TableRow[], firstDataIndex: number): number {
+  const namedRow = maxBy(rows, countHeaderWords);
+  if (namedRow && countHeaderWords(namedRow) >= MIN_HEADER_WORD_COUNT) {
+    return rows.indexOf(namedRow);
+  }
+  const dataRow = rows[firstDataIndex];
+  return dataRow
+    ? findLastIndex(rows, row => isLabelRow(row, dataRow), firstDataIndex)
+    : -1;
+}
+
+/** Separates title rows and the header, either of which may be absent, from the table. */
+export function splitTable(
+  rows: TableRow[],
+): Pick<StatementSource, 'titleRows' | 'header' | 'rows'> {
+  const topRows = rows.slice(0, MAX_TITLE_ROW_COUNT);
+  const firstDataIndex = topRows.findIndex(row => isDataRow(row.cells));
+  const headerIndex = findHeaderIndex(topRows, firstDataIndex);
+  // Without a header every row stays in the table, where it gets its own skip reason.
+  return {
+    titleRows: rows.slice(0, Math.max(headerIndex, 0)),
+    header: rows[headerIndex]?.cells ?? [],
+    rows: rows.slice(headerIndex + 1),
+  };
+}

@@ -1,0 +1,123 @@
+import escapeRegExp from 'lodash/escapeRegExp';
+import range from 'lodash/range';
+import Papa from 'papaparse';
+import { UserError } from '../../../../domain/errors';
+import {
+  assertRowCount,
+  MAX_COLUMN_COUNT,
+  MAX_TITLE_ROW_COUNT,
+} from '../limits';
+import { visitInSlices } from '../timeSlicing';
+import type { ProgressListener, TableRow } from '../types';
+import { createLineCounter } from './lineCounter';
+
+interface CsvRecord {
+  cells: string[];
+  startOffset: number;
+  hasUnclosedQuote: boolean;
+}
+
+const CHUNK_LENGTH = 32 * 1024;
+const MAX_ROW_LENGTH = 128 * 1024;
+
+/** Papa Parse recognizes an opening quote only directly after the delimiter. */
+function removeSpaceBeforeQuotes(text: string, delimiter: string): string {
+  const escaped = escapeRegExp(delimiter);
+  const spacedQuotedCell = new RegExp(
+    `${escaped} +("[^"\\n]*")(?=${escaped}|\\n)`,
+    'g',
+  );
+  return text.replace(spacedQuotedCell, `${delimiter}$1`);
+}
+
+/** Removes the wrappers that stop a spreadsheet from evaluating a cell. */
+function unwrapCell(cell: string): string {
+  const text = cell.trim();
+  return text.startsWith('=') || text.startsWith("'")
+    ? text.replace(/^="(.*)"$/, '$1').replace(/^'(?=[=+\-@])/, '')
+    : text;
+}
+
+export function parseCsvRecords(text: string, delimiter: string): CsvRecord[] {
+  const records: CsvRecord[] = [];
+  let startOffset = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors, meta }) {
+      // A stray quote does harm only when it swallows the following lines.
+      const hasUnclosedQuote =
+        errors.length > 0 && data.some(cell => cell.includes('\n'));
+      records.push({
+        cells: data.map(unwrapCell),
+        startOffset,
+        hasUnclosedQuote,
+      });
+      startOffset = meta.cursor;
+    },
+  });
+  return records;
+}
+
+function assertWellFormed(
+  { cells, hasUnclosedQuote }: CsvRecord,
+  line: number,
+) {
+  if (hasUnclosedQuote) {
+    throw new UserError('statementReading.errors.unclosedQuote', { line });
+  }
+  if (cells.slice(MAX_COLUMN_COUNT).some(Boolean)) {
+    throw new UserError('statementReading.errors.tooManyColumns', {
+      line,
+      maxColumnCount: MAX_COLUMN_COUNT,
+    });
+  }
+}
+
+/** Returns the rows that have any content. */
+export async function parseCsvRows(
+  text: string,
+  delimiter: string,
+  onProgress: ProgressListener,
+): Promise<TableRow[]> {
+  const rows: TableRow[] = [];
+  // A chunk's last record may be cut short, so it is parsed again with the next chunk.
+  let remainder = { text: '', line: 1 };
+
+  function parseChunk(offset: number) {
+    const endOffset = offset + CHUNK_LENGTH;
+    const isLastChunk = endOffset >= text.length;
+    const chunk = removeSpaceBeforeQuotes(
+      remainder.text +
+        text.slice(offset, endOffset) +
+        (isLastChunk ? '\n' : ''),
+      delimiter,
+    );
+    const getLine = createLineCounter(chunk, remainder.line);
+    const records = parseCsvRecords(chunk, delimiter);
+    const partialRecord = isLastChunk ? undefined : records.pop();
+
+    for (const record of records.filter(({ cells }) => cells.some(Boolean))) {
+      const line = getLine(record.startOffset);
+      assertWellFormed(record, line);
+      rows.push({ line, cells: record.cells.slice(0, MAX_COLUMN_COUNT) });
+    }
+    assertRowCount(rows.length - MAX_TITLE_ROW_COUNT);
+
+    if (partialRecord) {
+      const line = getLine(partialRecord.startOffset);
+      remainder = { text: chunk.slice(partialRecord.startOffset), line };
+      if (remainder.text.length > MAX_ROW_LENGTH) {
+        assertWellFormed(partialRecord, line);
+        throw new UserError('statementReading.errors.rowTooLong', { line });
+      }
+    }
+  }
+
+  await visitInSlices(
+    range(0, text.length, CHUNK_LENGTH),
+    parseChunk,
+    onProgress,
+  );
+  return rows;
+}

@@ -1,0 +1,47 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { detect } from 'chardet';
+import range from 'lodash/range';
+import { type ErrorKey, UserError } from '../../../../domain/errors';
+import { visitInSlices } from '../timeSlicing';
+
+const BLOCK_BYTES = 4096;
+
+const REFUSED_SIGNATURES: [signature: string, key: ErrorKey][] = [
+  ['%PDF', 'statementReading.errors.pdf'],
+  ['PK\x03\x04', 'statementReading.errors.workbook'],
+  ['\xd0\xcf\x11\xe0', 'statementReading.errors.workbook'],
+];
+
+function assertTextFile(bytes: Uint8Array) {
+  const fileSignature = String.fromCharCode(...bytes.subarray(0, 4));
+  for (const [signature, key] of REFUSED_SIGNATURES) {
+    if (signature === fileSignature) {
+      throw new UserError(key);
+    }
+  }
+}
+
+/**
+ * chardet blocks for seconds on a large file, so it gets two blocks: those at
+ * the first byte above 127, before which encodings do not differ.
+ */
+async function selectSample(bytes: Uint8Array): Promise<Uint8Array> {
+  let sampleOffset: number | undefined;
+  await visitInSlices(range(0, bytes.length, BLOCK_BYTES), offset => {
+    const block = bytes.subarray(offset, offset + BLOCK_BYTES);
+    if (sampleOffset === undefined && block.some(byte => byte > 127)) {
+      sampleOffset = offset;
+    }
+  });
+  return bytes.subarray(sampleOffset).subarray(0, 2 * BLOCK_BYTES);
+}
+
+export async function decodeFile(bytes: Uint8Array): Promise<string> {
+  assertTextFile(bytes);
+  const sample = await selectSample(bytes);
+  try {
+    return new TextDecoder(detect(sample) ?? undefined).decode(bytes);
+  } catch {
+    throw new UserError('statementReading.errors.encoding');
+  }
+}

@@ -1,0 +1,79 @@
+import {
+  type DecimalText,
+  toDecimalText,
+} from '../../../../domain/money/decimal';
+import { parseNumber } from '../../../../domain/money/parseNumber';
+import { parseAmountCell } from '../cells/amountCell';
+import { parseCurrencyCell } from '../cells/currencyCell';
+import { type DateOrder, parseDateCell } from '../cells/dateCell';
+import type { ColumnRole, SumleafFields } from '../types';
+
+const IDENTIFYING_COLUMNS = [
+  'id',
+  'date',
+  'type',
+  'is_refund',
+  'amount',
+  'outside_profit',
+];
+
+// `status` has no role: pending income is a transaction, unlike a bank's pending row.
+const ROLE_BY_COLUMN = new Map<string, ColumnRole>([
+  ['id', 'bankId'],
+  ['date', 'date'],
+  ['amount', 'amount'],
+  ['currency', 'currency'],
+  ['category', 'category'],
+  ['contact', 'payee'],
+  ['notes', 'notes'],
+]);
+
+const STATUSES = ['received', 'pending', 'overdue'] as const;
+
+function listColumnNames(header: string[]): string[] {
+  return header.map(name => name.toLowerCase());
+}
+
+export function isSumleafHeader(header: string[]): boolean {
+  const names = listColumnNames(header);
+  return IDENTIFYING_COLUMNS.every(name => names.includes(name));
+}
+
+export function getSumleafRoles(header: string[]): ColumnRole[] {
+  return listColumnNames(header).map(
+    name => ROLE_BY_COLUMN.get(name) ?? 'ignored',
+  );
+}
+
+/** The export groups no digits, so a single mark is decimal, as in a rate. */
+function parseUnsignedDecimal(cell: string): DecimalText | null {
+  const amount = parseAmountCell(cell);
+  const syntax = {
+    decimalMark: '.',
+    maxDecimals: Infinity,
+    isRate: true,
+  } as const;
+  return amount && toDecimalText(parseNumber(amount.digits, syntax));
+}
+
+export function createSumleafFieldReader(header: string[]) {
+  const names = listColumnNames(header);
+
+  return (cells: string[], dateOrder: DateOrder): SumleafFields => {
+    const getCell = (name: string) => cells[names.indexOf(name)] ?? '';
+    const hasValue = (name: string, value: string) =>
+      getCell(name).toLowerCase() === value;
+    return {
+      type: hasValue('type', 'income') ? 'income' : 'expense',
+      isRefund: hasValue('is_refund', 'true'),
+      exchangeRate: parseUnsignedDecimal(getCell('exchange_rate')),
+      baseCurrency: parseCurrencyCell(getCell('base_currency')),
+      taxAmount: parseUnsignedDecimal(getCell('tax_amount')),
+      isOutsideProfit: hasValue('outside_profit', 'true'),
+      projectName: getCell('project') || null,
+      status: STATUSES.find(status => hasValue('status', status)) ?? null,
+      dueDate: parseDateCell(getCell('due_date'))?.[dateOrder] ?? null,
+      isDeductible: hasValue('deductible', 'true'),
+    };
+  };
+}

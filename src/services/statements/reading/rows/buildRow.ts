@@ -1,0 +1,97 @@
+import { toDecimalText } from '../../../../domain/money/decimal';
+import { MAX_AMOUNT } from '../../../../domain/money/money';
+import type { DecimalMark } from '../../../../domain/money/parseNumber';
+import { toSignedDecimal } from '../cells/amountCell';
+import type { DateOrder } from '../cells/dateCell';
+import type { Sign } from '../cells/flagCell';
+import { isMajority } from '../counting';
+import { createSumleafFieldReader } from '../formats/sumleafCsv';
+import type { AccountKind, SkipReason, StatementRow } from '../types';
+import type { ColumnReader } from './columnReader';
+import type { ParsedRow } from './parseRows';
+import { detectRowHint } from './rowHint';
+
+/** The choices that turn a `ParsedRow` into a date and a signed amount. */
+export interface Interpretation {
+  dateOrder: DateOrder;
+  decimalMark: DecimalMark;
+  /** Multiplies the amount as written. Null when the direction is unknown. */
+  multiplier: Sign | null;
+}
+
+export type RowBuilder = (
+  row: ParsedRow,
+  interpretation: Interpretation,
+) => StatementRow | SkipReason;
+
+/** Some files write a charged fee as negative. Sales show which, since a refund may return its fee. */
+function detectFeeMultiplier(rows: ParsedRow[]): Sign {
+  const feeRows = rows.filter(row => row.fee);
+  const saleRows = feeRows.filter(row => !row.amount.isNegative);
+  return isMajority(
+    saleRows.length > 0 ? saleRows : feeRows,
+    row => row.fee?.isNegative === true,
+  )
+    ? -1
+    : 1;
+}
+
+export function createRowBuilder(
+  rows: ParsedRow[],
+  columns: ColumnReader,
+  accountKind: AccountKind,
+): RowBuilder {
+  const { format, header } = columns.source;
+  const readSumleafFields =
+    format === 'sumleaf' ? createSumleafFieldReader(header) : null;
+  const feeMultiplier = detectFeeMultiplier(rows);
+
+  function computeAmounts(
+    row: ParsedRow,
+    decimalMark: DecimalMark,
+    multiplier: Sign,
+  ) {
+    const amount = toSignedDecimal(row.amount, decimalMark, multiplier);
+    const fee = row.fee && toSignedDecimal(row.fee, decimalMark, feeMultiplier);
+    return fee && amount.eq(0)
+      ? { amount: fee.neg(), fee: null }
+      : { amount, fee };
+  }
+
+  return (row, { dateOrder, decimalMark, multiplier }) => {
+    const { tableRow } = row;
+    const date = row.date[dateOrder];
+    if (!date) {
+      return 'invalidDate';
+    }
+    if (!multiplier) {
+      return 'unknownDirection';
+    }
+    const { amount, fee } = computeAmounts(row, decimalMark, multiplier);
+    if (amount.abs().gt(MAX_AMOUNT) || fee?.abs().gt(MAX_AMOUNT)) {
+      return 'amountTooLarge';
+    }
+    const isMoneyIn = amount.gt(0);
+    const statementRow: StatementRow = {
+      line: tableRow.line,
+      date,
+      amount: toDecimalText(amount),
+      fee: fee && toDecimalText(fee),
+      currency: row.currency,
+      payee:
+        (isMoneyIn && columns.getText(tableRow, 'payer')) ||
+        columns.getText(tableRow, 'payee'),
+      notes: columns.getText(tableRow, 'notes'),
+      categoryName: columns.getText(tableRow, 'category') || null,
+      bankId: columns.getText(tableRow, 'bankId') || null,
+      accountId: columns.getText(tableRow, 'account') || null,
+      hint: readSumleafFields
+        ? null
+        : detectRowHint(row, isMoneyIn, accountKind),
+    };
+    if (readSumleafFields) {
+      statementRow.sumleaf = readSumleafFields(tableRow.cells, dateOrder);
+    }
+    return statementRow;
+  };
+}

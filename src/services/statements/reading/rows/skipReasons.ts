@@ -1,0 +1,79 @@
+import { toKeywords } from '../cells/textCell';
+import type { ColumnRole, SkipReason, TableRow } from '../types';
+import * as words from '../vocabulary/cellWords';
+import type { ColumnReader } from './columnReader';
+
+export const AMOUNT_ROLES: ColumnRole[] = ['amount', 'moneyOut', 'moneyIn'];
+
+const FREE_TEXT_ROLES: ColumnRole[] = ['payee', 'notes'];
+
+/** True when an unquoted delimiter has pushed the row's cells out of their columns. */
+function hasShiftedCells(
+  { cells }: TableRow,
+  { source, roles }: ColumnReader,
+): boolean {
+  const columnCount = source.header.length;
+  if (columnCount === 0 || !cells.slice(columnCount).some(Boolean)) {
+    return false;
+  }
+  const hasSplitAmount = roles.some(
+    (role, index) =>
+      AMOUNT_ROLES.includes(role) &&
+      /^[^.,]*\d,\d{1,3}(\.\d+)?$/.test(`${cells[index]},${cells[index + 1]}`),
+  );
+  const hasTextLast = FREE_TEXT_ROLES.includes(
+    roles[columnCount - 1] ?? 'ignored',
+  );
+  return (
+    hasSplitAmount ||
+    (!hasTextLast && /\d/.test(cells.slice(columnCount).join('')))
+  );
+}
+
+/** The reason to skip `row` whatever its date and amount are. */
+export function getStatusSkipReason(
+  row: TableRow,
+  columns: ColumnReader,
+): SkipReason | null {
+  const status = columns.getKeywords(row, 'status');
+  if (words.PENDING_STATUS.test(status)) {
+    return 'pending';
+  }
+  if (words.NOT_COMPLETED_STATUS.test(status)) {
+    return 'notCompleted';
+  }
+  if (
+    [status, columns.getKeywords(row, 'direction')].some(text =>
+      words.INFORMATIONAL_STATUS.test(text),
+    )
+  ) {
+    return 'informational';
+  }
+  return hasShiftedCells(row, columns) ? 'extraCells' : null;
+}
+
+/** Tells what a row without a readable date is. */
+export function getUndatedSkipReason(
+  row: TableRow,
+  columns: ColumnReader,
+): SkipReason {
+  const dateCell = columns.getCell(row, 'date');
+  const keywords = row.cells.filter(Boolean).map(toKeywords);
+  if (dateCell !== '' && columns.source.header.includes(dateCell)) {
+    return 'repeatedHeader';
+  }
+  if (keywords.some(text => words.PENDING_STATUS.test(text))) {
+    return 'pending';
+  }
+  const hasDigits = /\d/.test(dateCell);
+  if (
+    keywords.some(
+      text =>
+        words.BALANCE_ROW.test(text) ||
+        (!hasDigits && words.UNDATED_SUMMARY.test(text)),
+    )
+  ) {
+    return 'balance';
+  }
+  return hasDigits ? 'invalidDate' : 'noDate';
+}
