@@ -1,6 +1,7 @@
 import type { ParsedRow } from '../rows/parseRows';
 import { yieldToEventLoop } from '../timeSlicing';
 import type { ColumnRole } from '../types';
+import { OUTGOING_TYPE } from '../vocabulary/cellWords';
 import { resolveBalanceDirections } from './balanceDirection';
 import { resolveColumnDirections } from './columnDirection';
 import {
@@ -28,9 +29,13 @@ const OPPOSITE_ROLES: Partial<Record<ColumnRole, ColumnRole>> = {
 
 /** True when the format, or a processor's convention, makes positive amounts money in. */
 function hasDefinedSigns({ columns, accountKind }: ResolutionContext): boolean {
+  const { format } = columns.source;
+  // Some card issuers invert the signs of a QIF file, which has no flag to show it.
   return (
     accountKind === 'processor' ||
-    ['ofx', 'qif', 'sumleaf'].includes(columns.source.format)
+    format === 'ofx' ||
+    format === 'sumleaf' ||
+    (format === 'qif' && accountKind === 'bank')
   );
 }
 
@@ -40,7 +45,7 @@ async function resolveUnsignedAmounts(
   context: ResolutionContext,
 ): Promise<MultiplierLookup> {
   const hasDebitFlag = groups.some(
-    ({ flag, direction }) => direction === -1 || /refund|payout/.test(flag),
+    ({ flag, direction }) => direction === -1 || OUTGOING_TYPE.test(flag),
   );
   if (hasDefinedSigns(context) && !hasDebitFlag) {
     return () => 1;

@@ -1,4 +1,5 @@
 import { isCurrencyCode } from '../../../../domain/money/currencies';
+import { normalizeWidth } from './textCell';
 
 // Only signs that name one currency: $, ¥ and kr each stand for several.
 const CURRENCY_BY_SIGN = new Map(
@@ -49,7 +50,8 @@ export function isCurrencyMarker(text: string): boolean {
 
 /** Keeps an unknown code, so that its rows are not taken for the base currency. */
 export function parseCurrencyCell(cell: string): string | null {
-  return /^[a-z]{3}$/i.test(cell) ? cell.toUpperCase() : parseCurrency(cell);
+  const text = normalizeWidth(cell);
+  return /^[a-z]{3}\b/i.exec(text)?.[0].toUpperCase() ?? parseCurrency(text);
 }
 
 /** Reads the currency at the end of a header such as `Amount (EUR)`. */

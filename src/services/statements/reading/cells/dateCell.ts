@@ -17,7 +17,7 @@ export type DateCell = Record<DateOrder, IsoDate | null>;
 const MAX_DATE_LENGTH = 60;
 const TIME_SUFFIX = /(t|[\s,]+(at |- )?|:)\d{1,2}(:\d\d|\.\d\d\.\d\d$).*$/i;
 const COMPACT_TIMESTAMP =
-  /^(\d{8})(t?\d{4}(\d\d)?(\.\d+)?)?\s*(\[.*\]|[a-z]{1,3})?$/i;
+  /^(\d{4})(\d\d)(\d\d)(?=.)(t?\d{4}(\d\d)?(\.\d+)?)?\s*(\[.*\]|gmt|utc|z)?$/i;
 const DATE_CHARACTERS = /^[\da-zа-я\s.,/'年月日년월일-]+$/;
 const SPREADSHEET_SERIAL = /^[2-6]\d{4}([.,]\d+)?$/;
 const SPREADSHEET_EPOCH = '1899-12-30';
@@ -109,7 +109,7 @@ function parseDateText(text: string): DateCell | null {
 export function removeTime(cell: string): string {
   return cell.length > MAX_DATE_LENGTH
     ? cell
-    : cell.replace(COMPACT_TIMESTAMP, '$1').replace(TIME_SUFFIX, '');
+    : cell.replace(COMPACT_TIMESTAMP, '$1-$2-$3').replace(TIME_SUFFIX, '');
 }
 
 /** Null when no order makes `cell` a date. */

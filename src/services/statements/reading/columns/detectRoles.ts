@@ -18,6 +18,8 @@ import { findDirectionColumn } from './directionColumn';
 import { detectMoneyColumns, findCompanion } from './moneyColumns';
 
 const MAX_UNNAMED_TEXT_COLUMNS = 3;
+const WORD = /[a-z]{3}|[^ -~]/i;
+const DIGIT_OR_PUNCTUATION = /[ -@]/g;
 
 function findDateColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
   const dateColumns = columns.filter(
@@ -58,10 +60,16 @@ function hasStatusCells({ filledCells }: ColumnProfile): boolean {
   );
 }
 
+function hasAccountNumbers({ filledCells }: ColumnProfile): boolean {
+  return isMajority(filledCells, cell =>
+    /^[A-Z]{2}\d\d[A-Z\d]{10,}$/.test(cell),
+  );
+}
+
 /** Names and descriptions have more distinct letters than codes and references. */
 function countDistinctLetters({ filledCells }: ColumnProfile): number {
   return sumBy(
-    uniq(filledCells.map(cell => cell.replace(/[ -@]/g, ''))),
+    uniq(filledCells.map(cell => cell.replace(DIGIT_OR_PUNCTUATION, ''))),
     'length',
   );
 }
@@ -74,8 +82,11 @@ function listDescriptionColumns(columns: ColumnProfile[]): ColumnProfile[] {
   }
   return sortBy(
     columns.filter(
-      column => column.kind === 'text' && countDistinctLetters(column) > 0,
+      column =>
+        column.kind === 'text' &&
+        column.filledCells.some(cell => WORD.test(cell)),
     ),
+    column => !isMostlyFilled(column),
     column => -countDistinctLetters(column),
   ).slice(0, MAX_UNNAMED_TEXT_COLUMNS);
 }
@@ -121,7 +132,7 @@ export async function detectRoles(
   assignRole('payer', findNamed([words.PAYER_HEADER]));
 
   const nameColumns = rejectByHeader(
-    listUnassigned(),
+    listUnassigned().filter(column => !hasAccountNumbers(column)),
     words.PARTY_DETAIL_HEADER,
   );
   assignRole('payee', filterByHeader(nameColumns, ...words.PAYEE_HEADERS)[0]);

@@ -13,10 +13,22 @@ function hasBothDirections(column: ColumnProfile): boolean {
   return signs.includes(1) && signs.includes(-1);
 }
 
+/** Two letters such as I and O, whose meaning the owner is then asked. */
+function isLetterPair(flags: string[]): boolean {
+  return (
+    new Set(flags).size === 2 &&
+    flags.every(flag => flag.length === 1) &&
+    !flags.includes('y')
+  );
+}
+
 function isDirectionColumn(column: ColumnProfile): boolean {
   const flags = listFlags(column);
   if (words.DIRECTION_HEADER.test(column.header)) {
     return flags.length > 0;
+  }
+  if (column.header === '' && isLetterPair(flags)) {
+    return true;
   }
   if (!isMajority(flags, flag => getFlagSign(flag) !== null)) {
     return false;

@@ -40,7 +40,7 @@ function isIdentifierColumn({ filledCells }: ColumnProfile): boolean {
 }
 
 function hasMoneyNotation({ amounts }: ColumnProfile): boolean {
-  return amounts.some(amount => amount !== null && /\D/.test(amount.text));
+  return amounts.some(amount => amount !== null && /[^\d-]/.test(amount.text));
 }
 
 /** The column that has amounts only on the rows where `column` has none. */
@@ -86,6 +86,7 @@ export async function detectMoneyByContent(
       column => column.amounts.some(isNonZero) && !isIdentifierColumn(column),
     ),
     column => !hasMoneyNotation(column),
+    column => !column.amounts.some(amount => amount?.isNegative),
   ).slice(0, MAX_CANDIDATE_COUNT);
   const layouts = candidates.map(column => buildLayout(column, candidates));
 

@@ -30,6 +30,7 @@ function findAmountColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
       column =>
         column.kind === 'number' && getHeaderSign(column.header) === null,
     ),
+    words.COLLECTED_HEADER,
     words.GROSS_HEADER,
     /^amount$/,
     words.AMOUNT_HEADER,
@@ -101,8 +102,9 @@ export async function detectMoneyColumns(
     ),
     words.OTHER_NUMBER_HEADER,
   );
-  const [balance] = filterByHeader(numberColumns, words.BALANCE_HEADER);
-  const [fee] = filterByHeader(numberColumns, words.FEE_HEADER);
+  const filledFirst = sortBy(numberColumns, column => column.kind === 'empty');
+  const [balance] = filterByHeader(filledFirst, words.BALANCE_HEADER);
+  const [fee] = filterByHeader(filledFirst, words.FEE_HEADER);
   const candidates = rejectByHeader(
     numberColumns,
     words.BALANCE_HEADER,

@@ -14,6 +14,8 @@ import { parseCsvRecords } from './csvRows';
 const DELIMITERS = ['\t', ';', ',', '|'];
 const DELIMITER_SAMPLE_LENGTH = 16 * 1024;
 const MIN_HEADER_WORD_COUNT = 2;
+// Title rows such as a balance on a date look like data rows.
+const MAX_DATED_TITLE_ROW_COUNT = 5;
 
 const HEADER_WORDS = [
   words.DATE_HEADER,
@@ -81,14 +83,24 @@ function isLabelRow({ cells }: TableRow, dataRow: TableRow): boolean {
   );
 }
 
-function findHeaderIndex(rows: TableRow[], firstDataIndex: number): number {
-  const namedRow = maxBy(rows, countHeaderWords);
+function findHeaderIndex(rows: TableRow[]): number {
+  const dataRows = rows.filter(row => isDataRow(row.cells));
+  // Labels below this row belong to a footer or to a second table.
+  const boundaryRow = dataRows.slice(0, MAX_DATED_TITLE_ROW_COUNT + 1).at(-1);
+  const candidates = boundaryRow
+    ? rows.slice(0, rows.indexOf(boundaryRow))
+    : rows;
+  const namedRow = maxBy(candidates, countHeaderWords);
   if (namedRow && countHeaderWords(namedRow) >= MIN_HEADER_WORD_COUNT) {
     return rows.indexOf(namedRow);
   }
-  const dataRow = rows[firstDataIndex];
-  return dataRow
-    ? findLastIndex(rows, row => isLabelRow(row, dataRow), firstDataIndex)
+  const [firstDataRow] = dataRows;
+  return firstDataRow
+    ? findLastIndex(
+        rows,
+        row => isLabelRow(row, firstDataRow),
+        rows.indexOf(firstDataRow),
+      )
     : -1;
 }
 
@@ -96,9 +108,7 @@ function findHeaderIndex(rows: TableRow[], firstDataIndex: number): number {
 export function splitTable(
   rows: TableRow[],
 ): Pick<StatementSource, 'titleRows' | 'header' | 'rows'> {
-  const topRows = rows.slice(0, MAX_TITLE_ROW_COUNT);
-  const firstDataIndex = topRows.findIndex(row => isDataRow(row.cells));
-  const headerIndex = findHeaderIndex(topRows, firstDataIndex);
+  const headerIndex = findHeaderIndex(rows.slice(0, MAX_TITLE_ROW_COUNT));
   // Without a header every row stays in the table, where it gets its own skip reason.
   return {
     titleRows: rows.slice(0, Math.max(headerIndex, 0)),

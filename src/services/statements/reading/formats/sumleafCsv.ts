@@ -6,6 +6,7 @@ import { parseNumber } from '../../../../domain/money/parseNumber';
 import { parseAmountCell } from '../cells/amountCell';
 import { parseCurrencyCell } from '../cells/currencyCell';
 import { type DateOrder, parseDateCell } from '../cells/dateCell';
+import { toKeywords } from '../cells/textCell';
 import type { ColumnRole, SumleafFields } from '../types';
 
 const IDENTIFYING_COLUMNS = [
@@ -31,7 +32,7 @@ const ROLE_BY_COLUMN = new Map<string, ColumnRole>([
 const STATUSES = ['received', 'pending', 'overdue'] as const;
 
 function listColumnNames(header: string[]): string[] {
-  return header.map(name => name.toLowerCase());
+  return header.map(name => toKeywords(name).replaceAll(' ', '_'));
 }
 
 export function isSumleafHeader(header: string[]): boolean {

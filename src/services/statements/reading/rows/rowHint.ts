@@ -22,7 +22,7 @@ function isPayout(
   accountKind: AccountKind,
 ) {
   if (accountKind === 'processor') {
-    return !isMoneyIn && words.PAYOUT_SENT.test(keywords);
+    return words.PAYOUT_SENT.test(keywords);
   }
   return (
     accountKind === 'bank' && isMoneyIn && words.PAYOUT_RECEIVED.test(keywords)

@@ -5,6 +5,7 @@ import type { ColumnReader } from './columnReader';
 
 export const AMOUNT_ROLES: ColumnRole[] = ['amount', 'moneyOut', 'moneyIn'];
 
+const LABEL_ROLES: ColumnRole[] = ['status', 'direction', 'type'];
 const FREE_TEXT_ROLES: ColumnRole[] = ['payee', 'notes'];
 
 /** True when an unquoted delimiter has pushed the row's cells out of their columns. */
@@ -43,8 +44,8 @@ export function getStatusSkipReason(
     return 'notCompleted';
   }
   if (
-    [status, columns.getKeywords(row, 'direction')].some(text =>
-      words.INFORMATIONAL_STATUS.test(text),
+    LABEL_ROLES.some(role =>
+      words.INFORMATIONAL_LABEL.test(columns.getKeywords(row, role)),
     )
   ) {
     return 'informational';

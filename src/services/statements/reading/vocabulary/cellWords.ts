@@ -29,7 +29,8 @@ export const NOT_COMPLETED_STATUS = joinPatterns(
 export const COMPLETED_STATUS =
   /^(completed?|posted|cleared|booked|settled)$|gebucht$/;
 
-export const INFORMATIONAL_STATUS = /^(memo|info)$/;
+/** An authorization is followed by a row for the payment itself. */
+export const INFORMATIONAL_LABEL = /^(memo|info|general authori[sz]ation)$/;
 
 const BALANCE_LABEL = joinPatterns(
   /(opening|closing|beginning|starting|ending|previous|available|daily) balance/,
@@ -94,6 +95,10 @@ export const INCOME_WORD = joinPatterns(
   /\b(salary|payroll|deposit|invoice|inv|income|sales|takings|client|dividend|payout)\b/,
   /(transfer|payment) from|gutschrift|gehalt|rechnung|factu(re|ra|ur)|\bvir(ement)? recu/,
 );
+
+/** Types that are usually money out, so that a positive amount is suspect. */
+export const OUTGOING_TYPE =
+  /refund|payout|^(pos|atm|check|fee|srvchg|directdebit)$/;
 
 export const SPENDING_WORD = /^(debit|purchase|expense|withdrawal)\b/;
 

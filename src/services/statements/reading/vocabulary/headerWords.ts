@@ -20,6 +20,8 @@ export const SECONDARY_DATE_HEADER = joinPatterns(
 );
 
 export const GROSS_HEADER = /gross|brut/;
+/** Includes tax and tips, which a till's gross sales do not. */
+export const COLLECTED_HEADER = /^total collected/;
 export const NET_HEADER = /\bnet(t?o)?\b/;
 export const CONVERTED_HEADER = /^converted/;
 
@@ -43,29 +45,29 @@ export const OTHER_NUMBER_HEADER = joinPatterns(
 );
 
 export const MONEY_OUT_HEADER = joinPatterns(
-  /debit|debet|withdraw|\bout\b|outflow|outgoing|(paid|money)out|spen[dt]|expens|\bdr\b/,
+  /deb[ie]t(?! ?[ck]ar|or)|withdraw|\bout\b|outflow|outgoing|(paid|money)out|spen[dt]|expens|\bdr\b/,
   /^(charge|cost|purchase)s?\b|\bsoll\b|ausgab|ausgang|belastung|\b(af|uit|ut|ud)\b|uttag/,
   /depense|cargo|\bdebe\b|gasto|retiro|uscit|saida|obciazeni|wydat|vydaj|borc/,
   /расход|списан|дебет|出金|支払金額|引出|支出|출금/,
 );
 
 export const MONEY_IN_HEADER = joinPatterns(
-  /credit|kredit|deposit|^in\b|\bin$|(paid|money) ?in\b|inflow|incom|received|receipts/,
+  /[ck]redit(?! ?[ck]ar|or| limit)|deposit|^in\b|\bin$|(paid|money) ?in\b|inflow|incom|received|receipts/,
   /^(sales|takings|revenue)$|haben|einnahm|eingang|gutschrift|\b(bij|inn|ind)\b|insattning/,
   /recette|abono|haber|ingreso|entrat|entrada|uznani|wplyw|prijem|alacak/,
-  /приход|зачислен|кредит|入金|預り|預入|收入|存入|입금/,
+  /приход|зачислен|кредит|入出?金|預り|預入|收入|存入|입금/,
 );
 
 /** Money out beside a column of receipts, but money in beside one of charges. */
 export const PAYMENTS_HEADER = /^(payments?|paid)\b/;
 
 export const BALANCE_HEADER = joinPatterns(
-  /balance|\bbal\b|saldo|solde|kontostand|zustatek|egyenleg|bakiye|running total/,
-  /остаток|баланс|残高|余额|餘額|잔액/,
+  /balance|\bbal\b|saldo|solde|kontostand|guthaben|zustatek|egyenleg|bakiye|running total/,
+  /available credit|остаток|баланс|残高|余额|餘額|잔액/,
 );
 
 export const FEE_HEADER = joinPatterns(
-  /\bfees?\b|gebuhr|frais|comm?iss?ion|tarif|avgift|gebyr|poplatek|prowizja/,
+  /\bfees?\b|gebuhr|entgelt|frais|comm?iss?ion|tarif|avgift|gebyr|poplatek|prowizja/,
   /комиссия|手数料/,
 );
 
