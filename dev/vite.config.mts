@@ -44,8 +44,6 @@ export default defineConfig(({ mode }) => {
     optimizeDeps: {
       // The scan must find every dependency: a late one reloads the page.
       entries: ['index.html', '**/*.worker.ts'],
-      // The JSX transform adds this import after the scan.
-      include: ['react/jsx-dev-runtime'],
       // It locates its `.wasm` file relative to its own module URL.
       exclude: ['@sqlite.org/sqlite-wasm'],
       rolldownOptions: {

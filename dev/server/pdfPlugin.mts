@@ -1,10 +1,17 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { json } from 'node:stream/consumers';
 import type { Plugin, PreviewServer, ViteDevServer } from 'vite';
-import { PDF_ENDPOINT, pdfJobSchema } from './pdfEndpoint.mts';
+import { z } from 'zod';
+import { PDF_ENDPOINT } from './pdfEndpoint.mts';
 import { printPdf } from './printPdf.mts';
 
 const MAX_HTML_BYTES = 100 * 1024 * 1024;
+
+const pdfJobSchema = z.object({
+  html: z.string(),
+  paperSize: z.enum(['A4', 'Letter']),
+  marginPoints: z.number().nonnegative(),
+});
 
 function sendError(response: ServerResponse, status: number, message: string) {
   response.writeHead(status, { 'Content-Type': 'text/plain' }).end(message);
