@@ -14,6 +14,22 @@ const HEAD_LENGTH = 4096;
 const BINARY_CHARACTER = /[\u0001-\u0008\u000e-\u0019]/g;
 const MAX_BINARY_SHARE = 0.01;
 
+const TEXT_REPLACEMENTS = [
+  ['\r\n', '\n'],
+  ['\r', '\n'],
+  // Files joined end to end have a byte-order mark in the middle.
+  ['\ufeff', ''],
+] as const;
+
+async function normalizeText(decodedText: string): Promise<string> {
+  let text = decodedText;
+  for (const [search, replacement] of TEXT_REPLACEMENTS) {
+    await yieldToEventLoop();
+    text = text.replaceAll(search, replacement);
+  }
+  return text;
+}
+
 /** Goes by the content, since banks give files misleading extensions. */
 function selectParser(text: string) {
   const head = text.trimStart().slice(0, HEAD_LENGTH);
@@ -48,11 +64,8 @@ export async function openStatement(
   onProgress?: ProgressListener,
 ): Promise<StatementSource> {
   assertFileSize(bytes.length, MAX_STATEMENT_BYTES);
-  const decodedText = await decodeFile(bytes);
-  await yieldToEventLoop();
-  // Files joined end to end have a byte-order mark in the middle.
-  const text = decodedText.replace(/\r\n?/g, '\n').replaceAll('\ufeff', '');
-  await yieldToEventLoop();
+
+  const text = await normalizeText(await decodeFile(bytes));
 
   const parseText = selectParser(text);
   const source = await parseText(text, scaleProgress(onProgress, 0.1, 0.95));

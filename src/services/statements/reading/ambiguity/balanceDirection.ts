@@ -61,7 +61,7 @@ export async function resolveBalanceDirections(
   const unsignedRows = rows.filter(row => !multipliers.has(row));
   for (const row of unsignedRows.slice(0, MAX_DIRECTION_QUESTIONS)) {
     // The id is specific to the row, so that the answer does not carry over to another file.
-    const id = `amountDirection:${row.tableRow.line}:${row.amount.digits}:${row.balance?.digits ?? ''}`;
+    const id = `amountDirection:${row.tableRow.line}:${row.amount.digits}:${row.balanceCell}`;
     multipliers.set(
       row,
       askDirection([row], { id, kind: 'amountDirection' }, context),

@@ -7,6 +7,7 @@ import {
   getOtherMark,
   getProvenDecimalMark,
   hasAmbiguousMark,
+  parseAmountCell,
 } from '../cells/amountCell';
 import type { ParsedRow } from '../rows/parseRows';
 import { visitInSlices } from '../timeSlicing';
@@ -34,7 +35,9 @@ export async function resolveDecimalMark(
   await visitInSlices(rows, row => {
     provenMarks.add(getProvenDecimalMark(row.amount));
     provenMarks.add(getProvenDecimalMark(row.fee));
-    provenMarks.add(getProvenDecimalMark(row.balance));
+    if (!provenMarks.has('.') && !provenMarks.has(',')) {
+      provenMarks.add(getProvenDecimalMark(parseAmountCell(row.balanceCell)));
+    }
     if (hasAmbiguousMark(row.amount)) {
       ambiguousRows.push(row);
     }

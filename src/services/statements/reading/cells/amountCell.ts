@@ -61,6 +61,22 @@ export function parseAmountCell(cell: string): AmountCell | null {
   if (cell === '' || cell.length > MAX_AMOUNT_LENGTH) {
     return null;
   }
+  const isNegative = cell.startsWith('-');
+  const unsignedText = isNegative ? cell.slice(1) : cell;
+  // Most amounts are bare numbers, which need none of the slower analysis.
+  return PLAIN_DIGITS.test(unsignedText)
+    ? {
+        text: cell,
+        digits: unsignedText,
+        isNegative,
+        hasPlusSign: false,
+        flag: '',
+        currency: null,
+      }
+    : parseFormattedAmount(cell);
+}
+
+function parseFormattedAmount(cell: string): AmountCell | null {
   const [, prefix = '', digits = '', suffix = ''] =
     AMOUNT_PARTS.exec(normalizeAmount(cell)) ?? [];
   const affixes = `${prefix} ${suffix}`;

@@ -21,13 +21,15 @@ const COMPACT_TIMESTAMP =
 const DATE_CHARACTERS = /^[\da-zа-я\s.,/'年月日년월일-]+$/;
 const SPREADSHEET_SERIAL = /^[2-6]\d{4}([.,]\d+)?$/;
 const SPREADSHEET_EPOCH = '1899-12-30';
+// Hermes parses month 13 as January of the next year, so `Date` cannot reject it.
+const YEAR_AND_MONTH = /^(19|20)\d\d-(0[1-9]|1[0-2])-/;
 const TWO_DIGIT_YEAR_PIVOT = 70;
 
 function buildDate(year: string, month: string, day: string): IsoDate | null {
   const century = Number(year) < TWO_DIGIT_YEAR_PIVOT ? '20' : '19';
   const fullYear = year.length === 2 ? century + year : year;
   const date = `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return /^(19|20)/.test(date) && isIsoDate(date) ? date : null;
+  return YEAR_AND_MONTH.test(date) && isIsoDate(date) ? date : null;
 }
 
 function toUnambiguousCell(date: IsoDate | null): DateCell {

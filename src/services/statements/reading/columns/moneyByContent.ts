@@ -18,19 +18,19 @@ export async function countBalanceMatches({
   fee,
   balance,
 }: RoleColumns): Promise<number> {
-  const steps = (balance?.amounts ?? []).map((balanceCell, index) => ({
+  const steps = (balance?.cells ?? []).map((balanceCell, index) => ({
     amount:
       [amount, moneyOut, moneyIn]
         .map(column => column?.amounts[index] ?? null)
         .find(isNonZero) ?? null,
     fee: fee?.amounts[index],
-    balance: balanceCell,
+    balanceCell,
   }));
-  const decimalMark = steps
-    .map(
-      step =>
-        getProvenDecimalMark(step.amount) ?? getProvenDecimalMark(step.balance),
-    )
+  const decimalMark = [
+    ...steps.map(step => step.amount),
+    ...(balance?.amounts ?? []),
+  ]
+    .map(getProvenDecimalMark)
     .find(Boolean);
   return countMatches(await traceBalance(steps, decimalMark ?? '.'), Boolean);
 }

@@ -1,13 +1,17 @@
 import type { DecimalMark } from '../../../../domain/money/parseNumber';
-import { type AmountCell, toSignedDecimal } from '../cells/amountCell';
+import {
+  type AmountCell,
+  parseAmountCell,
+  toSignedDecimal,
+} from '../cells/amountCell';
 import { getFlagSign, type Sign } from '../cells/flagCell';
 import { countMatches } from '../counting';
 import { visitInSlices } from '../timeSlicing';
 
-export interface BalanceStep {
+interface BalanceStep {
   amount: AmountCell | null;
   fee?: AmountCell | null;
-  balance: AmountCell | null;
+  balanceCell: string;
 }
 
 // Floating point is enough here: the values are compared and never stored.
@@ -21,9 +25,10 @@ const TOLERANCE = 0.0005;
 const SIGNS: Sign[] = [1, -1];
 
 function toNumericStep(
-  { amount, fee, balance }: BalanceStep,
+  { amount, fee, balanceCell }: BalanceStep,
   decimalMark: DecimalMark,
 ): NumericStep {
+  const balance = parseAmountCell(balanceCell);
   const toNumber = (cell: AmountCell) =>
     toSignedDecimal(cell, decimalMark).toNumber();
   return {
@@ -57,7 +62,7 @@ export async function traceBalance(
   steps: BalanceStep[],
   decimalMark: DecimalMark,
 ): Promise<(Sign | null)[]> {
-  const balanceCount = countMatches(steps, step => step.balance !== null);
+  const balanceCount = countMatches(steps, step => step.balanceCell !== '');
   if (balanceCount < 2) {
     return [];
   }

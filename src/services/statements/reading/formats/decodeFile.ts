@@ -4,7 +4,8 @@ import range from 'lodash/range';
 import { type ErrorKey, UserError } from '../../../../domain/errors';
 import { visitInSlices } from '../timeSlicing';
 
-const BLOCK_BYTES = 4096;
+const BLOCK_BYTES = 512;
+const MAX_SAMPLE_BYTES = 8192;
 
 const REFUSED_SIGNATURES: [signature: string, key: ErrorKey][] = [
   ['%PDF', 'statementReading.errors.pdf'],
@@ -22,18 +23,19 @@ function assertTextFile(bytes: Uint8Array) {
 }
 
 /**
- * chardet blocks for seconds on a large file, so it gets two blocks: those at
- * the first byte above 127, before which encodings do not differ.
+ * chardet blocks for seconds on a large file, so it gets a sample: the first
+ * block, and blocks with bytes above 127, which are where encodings differ.
  */
 async function selectSample(bytes: Uint8Array): Promise<Uint8Array> {
-  let sampleOffset: number | undefined;
+  const sample: number[] = [];
   await visitInSlices(range(0, bytes.length, BLOCK_BYTES), offset => {
     const block = bytes.subarray(offset, offset + BLOCK_BYTES);
-    if (sampleOffset === undefined && block.some(byte => byte > 127)) {
-      sampleOffset = offset;
+    const isFull = sample.length >= MAX_SAMPLE_BYTES;
+    if (!isFull && (offset === 0 || block.some(byte => byte > 127))) {
+      sample.push(...block);
     }
   });
-  return bytes.subarray(sampleOffset).subarray(0, 2 * BLOCK_BYTES);
+  return Uint8Array.from(sample);
 }
 
 export async function decodeFile(bytes: Uint8Array): Promise<string> {

@@ -9,7 +9,7 @@ import { createSumleafFieldReader } from '../formats/sumleafCsv';
 import type { AccountKind, SkipReason, StatementRow } from '../types';
 import type { ColumnReader } from './columnReader';
 import type { ParsedRow } from './parseRows';
-import { detectRowHint } from './rowHint';
+import { createHintDetector } from './rowHint';
 
 /** The choices that turn a `ParsedRow` into a date and a signed amount. */
 export interface Interpretation {
@@ -45,6 +45,7 @@ export function createRowBuilder(
   const readSumleafFields =
     format === 'sumleaf' ? createSumleafFieldReader(header) : null;
   const feeMultiplier = detectFeeMultiplier(rows);
+  const detectHint = createHintDetector(accountKind);
 
   function computeAmounts(
     row: ParsedRow,
@@ -85,9 +86,7 @@ export function createRowBuilder(
       categoryName: columns.getText(tableRow, 'category') || null,
       bankId: columns.getText(tableRow, 'bankId') || null,
       accountId: columns.getText(tableRow, 'account') || null,
-      hint: readSumleafFields
-        ? null
-        : detectRowHint(row, isMoneyIn, accountKind),
+      hint: readSumleafFields ? null : detectHint(row, isMoneyIn),
     };
     if (readSumleafFields) {
       statementRow.sumleaf = readSumleafFields(tableRow.cells, dateOrder);

@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize';
+import uniq from 'lodash/uniq';
 import { normalizeFlag } from '../cells/flagCell';
 import { toSingleLine } from '../cells/textCell';
 import type { ColumnRole, StatementSource, TableRow } from '../types';
@@ -38,17 +39,18 @@ export function createColumnReader(
     return cell === '' ? '' : normalizeCell(cell);
   }
 
+  // Banks pad and wrap their text, but the owner's own stays as typed.
+  function cleanCell(cell: string): string {
+    return source.format === 'sumleaf' ? cell : toSingleLine(cell);
+  }
+
   function getText(row: TableRow, role: ColumnRole): string {
-    return (
-      listIndexes(role)
-        .map(index => row.cells[index] ?? '')
-        // Banks pad and wrap their text, but the owner's own stays as typed.
-        .map(cell => (source.format === 'sumleaf' ? cell : toSingleLine(cell)))
-        .filter(
-          (text, index, texts) => text !== '' && texts.indexOf(text) === index,
-        )
-        .join(' · ')
-    );
+    const indexes = listIndexes(role);
+    if (indexes.length <= 1) {
+      return cleanCell(getCell(row, role));
+    }
+    const texts = indexes.map(index => cleanCell(row.cells[index] ?? ''));
+    return uniq(texts).filter(Boolean).join(' · ');
   }
 
   return { source, roles, listIndexes, getCell, getKeywords, getText };

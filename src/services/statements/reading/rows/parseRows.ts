@@ -32,7 +32,8 @@ export interface ParsedRow {
   /** The role of the column that `amount` comes from. */
   amountRole: ColumnRole;
   fee: AmountCell | null;
-  balance: AmountCell | null;
+  /** Left as text, since few files need it parsed. */
+  balanceCell: string;
   currency: string | null;
   /** The keywords of the type, the payee and the notes, in that order. */
   keywords: string;
@@ -98,7 +99,7 @@ function createRowParser(columns: ColumnReader) {
           amount,
           amountRole: roles[index] ?? 'amount',
           fee,
-          balance: parseAmountCell(columns.getCell(tableRow, 'balance')),
+          balanceCell: columns.getCell(tableRow, 'balance'),
           currency:
             headerCurrencies[index] ??
             parseCurrencyCell(columns.getCell(tableRow, 'currency')) ??

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import type { AccountKind, RowHint } from '../types';
 import * as words from '../vocabulary/cellWords';
 import type { ParsedRow } from './parseRows';
@@ -29,13 +30,12 @@ function isPayout(
   );
 }
 
-/** What the row's own wording says about it being neither a sale nor a cost. */
-export function detectRowHint(
-  { keywords, amountRole }: ParsedRow,
+function detectWordingHint(
+  keywords: string,
   isMoneyIn: boolean,
   accountKind: AccountKind,
 ): RowHint | null {
-  if (amountRole === 'refundedAmount' || words.REFUND_WORD.test(keywords)) {
+  if (words.REFUND_WORD.test(keywords)) {
     return 'refund';
   }
   if (isCardRepayment(keywords, isMoneyIn, accountKind)) {
@@ -45,4 +45,25 @@ export function detectRowHint(
     return 'payout';
   }
   return words.OWN_TRANSFER_WORD.test(keywords) ? 'transfer' : null;
+}
+
+/** Returns a lookup of what a row's wording says about it being neither a sale nor a cost. */
+export function createHintDetector(accountKind: AccountKind) {
+  const detectMoneyInHint = memoize((keywords: string) =>
+    detectWordingHint(keywords, true, accountKind),
+  );
+  const detectMoneyOutHint = memoize((keywords: string) =>
+    detectWordingHint(keywords, false, accountKind),
+  );
+
+  return (row: ParsedRow, isMoneyIn: boolean): RowHint | null => {
+    if (row.amountRole === 'refundedAmount') {
+      return 'refund';
+    }
+    // Without its dates and references, a payee's wording repeats and is matched once.
+    const keywords = row.keywords.replace(/\d+/g, '0');
+    return isMoneyIn
+      ? detectMoneyInHint(keywords)
+      : detectMoneyOutHint(keywords);
+  };
 }
