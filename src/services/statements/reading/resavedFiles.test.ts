@@ -129,3 +129,11 @@ test('multi-line cells survive chunk boundaries with their line numbers', async 
     expectedRows,
   );
 });
+
+test('an unescaped quote at the end of a text does not shift the cells', async () => {
+  const statement = await readLines([
+    'Date,Description,Amount,Balance',
+    '2026-03-16,"Payment for "tea"","-20.00","480.00"',
+  ]);
+  expect(listAmounts(statement)).toEqual(['-20']);
+});

@@ -135,7 +135,11 @@ export async function detectRoles(
     listUnassigned().filter(column => !hasAccountNumbers(column)),
     words.PARTY_DETAIL_HEADER,
   );
-  assignRole('payee', filterByHeader(nameColumns, ...words.PAYEE_HEADERS)[0]);
+  // Some files name merchants in one column and other payees in another.
+  const payeeColumns = words.PAYEE_HEADERS.map(pattern =>
+    filterByHeader(nameColumns, pattern),
+  ).find(matches => matches.length > 0);
+  payeeColumns?.forEach(column => assignRole('payee', column));
   for (const column of listDescriptionColumns(listUnassigned())) {
     assignRole(roles.includes('payee') ? 'notes' : 'payee', column);
   }

@@ -47,7 +47,7 @@ export function findDirectionColumn(
   const candidates = rejectByHeader(
     columns.filter(column => column.kind === 'text' || column.kind === 'empty'),
     words.PAYMENT_METHOD_HEADER,
-    ...words.CATEGORY_HEADERS,
+
     ...words.TYPE_HEADERS,
     /descri/,
   );

@@ -45,11 +45,18 @@ export function parseCsvRecords(text: string, delimiter: string): CsvRecord[] {
     delimiter,
     newline: '\n',
     step({ data, errors, meta }) {
-      // A stray quote does harm only when it swallows the following lines.
+      const hasStrayQuote = errors.length > 0;
+      // Text that ends in an unescaped quote runs on into the next quoted cell.
+      const cells = hasStrayQuote
+        ? data.flatMap(cell => cell.split(`"${delimiter}"`))
+        : data;
       const hasUnclosedQuote =
-        errors.length > 0 && data.some(cell => cell.includes('\n'));
+        hasStrayQuote &&
+        cells.some(
+          cell => cell.includes('\n') || cell.includes(`"${delimiter}`),
+        );
       records.push({
-        cells: data.map(unwrapCell),
+        cells: cells.map(unwrapCell),
         startOffset,
         hasUnclosedQuote,
       });

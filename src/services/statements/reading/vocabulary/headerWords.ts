@@ -128,7 +128,7 @@ export const PAYEE_HEADERS = [
 /** A detail of the counterparty other than its name. */
 export const PARTY_DETAIL_HEADER = joinPatterns(
   /\b(id|iban|bic|code|city|state|zip|country|type|number|message|note)\b/,
-  /account|konto|rekening|add?res|categor|referen/,
+  /account|konto|rekening|add?res|location|categor|referen/,
 );
 
 export const DESCRIPTION_HEADERS = [
