@@ -15,6 +15,8 @@ export interface DateRange {
   to: IsoDate;
 }
 
+export const ALL_TIME: DateRange = { from: '1000-01-01', to: '2999-12-31' };
+
 const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 
 export function isIsoDate(text: string): boolean {

@@ -1,0 +1,69 @@
+import { ValidationError } from '../errors';
+import { readAmount, readExchangeRate } from '../money/amountInput';
+import { convertToBase, isWithinAmountLimit, MAX_AMOUNT } from '../money/money';
+import type { DocumentContent } from './invoiceInput';
+import { calculateExactSubtotal, calculateTotals } from './totals';
+
+const TOTAL_TOO_LARGE = {
+  field: 'lines',
+  key: 'money.errors.amountTooLarge',
+} as const;
+
+function assertValidSubtotal({ lines, discount }: DocumentContent) {
+  const subtotal = calculateExactSubtotal(lines);
+  if (subtotal.lt(0)) {
+    throw new ValidationError({
+      field: 'lines',
+      key: 'invoices.errors.negativeSubtotal',
+    });
+  }
+  if (subtotal.gt(MAX_AMOUNT)) {
+    throw new ValidationError(TOTAL_TOO_LARGE);
+  }
+  if (subtotal.lt(discount ?? 0)) {
+    throw new ValidationError({
+      field: 'discount',
+      key: 'invoices.errors.discountAboveSubtotal',
+    });
+  }
+}
+
+/** Validates the sums of `content` and returns the money fields to store. */
+export function priceDocument(
+  content: DocumentContent,
+  currency: string,
+  baseCurrency: string,
+) {
+  assertValidSubtotal(content);
+  const terms = {
+    currency,
+    taxPct: content.taxPct,
+    isTaxIncluded: content.isTaxIncluded,
+    discount: readAmount('discount', content.discount, currency),
+  };
+  const { total, taxTotal } = calculateTotals(content.lines, terms);
+  // A negative line at a higher tax rate can outweigh a positive subtotal.
+  if (total < 0) {
+    throw new ValidationError({
+      field: 'lines',
+      key: 'invoices.errors.negativeSubtotal',
+    });
+  }
+
+  const fxRateToBase = readExchangeRate(
+    content.fxRateToBase,
+    currency,
+    baseCurrency,
+  );
+  const toBase = (amount: number) =>
+    convertToBase({ amount, currency }, fxRateToBase, baseCurrency);
+  const baseTotal = toBase(total);
+  if (
+    !isWithinAmountLimit({ amount: total, currency }) ||
+    !isWithinAmountLimit({ amount: baseTotal, currency: baseCurrency })
+  ) {
+    throw new ValidationError(TOTAL_TOO_LARGE);
+  }
+  const baseTaxTotal = toBase(taxTotal);
+  return { ...terms, fxRateToBase, total, taxTotal, baseTotal, baseTaxTotal };
+}

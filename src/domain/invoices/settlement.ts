@@ -1,0 +1,134 @@
+import type { IsoDate, IsoDateTime } from '../dates/isoDate';
+import { type MinorUnits, prorateAmount, sumAmounts } from '../money/money';
+import type { Invoice, StoredInvoiceStatus } from './invoice';
+
+export type SettlementKind = 'payment' | 'creditNote' | 'writeOff';
+
+/** One reduction of an invoice's balance. */
+export interface Settlement {
+  id: string;
+  invoiceId: string;
+  kind: SettlementKind;
+  /** In the invoice's currency. A credit note above the balance is a refund. */
+  amount: MinorUnits;
+  date: IsoDate;
+  /** Null when the settlement books no money, tax or cost. */
+  transactionId: string | null;
+  creditNoteId: string | null;
+  createdAt: IsoDateTime;
+}
+
+/** Part of an invoice: money and tax in its currency, cost in the base currency. */
+export interface Share {
+  amount: MinorUnits;
+  tax: MinorUnits;
+  cost: MinorUnits;
+}
+
+/** Only a credit note states its own `tax` and `cost`. */
+export type SettlementStep = Share & { kind: SettlementKind };
+
+const ZERO_SHARE: Share = { amount: 0, tax: 0, cost: 0 };
+
+export function isZeroShare({ amount, tax, cost }: Share): boolean {
+  return amount === 0 && tax === 0 && cost === 0;
+}
+
+function subtractShare(whole: Share, part: Share): Share {
+  return {
+    amount: whole.amount - part.amount,
+    tax: whole.tax - part.tax,
+    cost: whole.cost - part.cost,
+  };
+}
+
+/**
+ * Splits the `unsettled` part of an invoice into what `step` books and what
+ * remains. The step that clears the balance takes the whole remainder, so the
+ * booked shares add up exactly. A negative booked amount is a refund.
+ */
+export function applySettlement(
+  unsettled: Share,
+  step: SettlementStep,
+): { booked: Share; remaining: Share } {
+  switch (step.kind) {
+    case 'payment': {
+      if (step.amount === unsettled.amount) {
+        return { booked: unsettled, remaining: ZERO_SHARE };
+      }
+      const booked = {
+        amount: step.amount,
+        tax: prorateAmount(unsettled.tax, step.amount, unsettled.amount),
+        cost: prorateAmount(unsettled.cost, step.amount, unsettled.amount),
+      };
+      return { booked, remaining: subtractShare(unsettled, booked) };
+    }
+    case 'creditNote': {
+      const remainder = subtractShare(unsettled, step);
+      return remainder.amount > 0
+        ? { booked: ZERO_SHARE, remaining: remainder }
+        : { booked: remainder, remaining: ZERO_SHARE };
+    }
+    case 'writeOff':
+      return {
+        booked: { ...ZERO_SHARE, cost: unsettled.cost },
+        remaining: ZERO_SHARE,
+      };
+  }
+}
+
+export function sumSettlements(
+  settlements: Pick<Settlement, 'kind' | 'amount'>[],
+  kind: SettlementKind,
+): MinorUnits {
+  return sumAmounts(
+    settlements
+      .filter(settlement => settlement.kind === kind)
+      .map(settlement => settlement.amount),
+  );
+}
+
+export function getSettledStatus(
+  total: MinorUnits,
+  settlements: Pick<Settlement, 'kind' | 'amount'>[],
+): StoredInvoiceStatus {
+  const settledAmount = sumAmounts(settlements.map(({ amount }) => amount));
+  if (settlements.length === 0 || settledAmount < total) {
+    return 'sent';
+  }
+  if (settlements.some(({ kind }) => kind === 'writeOff')) {
+    return 'writtenOff';
+  }
+  const isFullyCredited =
+    total > 0 && sumSettlements(settlements, 'creditNote') === total;
+  return isFullyCredited ? 'credited' : 'paid';
+}
+
+/** A credit note or a write-off was worked out from the lines, so they lock them. */
+export function canCorrect(
+  { status }: Pick<Invoice, 'status'>,
+  settlements: Pick<Settlement, 'kind'>[],
+): boolean {
+  return (
+    (status === 'sent' || status === 'paid') &&
+    settlements.every(({ kind }) => kind === 'payment')
+  );
+}
+
+export function canVoid(
+  { kind, status }: Pick<Invoice, 'kind' | 'status'>,
+  settlements: Pick<Settlement, 'kind'>[],
+): boolean {
+  return kind === 'invoice' && status === 'sent' && settlements.length === 0;
+}
+
+/** The amount of a later refund or write-off depends on the settlements before it. */
+export function canUndoSettlement(
+  id: string,
+  total: MinorUnits,
+  settlements: Pick<Settlement, 'id' | 'kind' | 'amount'>[],
+): boolean {
+  const hasRefund = sumAmounts(settlements.map(({ amount }) => amount)) > total;
+  const hasWriteOff = settlements.some(({ kind }) => kind === 'writeOff');
+  return settlements.at(-1)?.id === id || !(hasRefund || hasWriteOff);
+}

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+export const DASHBOARD_CARD_KEYS = [
+  'todayProfit',
+  'profitAndLoss',
+  'incomeVersusExpenses',
+  'overdueInvoices',
+  'lowStock',
+  'topProjects',
+  'topCategories',
+] as const;
+
+export type DashboardCardKey = (typeof DASHBOARD_CARD_KEYS)[number];
+
+const timeSchema = z.iso.time({ precision: -1 });
+
+const dashboardCardSchema = z.object({
+  key: z.enum(DASHBOARD_CARD_KEYS),
+  isVisible: z.boolean(),
+});
+
+/** A missing or invalid setting takes its default and leaves the others intact. */
+export const settingsSchema = z.object({
+  appearance: z.enum(APPEARANCES).catch('system'),
+  /** The business that new records go to. */
+  activeBusinessId: z.string().nullable().catch(null),
+  isShowingAllBusinesses: z.boolean().catch(false),
+  dailyReminderTime: timeSchema.nullable().catch(null),
+  weeklyCheckIn: z
+    .object({ weekday: z.int().min(1).max(7), time: timeSchema })
+    .nullable()
+    .catch(null),
+  invoiceReminderDays: z.array(z.int().min(1)).catch([1, 7, 14]),
+  /** In display order. */
+  dashboardCards: z
+    .array(dashboardCardSchema)
+    .catch(DASHBOARD_CARD_KEYS.map(key => ({ key, isVisible: true }))),
+  isAnalyticsEnabled: z.boolean().catch(true),
+  lastBackupAt: z.iso.datetime().nullable().catch(null),
+  /** The time of the oldest change that no backup holds. */
+  firstChangeSinceBackupAt: z.iso.datetime().nullable().catch(null),
+  /** The last rate used, keyed by `getRatePairKey`. */
+  exchangeRates: z.record(z.string(), z.string()).catch({}),
+});
+
+export type Settings = z.output<typeof settingsSchema>;
+
+export function getRatePairKey(currency: string, baseCurrency: string) {
+  return `${currency}/${baseCurrency}`;
+}

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { addMonths, type IsoDate } from '../dates/isoDate';
+import { ValidationError } from '../errors';
+import {
+  amountSchema,
+  exchangeRateSchema,
+  optionalAmountSchema,
+  readAmount,
+} from '../money/amountInput';
+import type { DecimalText } from '../money/decimal';
+import { attachmentsSchema } from '../storedFile';
+import {
+  allowNull,
+  createIntegerSchema,
+  currencySchema,
+  dateSchema,
+  idSchema,
+  notesSchema,
+  optionalIdSchema,
+} from '../validation';
+import { STORED_INCOME_STATUSES, TRANSACTION_TYPES } from './transaction';
+
+const MAX_SOLD_LINE_COUNT = 500;
+
+const soldItemSchema = z.object({
+  itemId: idSchema,
+  quantity: createIntegerSchema(1),
+});
+
+/** The fields shared by every input that records a sum of money. */
+export const moneyMovementSchema = z.object({
+  id: idSchema.optional(),
+  amount: amountSchema,
+  /** Defaults to the base currency. */
+  currency: currencySchema.optional(),
+  fxRateToBase: exchangeRateSchema,
+  taxAmount: optionalAmountSchema,
+  date: dateSchema,
+  contactId: optionalIdSchema,
+  notes: notesSchema,
+  attachments: attachmentsSchema,
+});
+
+export const transactionInputSchema = moneyMovementSchema.extend({
+  businessId: idSchema,
+  type: z.enum(TRANSACTION_TYPES),
+  isRefund: z.boolean().default(false),
+  categoryId: optionalIdSchema,
+  projectId: optionalIdSchema,
+  status: z.enum(STORED_INCOME_STATUSES).default('received'),
+  dueDate: allowNull(dateSchema),
+  isDeductible: z.boolean().default(false),
+  soldItems: z
+    .array(soldItemSchema)
+    .max(MAX_SOLD_LINE_COUNT, 'common.errors.tooMany')
+    .default([]),
+});
+
+export type TransactionInput = z.input<typeof transactionInputSchema>;
+
+export const receiptInputSchema = z.object({
+  id: idSchema,
+  date: dateSchema,
+  fxRateToBase: exchangeRateSchema,
+});
+
+export type ReceiptInput = z.input<typeof receiptInputSchema>;
+
+/** What stays editable on a transaction whose amount belongs to an invoice. */
+export const invoiceTransactionInputSchema = receiptInputSchema.extend({
+  categoryId: optionalIdSchema,
+  notes: notesSchema,
+  attachments: attachmentsSchema,
+});
+
+export function assertDateWithinOneYear(
+  date: IsoDate,
+  today: IsoDate,
+  field = 'date',
+) {
+  if (date > addMonths(today, 12)) {
+    throw new ValidationError({ field, key: 'common.errors.dateTooFar' });
+  }
+}
+
+export function readAmountAndTax(
+  input: { amount: DecimalText; taxAmount: DecimalText | null },
+  currency: string,
+) {
+  const amount = readAmount('amount', input.amount, currency);
+  const taxAmount = readAmount('taxAmount', input.taxAmount, currency);
+  if (taxAmount > amount) {
+    throw new ValidationError({
+      field: 'taxAmount',
+      key: 'money.errors.taxAboveAmount',
+    });
+  }
+  return { amount, taxAmount };
+}
