@@ -1,8 +1,6 @@
-/**
- * A path relative to the app sandbox, because the absolute iOS container path
- * changes between updates. `data/` is durable; the OS may clear `cache/`.
- */
-export type FilePath = `data/${string}` | `cache/${string}`;
+import type { FilePath } from '../../domain/storedFile';
+
+export type { FilePath };
 
 export type FileEncoding = 'utf8' | 'base64';
 

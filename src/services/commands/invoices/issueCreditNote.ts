@@ -1,0 +1,124 @@
+import sumBy from 'lodash/sumBy';
+import { UserError, ValidationError } from '../../../domain/errors';
+import { createId } from '../../../domain/ids';
+import type { Invoice, InvoiceLine } from '../../../domain/invoices/invoice';
+import { creditNoteInputSchema } from '../../../domain/invoices/invoiceInput';
+import { priceDocument } from '../../../domain/invoices/pricing';
+import { sumSettlements } from '../../../domain/invoices/settlement';
+import { assertDateWithinOneYear } from '../../../domain/transactions/transactionInput';
+import { getBusiness } from '../../storage/repositories/businesses';
+import {
+  findInvoice,
+  replaceInvoiceLines,
+  upsertInvoice,
+} from '../../storage/repositories/invoices';
+import { listSettlements } from '../../storage/repositories/settlements';
+import { listInvoiceMovements } from '../../storage/repositories/stockMovements';
+import { type CommandContext, defineCommand } from '../defineCommand';
+import { planSale, type SoldLine, storeSale } from '../stock/sales';
+import {
+  DRAFT_FIELDS,
+  getDocumentInStatus,
+  recordEvent,
+  takeDocumentNumber,
+  toSoldLines,
+} from './documentSteps';
+import { addSettlement } from './payments';
+
+/** Goods come back at the cost they were sold with, and no more than were sold. */
+async function resolveReturnedLines(
+  { db }: CommandContext,
+  invoiceId: string,
+  lines: InvoiceLine[],
+): Promise<SoldLine[]> {
+  const movements = await listInvoiceMovements(db, invoiceId);
+  const returnedLines = toSoldLines(lines);
+  return returnedLines.map(line => {
+    const isSameItem = ({ itemId }: SoldLine) => itemId === line.itemId;
+    const changes = [...movements, ...returnedLines].filter(isSameItem);
+    if (sumBy(changes, change => change.quantity) > 0) {
+      throw new ValidationError({
+        field: 'lines',
+        key: 'invoices.errors.returnAboveSold',
+      });
+    }
+    return { ...line, unitCost: movements.find(isSameItem)?.unitCost };
+  });
+}
+
+async function assertCreditableAmount(
+  { db }: CommandContext,
+  invoice: Invoice,
+  amount: number,
+) {
+  const settlements = await listSettlements(db, invoice.id);
+  const uncredited = invoice.total - sumSettlements(settlements, 'creditNote');
+  if (amount === 0 || amount > uncredited) {
+    throw new ValidationError({
+      field: 'lines',
+      key: 'invoices.errors.creditOutOfRange',
+    });
+  }
+}
+
+/** Lowers the invoice's balance. Whatever exceeds the balance is refunded. */
+export const issueCreditNote = defineCommand(
+  creditNoteInputSchema,
+  async (context, { id = createId(), ...input }) => {
+    const { db } = context;
+    const { invoiceId, issueDate: date, lines } = input;
+    assertDateWithinOneYear(date, context.today, 'issueDate');
+    if (await findInvoice(db, id)) {
+      throw new UserError('invoices.errors.wrongStatus');
+    }
+    const invoice = await getDocumentInStatus(context, invoiceId, {
+      invoice: ['sent', 'paid'],
+    });
+    const business = await getBusiness(db, invoice.businessId);
+    const pricing = priceDocument(
+      input,
+      invoice.currency,
+      business.baseCurrency,
+    );
+    await assertCreditableAmount(context, invoice, pricing.total);
+
+    const stockReturn = await planSale(context, {
+      owner: { column: 'invoiceId', id },
+      kind: 'return',
+      lines: input.isStockReturned
+        ? await resolveReturnedLines(context, invoiceId, lines)
+        : [],
+      businessId: business.id,
+      baseCurrency: business.baseCurrency,
+      date,
+    });
+    const creditNote: Invoice = {
+      ...invoice,
+      ...DRAFT_FIELDS,
+      ...pricing,
+      id,
+      kind: 'creditNote',
+      status: 'issued',
+      number: await takeDocumentNumber(context, business, 'creditNote'),
+      parentId: invoiceId,
+      parties: invoice.parties,
+      logoFileId: invoice.logoFileId,
+      soldItemsCost: stockReturn.cost,
+      issueDate: date,
+      dueDate: date,
+      notes: input.notes,
+      createdAt: context.now,
+    };
+    await upsertInvoice(db, creditNote);
+    await replaceInvoiceLines(db, id, lines);
+    await storeSale(context, stockReturn);
+    await recordEvent(context, id, 'created');
+    await addSettlement(context, invoice, {
+      kind: 'creditNote',
+      creditNoteId: id,
+      amount: creditNote.total,
+      date,
+    });
+    return creditNote;
+  },
+);

@@ -1,0 +1,149 @@
+import max from 'lodash/max';
+import type { Invoice } from '../../../domain/invoices/invoice';
+import {
+  applySettlement,
+  getSettledStatus,
+  isZeroShare,
+  type Settlement,
+  type Share,
+} from '../../../domain/invoices/settlement';
+import { convertToBase } from '../../../domain/money/money';
+import type { Transaction } from '../../../domain/transactions/transaction';
+import { getBusiness } from '../../storage/repositories/businesses';
+import {
+  listChildDocuments,
+  upsertInvoice,
+} from '../../storage/repositories/invoices';
+import {
+  listSettlements,
+  upsertSettlement,
+} from '../../storage/repositories/settlements';
+import {
+  listOwnedTransactions,
+  removeTransaction,
+} from '../../storage/repositories/transactions';
+import { ensureSystemCategory } from '../categories';
+import type { CommandContext } from '../defineCommand';
+import {
+  storeTransaction,
+  toCategoryFields,
+} from '../transactions/storeTransaction';
+
+interface Ledger {
+  invoice: Invoice;
+  baseCurrency: string;
+  transactions: Transaction[];
+}
+
+/** A refund or write-off goes to the category that the invoice's income went to. */
+async function getIncomeCategoryFields(
+  context: CommandContext,
+  { invoice, transactions }: Ledger,
+) {
+  const payment = transactions
+    .filter(({ source }) => source === 'invoicePayment')
+    .at(-1);
+  if (payment) {
+    return { categoryId: payment.categoryId, treatment: payment.treatment };
+  }
+  return toCategoryFields(
+    await ensureSystemCategory(context, invoice.businessId, 'sales'),
+  );
+}
+
+/** Creates, updates or removes the settlement's transaction so that it holds `share`. */
+async function bookShare(
+  context: CommandContext,
+  ledger: Ledger,
+  settlement: Settlement,
+  share: Share,
+  fxRateToBase: string,
+) {
+  const { invoice, baseCurrency, transactions } = ledger;
+  const existing = transactions.find(
+    ({ id }) => id === settlement.transactionId,
+  );
+  if (isZeroShare(share)) {
+    if (existing) {
+      await upsertSettlement(context.db, {
+        ...settlement,
+        transactionId: null,
+      });
+      await removeTransaction(context.db, existing.id);
+    }
+    return;
+  }
+
+  const isRefund = share.amount < 0;
+  const transaction = await storeTransaction(context, baseCurrency, {
+    ...(await getIncomeCategoryFields(context, ledger)),
+    type: 'income',
+    source: settlement.kind === 'payment' ? 'invoicePayment' : settlement.kind,
+    businessId: invoice.businessId,
+    invoiceId: invoice.id,
+    currency: invoice.currency,
+    date: settlement.date,
+    fxRateToBase,
+    ...existing,
+    contactId: invoice.contactId,
+    projectId: invoice.projectId,
+    isRefund,
+    amount: Math.abs(share.amount),
+    taxAmount: isRefund ? 0 - share.tax : share.tax,
+    soldItemsCost: share.cost,
+  });
+  if (!existing) {
+    const transactionId = transaction.id;
+    await upsertSettlement(context.db, { ...settlement, transactionId });
+  }
+}
+
+/**
+ * Replays the settlements of a sent invoice and stores all that follows from
+ * them: each transaction's tax and cost, any refund, the balance and the status.
+ */
+export async function reconcileInvoice(
+  context: CommandContext,
+  invoice: Invoice,
+): Promise<Invoice> {
+  const { db } = context;
+  const { baseCurrency } = await getBusiness(db, invoice.businessId);
+  const settlements = await listSettlements(db, invoice.id);
+  const creditNotes = await listChildDocuments(db, invoice.id);
+  const transactions = await listOwnedTransactions(db, 'invoiceId', invoice);
+  const ledger = { invoice, baseCurrency, transactions };
+
+  let unsettled: Share = {
+    amount: invoice.total,
+    tax: invoice.taxTotal,
+    cost: invoice.soldItemsCost,
+  };
+  for (const settlement of settlements) {
+    const creditNote = creditNotes.find(
+      ({ id }) => id === settlement.creditNoteId,
+    );
+    const { booked, remaining } = applySettlement(unsettled, {
+      kind: settlement.kind,
+      amount: settlement.amount,
+      tax: creditNote?.taxTotal ?? 0,
+      cost: Math.abs(creditNote?.soldItemsCost ?? 0),
+    });
+    const { fxRateToBase } = creditNote ?? invoice;
+    await bookShare(context, ledger, settlement, booked, fxRateToBase);
+    unsettled = remaining;
+  }
+
+  const status = getSettledStatus(invoice.total, settlements);
+  const payments = settlements.filter(({ kind }) => kind === 'payment');
+  const lastPaymentDate = max(payments.map(({ date }) => date)) ?? null;
+  const balance = { amount: unsettled.amount, currency: invoice.currency };
+  const reconciled: Invoice = {
+    ...invoice,
+    status,
+    balance: balance.amount,
+    baseBalance: convertToBase(balance, invoice.fxRateToBase, baseCurrency),
+    paidDate: status === 'paid' ? lastPaymentDate : null,
+  };
+  await upsertInvoice(db, reconciled);
+  return reconciled;
+}

@@ -1,0 +1,50 @@
+import {
+  assertDateWithinOneYear,
+  invoiceTransactionInputSchema,
+} from '../../../domain/transactions/transactionInput';
+import { getBusiness } from '../../storage/repositories/businesses';
+import { getInvoice } from '../../storage/repositories/invoices';
+import {
+  getSettlement,
+  upsertSettlement,
+} from '../../storage/repositories/settlements';
+import { getTransaction } from '../../storage/repositories/transactions';
+import { getAssignableCategory } from '../categories';
+import { defineCommand } from '../defineCommand';
+import { rememberRate } from '../rememberRate';
+import { replaceAttachments } from '../storeFiles';
+import {
+  storeTransaction,
+  toCategoryFields,
+} from '../transactions/storeTransaction';
+import { reconcileInvoice } from './reconcileInvoice';
+
+/** Edits an invoice's payment, refund or write-off, except for its amount. */
+export const updateInvoiceTransaction = defineCommand(
+  invoiceTransactionInputSchema,
+  async (
+    context,
+    { id, date, fxRateToBase, categoryId, notes, attachments },
+  ) => {
+    const { db } = context;
+    assertDateWithinOneYear(date, context.today);
+    const settlement = await getSettlement(db, 'transactionId', id);
+    const existing = await getTransaction(db, id);
+    const { baseCurrency } = await getBusiness(db, existing.businessId);
+    const category =
+      categoryId &&
+      (await getAssignableCategory(context, categoryId, existing));
+
+    const transaction = await storeTransaction(context, baseCurrency, {
+      ...existing,
+      ...(category && toCategoryFields(category)),
+      date,
+      fxRateToBase,
+      notes,
+    });
+    await replaceAttachments(context, id, attachments);
+    await upsertSettlement(db, { ...settlement, date });
+    await reconcileInvoice(context, await getInvoice(db, settlement.invoiceId));
+    await rememberRate(context, baseCurrency, transaction, existing);
+  },
+);

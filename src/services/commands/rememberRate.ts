@@ -1,0 +1,21 @@
+import { getRatePairKey } from '../../domain/settings';
+import type { Transaction } from '../../domain/transactions/transaction';
+import type { CommandContext } from './defineCommand';
+
+type Conversion = Pick<Transaction, 'currency' | 'fxRateToBase'>;
+
+/** Saving an old record with its `previous` rate does not bring that rate back. */
+export async function rememberRate(
+  { settings }: CommandContext,
+  baseCurrency: string,
+  { currency, fxRateToBase }: Conversion,
+  previous?: Conversion,
+) {
+  if (currency === baseCurrency || fxRateToBase === previous?.fxRateToBase) {
+    return;
+  }
+  const pairKey = getRatePairKey(currency, baseCurrency);
+  await settings.updateSettings(({ exchangeRates }) => ({
+    exchangeRates: { ...exchangeRates, [pairKey]: fxRateToBase },
+  }));
+}

@@ -1,0 +1,18 @@
+import { setNumberLocale } from '../i18n/i18n';
+import type { DeviceServices } from './device/deviceServices';
+import { openDatabase } from './storage/openDatabase';
+import type { Database } from './storage/schema';
+import { loadSettingsStore, type SettingsStore } from './storage/settingsStore';
+
+/** The device services together with the opened books. */
+export interface Services extends DeviceServices {
+  db: Database;
+  settings: SettingsStore;
+}
+
+export async function openServices(device: DeviceServices): Promise<Services> {
+  setNumberLocale(device.locale.languageTag);
+  const settings = await loadSettingsStore(device.keyValues);
+  const db = await openDatabase(device.databases);
+  return { ...device, db, settings };
+}

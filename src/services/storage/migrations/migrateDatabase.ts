@@ -1,0 +1,28 @@
+import { sql } from 'kysely';
+import type { Database } from '../schema';
+import { type Migration, MIGRATIONS } from './migrations';
+
+export async function readSchemaVersion(db: Database): Promise<number> {
+  const { rows } = await sql<{
+    user_version: number;
+  }>`PRAGMA user_version`.execute(db);
+  return rows[0]?.user_version ?? 0;
+}
+
+/** Each migration commits together with its version, so a crash repeats it whole. */
+export async function migrateDatabase(
+  db: Database,
+  fromVersion: number,
+  migrations: readonly Migration[] = MIGRATIONS,
+) {
+  let version = fromVersion;
+  for (const statements of migrations.slice(fromVersion)) {
+    version += 1;
+    await db.transaction().execute(async transaction => {
+      for (const statement of statements) {
+        await sql.raw(statement).execute(transaction);
+      }
+      await sql`PRAGMA user_version = ${sql.lit(version)}`.execute(transaction);
+    });
+  }
+}

@@ -1,0 +1,74 @@
+import type { Business } from '../../../domain/business';
+import type { Database } from '../schema';
+import { createNotFoundError, omitKeyColumns } from '../sqlHelpers';
+
+export function listBusinesses(db: Database): Promise<Business[]> {
+  return db.selectFrom('businesses').selectAll().orderBy('id').execute();
+}
+
+function selectBusiness(db: Database, id: string) {
+  return db.selectFrom('businesses').selectAll().where('id', '=', id);
+}
+
+export function findBusiness(db: Database, id: string) {
+  return selectBusiness(db, id).executeTakeFirst();
+}
+
+export function getBusiness(db: Database, id: string): Promise<Business> {
+  return selectBusiness(db, id).executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export async function upsertBusiness(db: Database, business: Business) {
+  await db
+    .insertInto('businesses')
+    .values(business)
+    .onConflict(conflict =>
+      conflict.column('id').doUpdateSet(omitKeyColumns(business)),
+    )
+    .execute();
+}
+
+export async function updateBusiness(
+  db: Database,
+  id: string,
+  changes: Partial<Business>,
+) {
+  await db
+    .updateTable('businesses')
+    .set(changes)
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Foreign keys cascade to every record of the business. */
+export async function removeBusiness(db: Database, id: string) {
+  await db.deleteFrom('businesses').where('id', '=', id).execute();
+}
+
+const COUNTED_TABLES = [
+  'transactions',
+  'invoices',
+  'projects',
+  'items',
+  'contacts',
+  'recurrences',
+] as const;
+
+export type RecordCounts = Record<(typeof COUNTED_TABLES)[number], number>;
+
+export function countBusinessRecords(
+  db: Database,
+  businessId: string,
+): Promise<RecordCounts> {
+  const counts = COUNTED_TABLES.map(table =>
+    db
+      .selectFrom(table)
+      .select(db.fn.countAll().as('count'))
+      .where('businessId', '=', businessId)
+      .as(table),
+  );
+  return db
+    .selectNoFrom(counts)
+    .$castTo<RecordCounts>()
+    .executeTakeFirstOrThrow();
+}

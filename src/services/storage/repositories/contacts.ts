@@ -1,0 +1,42 @@
+import type { Contact } from '../../../domain/contact';
+import { foldText } from '../../../domain/text';
+import type { Database } from '../schema';
+import { createNotFoundError, omitKeyColumns } from '../sqlHelpers';
+
+function selectContacts(db: Database) {
+  return db
+    .selectFrom('contacts')
+    .select(['id', 'businessId', 'kind', 'name'])
+    .select(['email', 'phone', 'address', 'taxId']);
+}
+
+export function listContacts(
+  db: Database,
+  businessIds: string[],
+): Promise<Contact[]> {
+  return selectContacts(db)
+    .where('businessId', 'in', businessIds)
+    .orderBy('searchText')
+    .execute();
+}
+
+export function getContact(db: Database, id: string): Promise<Contact> {
+  return selectContacts(db)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export async function upsertContact(db: Database, contact: Contact) {
+  const row = { ...contact, searchText: foldText(contact.name) };
+  await db
+    .insertInto('contacts')
+    .values(row)
+    .onConflict(conflict =>
+      conflict.column('id').doUpdateSet(omitKeyColumns(row)),
+    )
+    .execute();
+}
+
+export async function removeContact(db: Database, id: string) {
+  await db.deleteFrom('contacts').where('id', '=', id).execute();
+}

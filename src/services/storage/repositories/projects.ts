@@ -1,0 +1,51 @@
+import type { Milestone, Project } from '../../../domain/project';
+import type { Database } from '../schema';
+import { createNotFoundError, omitKeyColumns } from '../sqlHelpers';
+
+export function listProjects(
+  db: Database,
+  businessIds: string[],
+): Promise<Project[]> {
+  return db
+    .selectFrom('projects')
+    .selectAll()
+    .where('businessId', 'in', businessIds)
+    .orderBy('name', order => order.collate('nocase'))
+    .execute();
+}
+
+export function getProject(db: Database, id: string): Promise<Project> {
+  return db
+    .selectFrom('projects')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export async function upsertProject(db: Database, project: Project) {
+  await db
+    .insertInto('projects')
+    .values(project)
+    .onConflict(conflict =>
+      conflict.column('id').doUpdateSet(omitKeyColumns(project)),
+    )
+    .execute();
+}
+
+export async function removeProject(db: Database, id: string) {
+  await db.deleteFrom('projects').where('id', '=', id).execute();
+}
+
+export async function upsertMilestone(db: Database, milestone: Milestone) {
+  await db
+    .insertInto('milestones')
+    .values(milestone)
+    .onConflict(conflict =>
+      conflict.column('id').doUpdateSet(omitKeyColumns(milestone)),
+    )
+    .execute();
+}
+
+export async function removeMilestone(db: Database, id: string) {
+  await db.deleteFrom('milestones').where('id', '=', id).execute();
+}

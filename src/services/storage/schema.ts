@@ -1,0 +1,59 @@
+import type { Generated, GeneratedAlways, Kysely } from 'kysely';
+import type { Business } from '../../domain/business';
+import type { Category } from '../../domain/category';
+import type { Contact } from '../../domain/contact';
+import type { FigureName } from '../../domain/figures';
+import type {
+  Invoice,
+  InvoiceEvent,
+  InvoiceLine,
+} from '../../domain/invoices/invoice';
+import type { Settlement } from '../../domain/invoices/settlement';
+import type { Milestone, Project } from '../../domain/project';
+import type { Item, StockMovement } from '../../domain/stock/item';
+import type { StoredFile } from '../../domain/storedFile';
+import type { Transaction } from '../../domain/transactions/transaction';
+import type { ImportTables } from './importTables';
+import type { RecurrenceTables } from './recurrenceTables';
+
+/** `searchText` holds `foldText` of the searchable fields. */
+interface Searchable {
+  searchText: string;
+}
+
+/** `sequence` is the order in which rows were recorded. */
+interface Sequenced {
+  sequence: Generated<number>;
+}
+
+export type FigureColumn = FigureName | 'netAmount';
+
+type ItemTable = Omit<Item, 'quantity' | 'isLowAlertSent' | 'isLowStock'> & {
+  quantity: GeneratedAlways<number>;
+  isLowStock: GeneratedAlways<boolean>;
+  isLowAlertSent: Generated<boolean>;
+};
+
+export interface Tables extends RecurrenceTables, ImportTables {
+  businesses: Business;
+  contacts: Contact & Searchable;
+  categories: Category & Searchable;
+  projects: Project;
+  milestones: Milestone;
+  items: ItemTable & Searchable;
+  stockMovements: StockMovement & Sequenced;
+  invoices: Omit<Invoice, 'parties'> & { parties: string | null } & Searchable;
+  invoiceLines: InvoiceLine & { invoiceId: string; position: number };
+  invoiceEvents: InvoiceEvent;
+  settlements: Settlement & Sequenced;
+  transactions: Transaction &
+    Searchable &
+    Sequenced &
+    Record<FigureColumn, GeneratedAlways<number>>;
+  storedFiles: StoredFile;
+  dailyTotals: Pick<Transaction, 'businessId' | 'date' | 'type'> &
+    Record<FigureColumn | 'transactionCount', number>;
+}
+
+/** The database, or an open transaction on it. */
+export type Database = Kysely<Tables>;
