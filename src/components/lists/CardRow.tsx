@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { radii, shadows, spacing } from '../../theme/scales';
+import { getColor, type ThemeColor } from '../../theme/theme';
+import { Row } from '../layout/Row';
+import type { IconName } from '../ui/Icon';
+import { IconCircle } from '../ui/IconCircle';
+import { OptionalTouchable } from '../ui/OptionalTouchable';
+import { Text } from '../ui/Text';
+
+// Below this width for the title, a long value moves to its own line.
+const MIN_TITLE_WIDTH = 96;
+
+interface CardRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconColor?: ThemeColor;
+  /** Shown under the subtitle. */
+  badges?: ReactNode;
+  value?: string;
+  valueColor?: ThemeColor;
+  /** Shown under the value. */
+  valueDetail?: ReactNode;
+  /** Controls beside the row, outside its touch area. */
+  actions?: ReactNode;
+  onPress?: () => void;
+}
+
+export function CardRow({
+  title,
+  subtitle,
+  icon,
+  iconColor,
+  badges,
+  value,
+  valueColor,
+  valueDetail,
+  actions,
+  onPress,
+}: CardRowProps) {
+  return (
+    <Surface style={shadows.card}>
+      <Body onPress={onPress}>
+        {icon && <IconCircle icon={icon} color={iconColor} />}
+        <Texts>
+          <Titles>
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {title}
+            </Text>
+            {Boolean(subtitle) && (
+              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+            {badges && (
+              <Row gap="xs" canWrap>
+                {badges}
+              </Row>
+            )}
+          </Titles>
+          <Values>
+            {value !== undefined && (
+              <Text variant="bodyStrong" color={valueColor} align="right">
+                {value}
+              </Text>
+            )}
+            {valueDetail}
+          </Values>
+        </Texts>
+      </Body>
+      {actions && <Actions gap="xs">{actions}</Actions>}
+    </Surface>
+  );
+}
+
+const Surface = styled.View`
+  flex-direction: row;
+  margin-bottom: ${spacing.sm}px;
+  border-radius: ${radii.control}px;
+  background-color: ${getColor('card')};
+`;
+
+const Body = styled(OptionalTouchable)`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: ${spacing.md}px;
+  padding: ${spacing.md}px;
+`;
+
+const Texts = styled.View`
+  flex: 1;
+  flex-direction: row;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: flex-end;
+  column-gap: ${spacing.sm}px;
+`;
+
+const Titles = styled.View`
+  flex-grow: 1;
+  flex-shrink: 1;
+  flex-basis: ${MIN_TITLE_WIDTH}px;
+  gap: ${spacing.xs / 2}px;
+`;
+
+const Values = styled.View`
+  max-width: 100%;
+  align-items: flex-end;
+  gap: ${spacing.xs / 2}px;
+`;
+
+const Actions = styled(Row)`
+  padding-right: ${spacing.sm}px;
+`;

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import type { Item } from '../../domain/stock/item';
+import { useItems } from '../../state/lookups';
+import { useBusiness } from '../../state/scope';
+import { useFormatters } from '../../state/services';
+import { joinDetails } from '../lists/joinDetails';
+import { PickerSheet } from './PickerSheet';
+import type { DisclosureProps } from './SheetSurface';
+
+interface ItemPickerSheetProps extends DisclosureProps {
+  businessId: string;
+  isPhysicalOnly?: boolean;
+  onSelect: (item: Item) => void;
+}
+
+export function ItemPickerSheet({
+  businessId,
+  isPhysicalOnly = false,
+  onSelect,
+  ...sheetProps
+}: ItemPickerSheetProps) {
+  const { t } = useTranslation();
+  const { formatNumber, formatUnitPrice } = useFormatters();
+  const { baseCurrency } = useBusiness(businessId);
+  const { data: items = [] } = useItems([businessId], sheetProps.isOpen);
+
+  const options = items
+    .filter(
+      item => !item.isArchived && (!isPhysicalOnly || item.kind === 'physical'),
+    )
+    .map(item => ({
+      value: item.id,
+      label: item.name,
+      description: joinDetails([
+        item.sku,
+        formatUnitPrice(item.salePrice, baseCurrency),
+        item.kind === 'digital'
+          ? t('common.items.digital')
+          : t('common.items.inStock', {
+              quantity: formatNumber(item.quantity),
+            }),
+      ]),
+    }));
+
+  function handleSelect(id: string) {
+    const item = items.find(candidate => candidate.id === id);
+    if (item) {
+      onSelect(item);
+    }
+  }
+
+  return (
+    <PickerSheet
+      title={t('common.items.choose')}
+      options={options}
+      onSelect={handleSelect}
+      {...sheetProps}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { foldText, matchesSearch } from '../../domain/text';
+import { sizes, spacing } from '../../theme/scales';
+import { Column } from '../layout/Column';
+import { MenuRow } from '../lists/MenuRow';
+import type { Option } from '../ui/option';
+import { SearchBox } from '../ui/SearchBox';
+import { Text } from '../ui/Text';
+import { SheetHeader } from './SheetHeader';
+
+export interface CreateOptionAction {
+  label: string;
+  /** `name` is what was typed in the search box, and may be empty. */
+  onPress: (name: string) => void;
+}
+
+interface SearchableOptionsProps<Value> {
+  title: string;
+  options: readonly Option<Value>[];
+  renderOption: (option: Option<Value>) => ReactElement;
+  createAction?: CreateOptionAction;
+  onClose: () => void;
+}
+
+export function SearchableOptions<Value>({
+  title,
+  options,
+  renderOption,
+  createAction,
+  onClose,
+}: SearchableOptionsProps<Value>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [search, setSearch] = useState('');
+  const name = search.trim();
+  const matches = options.filter(({ label, description = '' }) =>
+    matchesSearch(`${label} ${description}`, name),
+  );
+  const hasExactMatch = matches.some(
+    ({ label }) => foldText(label) === foldText(name),
+  );
+
+  const createRow = createAction && !hasExactMatch && (
+    <MenuRow
+      icon="plus"
+      label={name ? t('common.addNamed', { name }) : createAction.label}
+      onPress={() => {
+        onClose();
+        createAction.onPress(name);
+      }}
+    />
+  );
+  const emptyMessage = !createAction && (
+    <Text color="textSecondary">
+      {t(name ? 'common.noMatches' : 'common.nothingToChoose')}
+    </Text>
+  );
+
+  return (
+    <>
+      <Header gap="sm">
+        <SheetHeader title={title} onClose={onClose} />
+        <SearchBox
+          label={t('common.search')}
+          value={search}
+          onChange={setSearch}
+        />
+      </Header>
+      <BottomSheetFlatList<Option<Value>>
+        data={matches}
+        keyExtractor={option => String(option.value)}
+        renderItem={({ item }) => renderOption(item)}
+        ListFooterComponent={name ? createRow || null : null}
+        ListHeaderComponent={name ? null : createRow || null}
+        ListEmptyComponent={emptyMessage || null}
+        initialNumToRender={14}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: sizes.gutter,
+          paddingBottom: sizes.gutter + insets.bottom,
+        }}
+      />
+    </>
+  );
+}
+
+const Header = styled(Column)`
+  padding: ${sizes.gutter}px ${sizes.gutter}px ${spacing.sm}px;
+`;

@@ -1,0 +1,91 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, useEffect, useId, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { useRequiredContext } from '../../state/useRequiredContext';
+import { spacing } from '../../theme/scales';
+import { SheetBackdrop } from './SheetBackdrop';
+import { SheetBackground } from './SheetBackground';
+import { IsInSheetContext, SheetStackContext } from './sheetContexts';
+import { useBackButton } from './useBackButton';
+
+export const SHEET_ANIMATION = { duration: 220 };
+const TALL_SNAP_POINTS = ['100%'];
+
+export interface DisclosureProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export interface SheetSurfaceProps extends DisclosureProps, PropsWithChildren {
+  title: string;
+  /** Full height, for a long list. Otherwise the sheet fits its content. */
+  isTall?: boolean;
+}
+
+export function SheetSurface({
+  title,
+  isOpen,
+  onClose,
+  isTall = false,
+  children,
+}: SheetSurfaceProps) {
+  const id = useId();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
+  const { topSheetId, registerSheet } = useRequiredContext(
+    SheetStackContext,
+    'SheetStackContext',
+  );
+  const isTopSheet = topSheetId === id;
+  useBackButton(isTopSheet, onClose);
+
+  useEffect(() => {
+    if (isOpen) {
+      return registerSheet(id);
+    }
+    sheetRef.current?.forceClose();
+  }, [id, isOpen, registerSheet]);
+
+  return (
+    <Overlay
+      $isOpen={isOpen}
+      aria-hidden={!isTopSheet}
+      style={StyleSheet.absoluteFill}
+    >
+      <SheetBackdrop animatedIndex={animatedIndex} onPress={onClose} />
+      <BottomSheet
+        ref={sheetRef}
+        // By default the sheet is one accessible element that hides its controls.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={SHEET_ANIMATION}
+        topInset={insets.top + spacing.xxxl}
+        snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+        enableDynamicSizing={!isTall}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        backgroundComponent={SheetBackground}
+        handleComponent={null}
+        onClose={isOpen ? onClose : undefined}
+      >
+        <Content role="dialog" aria-label={title}>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </Content>
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+const Overlay = styled.View<{ $isOpen: boolean }>`
+  pointer-events: ${({ $isOpen }) => ($isOpen ? 'auto' : 'none')};
+`;
+
+const Content = styled.View`
+  flex: 1;
+`;

@@ -1,0 +1,62 @@
+import styled from 'styled-components/native';
+import { sizes, spacing } from '../../theme/scales';
+import type { LabeledFigure } from './FigureStrip';
+import { Icon } from './Icon';
+import { OptionalTouchable } from './OptionalTouchable';
+import { Text } from './Text';
+
+interface ValueRowProps extends LabeledFigure {
+  isTotal?: boolean;
+}
+
+/** A label with its value at the end of the line, or below it when both are long. */
+export function ValueRow({
+  label,
+  value,
+  color,
+  onPress,
+  isTotal = false,
+}: ValueRowProps) {
+  return (
+    <Container
+      $isPressable={onPress !== undefined}
+      groupLabel={`${label} ${value}`}
+      onPress={onPress}
+    >
+      <Texts>
+        <Text
+          variant={isTotal ? 'heading' : 'body'}
+          color={isTotal ? 'text' : 'textSecondary'}
+        >
+          {label}
+        </Text>
+        <Value
+          variant={isTotal ? 'heading' : 'bodyStrong'}
+          color={color}
+          align="right"
+        >
+          {value}
+        </Value>
+      </Texts>
+      {onPress && <Icon name="chevron-right" size={20} color="textMuted" />}
+    </Container>
+  );
+}
+
+const Container = styled(OptionalTouchable)<{ $isPressable: boolean }>`
+  min-height: ${({ $isPressable }) => ($isPressable ? sizes.touchTarget : 0)}px;
+  flex-direction: row;
+  align-items: center;
+  gap: ${spacing.xs}px;
+`;
+
+const Texts = styled.View`
+  flex: 1;
+  flex-direction: row;
+  flex-wrap: wrap;
+  column-gap: ${spacing.md}px;
+`;
+
+const Value = styled(Text)`
+  flex-grow: 1;
+`;

@@ -1,0 +1,4 @@
+import { saveCategory } from '../services/commands/categories';
+import { useCommand } from './useCommand';
+
+export const useSaveCategory = () => useCommand(saveCategory);

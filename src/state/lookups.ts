@@ -1,0 +1,71 @@
+import { isAssignableCategory } from '../domain/category';
+import type { TransactionType } from '../domain/transactions/transaction';
+import { listCategories } from '../services/storage/repositories/categories';
+import { listContacts } from '../services/storage/repositories/contacts';
+import {
+  hasItems,
+  listItems,
+  listItemsById,
+} from '../services/storage/repositories/items';
+import {
+  countLinks,
+  type LinkColumn,
+  type LinkTarget,
+} from '../services/storage/repositories/links';
+import { listProjects } from '../services/storage/repositories/projects';
+import { useBooksQuery } from './useBooksQuery';
+
+// The records that forms in every area choose from.
+
+export function useCategories(businessIds: string[]) {
+  return useBooksQuery(['categories', businessIds], ({ db }) =>
+    listCategories(db, businessIds),
+  );
+}
+
+export function useAssignableCategories(
+  businessId: string,
+  type: TransactionType,
+) {
+  const { data: categories = [] } = useCategories([businessId]);
+  return categories.filter(category =>
+    isAssignableCategory(category, { businessId, type }),
+  );
+}
+
+export function useContacts(businessIds: string[]) {
+  return useBooksQuery(['contacts', businessIds], ({ db }) =>
+    listContacts(db, businessIds),
+  );
+}
+
+export function useProjects(businessIds: string[]) {
+  return useBooksQuery(['projects', businessIds], ({ db }) =>
+    listProjects(db, businessIds),
+  );
+}
+
+export function useItems(businessIds: string[], isEnabled = true) {
+  return useBooksQuery(
+    ['items', businessIds],
+    ({ db }) => listItems(db, businessIds),
+    isEnabled,
+  );
+}
+
+export function useItemsById(ids: string[]) {
+  return useBooksQuery(['itemsById', ids], ({ db }) => listItemsById(db, ids));
+}
+
+export function useHasItems(businessId: string): boolean {
+  const query = useBooksQuery(['hasItems', businessId], ({ db }) =>
+    hasItems(db, businessId),
+  );
+  return query.data ?? false;
+}
+
+export function useLinkCount(column: LinkColumn, target: LinkTarget) {
+  return useBooksQuery(['linkCount', column, target.id], ({ db }) =>
+    countLinks(db, column, target),
+  );
+}
