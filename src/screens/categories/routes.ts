@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../screenRegistry';
+
+export type CategoryRoutes = {
+  Categories: undefined;
+};
+
+export const categoryScreens: ScreenRegistry<CategoryRoutes> = {};

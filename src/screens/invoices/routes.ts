@@ -1,0 +1,25 @@
+import type { ScreenRegistry } from '../screenRegistry';
+import { InvoicesScreen } from './InvoicesScreen';
+
+export type InvoiceRoutes = {
+  Invoices: undefined;
+  /** The invoices behind a figure. */
+  InvoiceResults: {
+    title: string;
+    businessIds: string[];
+    status?: 'unpaid' | 'overdue';
+    contactId?: string;
+    projectId?: string;
+  };
+  InvoiceDetail: { id: string };
+  InvoiceEditor: {
+    id?: string;
+    businessId?: string;
+    contactId?: string;
+    projectId?: string;
+  };
+};
+
+export const invoiceScreens: ScreenRegistry<InvoiceRoutes> = {
+  Invoices: { getComponent: () => InvoicesScreen },
+};

@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../screenRegistry';
+
+export type ReportRoutes = {
+  Reports: undefined;
+};
+
+export const reportScreens: ScreenRegistry<ReportRoutes> = {};

@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../screenRegistry';
+
+export type SettingsRoutes = {
+  Settings: undefined;
+};
+
+export const settingsScreens: ScreenRegistry<SettingsRoutes> = {};

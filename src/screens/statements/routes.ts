@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../screenRegistry';
+
+export type StatementRoutes = {
+  StatementImports: undefined;
+};
+
+export const statementScreens: ScreenRegistry<StatementRoutes> = {};

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { ScreenLoader } from '../../components/layout/ScreenLoader';
+import type { Category } from '../../domain/category';
+import {
+  toTransactionInput,
+  type TransactionDetails,
+} from '../../domain/transactions/transactionDetails';
+import { useBusiness, useScope } from '../../state/scope';
+import { useToday } from '../../state/today';
+import { useTransactionEditorData } from '../../state/transactions';
+import type { ScreenProps } from '../navigation';
+import {
+  createBlankValues,
+  createDuplicateValues,
+  createNextValues,
+  type TransactionValues,
+} from './editor/initialValues';
+import { InvoiceTransactionForm } from './editor/InvoiceTransactionForm';
+import { StockLossView } from './editor/StockLossView';
+import { TransactionForm } from './editor/TransactionForm';
+
+export function TransactionEditorScreen({
+  route: { params },
+}: ScreenProps<'TransactionEditor'>) {
+  const today = useToday();
+  const { activeBusiness } = useScope();
+  const business = useBusiness(params.businessId ?? activeBusiness.id);
+  const query = useTransactionEditorData(params.id);
+  const [nextValues, setNextValues] = useState<TransactionValues | null>(null);
+
+  function createInitialValues(
+    details: TransactionDetails | null,
+    recentCategories: Category[],
+  ) {
+    if (!details) {
+      return createBlankValues(params, business, recentCategories, today);
+    }
+    const values = toTransactionInput(details);
+    return params.isDuplicate ? createDuplicateValues(values, today) : values;
+  }
+
+  return (
+    <ScreenLoader query={query}>
+      {({ details, recentCategories }) => {
+        if (details?.transaction.itemId) {
+          return (
+            <StockLossView
+              transaction={details.transaction}
+              itemId={details.transaction.itemId}
+            />
+          );
+        }
+        if (
+          details?.transaction.invoiceId &&
+          details.transaction.source !== 'manual'
+        ) {
+          return (
+            <InvoiceTransactionForm
+              details={details}
+              invoiceId={details.transaction.invoiceId}
+            />
+          );
+        }
+        return (
+          <TransactionForm
+            key={nextValues?.id}
+            initialValues={
+              nextValues ?? createInitialValues(details, recentCategories)
+            }
+            details={params.isDuplicate ? null : details}
+            recentCategories={recentCategories}
+            onAddAnother={values => setNextValues(createNextValues(values))}
+          />
+        );
+      }}
+    </ScreenLoader>
+  );
+}

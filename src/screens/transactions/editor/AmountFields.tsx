@@ -1,0 +1,61 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AmountField } from '../../../components/forms/AmountField';
+import { CurrencyButton } from '../../../components/forms/CurrencyButton';
+import { ExchangeRateField } from '../../../components/forms/ExchangeRateField';
+import { useRememberedRates } from '../../../state/settings';
+import type { TransactionValues } from './initialValues';
+
+type AmountValues = Pick<
+  TransactionValues,
+  'amount' | 'currency' | 'fxRateToBase'
+>;
+
+interface AmountFieldsProps {
+  baseCurrency: string;
+  label?: string;
+  autoFocus?: boolean;
+}
+
+/** The amount, its currency and, for a foreign one, its rate. Needs a `FormProvider`. */
+export function AmountFields({
+  baseCurrency,
+  label,
+  autoFocus,
+}: AmountFieldsProps) {
+  const { t } = useTranslation();
+  const getRememberedRate = useRememberedRates();
+  const { control, setValue } = useFormContext<AmountValues>();
+  const [amount, currency] = useWatch({
+    control,
+    name: ['amount', 'currency'],
+  });
+  return (
+    <>
+      <AmountField
+        control={control}
+        name="amount"
+        label={label ?? t('money.amount')}
+        currency={currency}
+        autoFocus={autoFocus}
+        currencyControl={
+          <CurrencyButton
+            control={control}
+            name="currency"
+            baseCurrency={baseCurrency}
+            onSelect={code =>
+              setValue('fxRateToBase', getRememberedRate(code, baseCurrency))
+            }
+          />
+        }
+      />
+      <ExchangeRateField
+        control={control}
+        name="fxRateToBase"
+        amount={amount}
+        currency={currency}
+        baseCurrency={baseCurrency}
+      />
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AttachmentsField } from '../../../components/forms/AttachmentsField';
+import { CategoryField } from '../../../components/forms/CategoryField';
+import { DateField } from '../../../components/forms/DateField';
+import { ExchangeRateField } from '../../../components/forms/ExchangeRateField';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { TextField } from '../../../components/forms/TextField';
+import { useLeaveGuard } from '../../../components/forms/useLeaveGuard';
+import { useSubmit } from '../../../components/forms/useSubmit';
+import { Card } from '../../../components/ui/Card';
+import {
+  toTransactionInput,
+  type TransactionDetails,
+} from '../../../domain/transactions/transactionDetails';
+import { useBusiness } from '../../../state/scope';
+import { useUpdateInvoiceTransaction } from '../../../state/transactions';
+import { useAppNavigation } from '../../navigation';
+import { DeleteTransactionButton } from './DeleteTransactionButton';
+import { LinkedAmountCard } from './LinkedAmountCard';
+
+interface InvoiceTransactionFormProps {
+  details: TransactionDetails;
+  invoiceId: string;
+}
+
+/** Edits an invoice's payment, refund or write-off, except for its amount. */
+export function InvoiceTransactionForm({
+  details,
+  invoiceId,
+}: InvoiceTransactionFormProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { transaction } = details;
+  const business = useBusiness(transaction.businessId);
+  const defaultValues = toTransactionInput(details);
+  const form = useForm({ defaultValues });
+  const { control } = form;
+  const leaveEditor = useLeaveGuard(control);
+  const updateTransaction = useUpdateInvoiceTransaction();
+
+  const handleSave = useSubmit(form, async values => {
+    await updateTransaction(values);
+    leaveEditor();
+  });
+
+  return (
+    <FormScreen
+      title={t(`transactions.linked.title.${transaction.source}`)}
+      subtitle={business.name}
+      onSave={handleSave}
+    >
+      <LinkedAmountCard
+        transaction={transaction}
+        message={t('transactions.linked.invoiceNotice')}
+        action={{
+          label: t('transactions.linked.openInvoice'),
+          onPress: () => navigation.replace('InvoiceDetail', { id: invoiceId }),
+        }}
+      />
+      <Card>
+        <DateField control={control} name="date" label={t('common.date')} />
+        <ExchangeRateField
+          control={control}
+          name="fxRateToBase"
+          amount={defaultValues.amount}
+          currency={transaction.currency}
+          baseCurrency={business.baseCurrency}
+        />
+        <CategoryField
+          control={control}
+          name="categoryId"
+          businessId={business.id}
+          type="income"
+        />
+        <TextField
+          control={control}
+          name="notes"
+          kind="multiline"
+          label={t('common.notes')}
+        />
+        <AttachmentsField control={control} name="attachments" />
+      </Card>
+      <DeleteTransactionButton
+        transaction={transaction}
+        onDeleted={leaveEditor}
+      />
+    </FormScreen>
+  );
+}

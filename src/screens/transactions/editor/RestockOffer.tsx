@@ -1,0 +1,41 @@
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { LeaveEditor } from '../../../components/forms/useLeaveGuard';
+import { Notice } from '../../../components/ui/Notice';
+import { useHasItems } from '../../../state/lookups';
+import { useAppNavigation } from '../../navigation';
+import type { TransactionValues } from './initialValues';
+
+interface RestockOfferProps {
+  businessId: string;
+  leaveEditor: LeaveEditor;
+}
+
+/** Stock entered as an expense would be counted again when it is sold. */
+export function RestockOffer({ businessId, leaveEditor }: RestockOfferProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { getValues } = useFormContext<TransactionValues>();
+
+  function switchToRestock() {
+    leaveEditor(() =>
+      navigation.replace('RestockEditor', {
+        businessId,
+        typedValues: getValues(),
+      }),
+    );
+  }
+
+  return (
+    useHasItems(businessId) && (
+      <Notice
+        icon="package-variant-closed"
+        message={t('transactions.editor.restockOffer')}
+        action={{
+          label: t('transactions.editor.restock'),
+          onPress: switchToRestock,
+        }}
+      />
+    )
+  );
+}

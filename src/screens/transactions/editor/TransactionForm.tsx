@@ -1,0 +1,139 @@
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '../../../components/forms/DateField';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { TextField } from '../../../components/forms/TextField';
+import { useLeaveGuard } from '../../../components/forms/useLeaveGuard';
+import { useSubmit } from '../../../components/forms/useSubmit';
+import { showToast } from '../../../components/modals/toast';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import type { Category } from '../../../domain/category';
+import type { TransactionDetails } from '../../../domain/transactions/transactionDetails';
+import { useBusiness } from '../../../state/scope';
+import { useFormatters } from '../../../state/services';
+import { useSaveTransaction } from '../../../state/transactions';
+import { AmountFields } from './AmountFields';
+import { CategoryChipsField } from './CategoryChipsField';
+import { DetailFields } from './DetailFields';
+import type { TransactionValues } from './initialValues';
+import { PendingIncomeCard } from './PendingIncomeCard';
+import { RestockOffer } from './RestockOffer';
+import { SavedTransactionActions } from './SavedTransactionActions';
+import { SoldItemsCard } from './SoldItemsCard';
+import { StatusFields } from './StatusFields';
+import { TypeFields } from './TypeFields';
+
+interface TransactionFormProps {
+  initialValues: TransactionValues;
+  /** The stored record, when one is being edited. */
+  details: TransactionDetails | null;
+  recentCategories: Category[];
+  onAddAnother: (savedValues: TransactionValues) => void;
+}
+
+export function TransactionForm({
+  initialValues,
+  details,
+  recentCategories,
+  onAddAnother,
+}: TransactionFormProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormatters();
+  const form = useForm({ defaultValues: initialValues });
+  const { control } = form;
+  const saved = details?.transaction;
+  const [type, businessId] = useWatch({
+    control,
+    name: ['type', 'businessId'],
+  });
+  const business = useBusiness(businessId);
+  const leaveEditor = useLeaveGuard(control);
+  const saveTransaction = useSaveTransaction();
+
+  async function saveValues(values: TransactionValues) {
+    const { amount, currency } = await saveTransaction(values);
+    showToast(
+      t(`transactions.editor.saved.${values.type}`, {
+        amount: formatMoney(amount, currency),
+      }),
+    );
+  }
+
+  const handleSave = useSubmit(form, async values => {
+    await saveValues(values);
+    leaveEditor();
+  });
+  const handleSaveAndAdd = useSubmit(form, async values => {
+    await saveValues(values);
+    onAddAnother(values);
+  });
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={t(`transactions.editor.${saved ? 'edit' : 'add'}.${type}`)}
+        subtitle={business.name}
+        onSave={handleSave}
+        footerAccessory={
+          !saved && (
+            <Button
+              variant="soft"
+              label={t('transactions.editor.saveAndAdd')}
+              onPress={handleSaveAndAdd}
+            />
+          )
+        }
+      >
+        {saved?.status === 'pending' && (
+          <PendingIncomeCard transaction={saved} leaveEditor={leaveEditor} />
+        )}
+        <TypeFields isNew={!saved} recentCategories={recentCategories} />
+        <Card>
+          <AmountFields
+            baseCurrency={business.baseCurrency}
+            autoFocus={!saved}
+          />
+          <CategoryChipsField recentCategories={recentCategories} />
+          <DateField
+            control={control}
+            name="date"
+            label={t('common.date')}
+            hint={
+              saved?.saleDate
+                ? t('transactions.editor.soldOn', {
+                    date: formatDate(saved.saleDate),
+                  })
+                : undefined
+            }
+          />
+          {type === 'income' && (
+            <StatusFields wasPending={saved?.status === 'pending'} />
+          )}
+          <TextField
+            control={control}
+            name="notes"
+            kind="multiline"
+            label={t('common.notes')}
+          />
+        </Card>
+        {type === 'income' && (
+          <SoldItemsCard
+            business={business}
+            savedMovements={details?.movements ?? []}
+          />
+        )}
+        <DetailFields />
+        {type === 'expense' && !saved && (
+          <RestockOffer businessId={businessId} leaveEditor={leaveEditor} />
+        )}
+        {saved && (
+          <SavedTransactionActions
+            transaction={saved}
+            leaveEditor={leaveEditor}
+          />
+        )}
+      </FormScreen>
+    </FormProvider>
+  );
+}
