@@ -2,10 +2,11 @@ import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { UserError } from '../../src/domain/errors';
 import { assertFileSize } from '../../src/domain/fileSize';
+import { describeError } from '../../src/i18n/describeError';
 import { MAX_STATEMENT_BYTES } from '../../src/services/statements/reading/limits';
 import { openStatement } from '../../src/services/statements/reading/openStatement';
 import { readStatement } from '../../src/services/statements/reading/readStatement';
-import { buildStatementReport, translateKey } from './statementReport';
+import { buildStatementReport } from './statementReport';
 
 const USAGE =
   'Usage: npm run -s statement -- FILE [--answer QUESTION_ID=OPTION]...';
@@ -31,9 +32,7 @@ async function printStatement() {
 
 printStatement().catch((error: Error) => {
   console.error(
-    error instanceof UserError
-      ? translateKey(error.key, error.params)
-      : error.stack,
+    error instanceof UserError ? describeError(error) : error.stack,
   );
   process.exitCode = 1;
 });

@@ -1,25 +1,13 @@
-import { createInstance } from 'i18next';
 import {
   Decimal,
   sumDecimals,
   toDecimalText,
 } from '../../src/domain/money/decimal';
-import statementReading from '../../src/i18n/en/statementReading.json';
+import { i18n } from '../../src/i18n/i18n';
 import type {
   Statement,
   StatementRow,
 } from '../../src/services/statements/reading/types';
-
-const i18n = createInstance();
-i18n.init({
-  lng: 'en',
-  resources: { en: { translation: { statementReading } } },
-  interpolation: { escapeValue: false },
-});
-
-export function translateKey(key: string, params: object = {}): string {
-  return i18n.t(key, { replace: params });
-}
 
 /**
  * A fee on a payment leaves the account with it, and so is money out. A fee on
@@ -41,11 +29,11 @@ function computeTotals(rows: StatementRow[]) {
 function listQuestions({ missingRoles, questions }: Statement) {
   return [
     ...missingRoles.map(role => ({
-      text: translateKey(`statementReading.missingRoles.${role}`),
+      text: i18n.t(`statementReading.missingRoles.${role}`),
     })),
     ...questions.map(({ id, kind, params, options, samples }) => ({
       id,
-      text: translateKey(`statementReading.questions.${kind}.title`, params),
+      text: i18n.t(`statementReading.questions.${kind}.title`, params),
       options: options.map(option => option.value),
       samples,
     })),
