@@ -43,6 +43,11 @@ module.exports = {
       displayName: 'native',
       preset: '@react-native/jest-preset',
       testMatch: [`${NATIVE_ADAPTERS}**/*.test.{ts,tsx}`],
+      resolver: 'react-native-reanimated/jest/resolver',
+      // Metro follows this package's "react-native" field, and Jest does not.
+      moduleNameMapper: {
+        '^react-native-pdf-renderer$': 'react-native-pdf-renderer/src',
+      },
       // The tests run each library's own JavaScript over a fake native module.
       transformIgnorePatterns: [
         getTransformIgnorePattern([

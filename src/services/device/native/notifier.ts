@@ -6,7 +6,7 @@ import notifee, {
 } from '@notifee/react-native';
 import escape from 'lodash/escape';
 import { Linking, Platform } from 'react-native';
-import messages from '../../../i18n/en/device.json';
+import { i18n } from '../../../i18n/i18n';
 import type { Notifier, PermissionState } from '../notifier';
 import { keyValueStore } from './keyValueStore';
 import { subscribeToPresses } from './notificationPresses';
@@ -70,7 +70,7 @@ export const notifier: Notifier = {
     // Creating an existing channel keeps the owner's settings for it.
     await notifee.createChannel({
       id: CHANNEL_ID,
-      name: messages.notificationChannel,
+      name: i18n.t('device.notificationChannel'),
       sound: 'default',
     });
     const notification = buildNotification(id, title, body);

@@ -2,6 +2,7 @@ import { stat } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { UserError } from '../../../domain/errors';
+import { createMutex } from '../../mutex';
 import {
   PAGE_MARGIN_POINTS,
   type PdfPrinter,
@@ -59,12 +60,8 @@ async function writePdf(request: PrintRequest): Promise<void> {
 }
 
 // An overlapping call rejects on Android and orphans the first promise on iOS.
-let queueTail: Promise<unknown> = Promise.resolve();
+const mutex = createMutex();
 
 export const pdfPrinter: PdfPrinter = {
-  printToFile(request) {
-    const result = queueTail.then(() => writePdf(request));
-    queueTail = Promise.allSettled([result]);
-    return result;
-  },
+  printToFile: request => mutex.runExclusive(() => writePdf(request)),
 };

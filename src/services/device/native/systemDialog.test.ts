@@ -7,10 +7,22 @@ function loadPresenter(platform) {
   return require('./systemDialog').presentSystemDialog;
 }
 
+test('iOS gives a hidden modal time to leave the screen', async () => {
+  const presentDialog = jest.fn();
+
+  loadPresenter('ios')(presentDialog);
+
+  await jest.advanceTimersByTimeAsync(99);
+  expect(presentDialog).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(presentDialog).toHaveBeenCalled();
+});
+
 test('iOS waits for the previous dialog to close', async () => {
   const presentSystemDialog = loadPresenter('ios');
   const presentSecond = jest.fn();
-  await presentSystemDialog(async () => 'first');
+  presentSystemDialog(async () => 'first');
+  await jest.advanceTimersByTimeAsync(100);
 
   presentSystemDialog(presentSecond);
 
@@ -31,7 +43,7 @@ test('a rejection releases the lock', async () => {
 });
 
 test('the lock expires when a dialog never settles', async () => {
-  const presentSystemDialog = loadPresenter('ios');
+  const presentSystemDialog = loadPresenter('android');
   presentSystemDialog(() => new Promise(() => {}));
 
   await jest.advanceTimersByTimeAsync(3000);

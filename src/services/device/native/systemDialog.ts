@@ -8,14 +8,17 @@ const LOCK_TIMEOUT_MS = 3000;
 // a presentation that starts during that animation.
 const IOS_DISMISSAL_MS = 600;
 
+// JavaScript reports a Modal as hidden a few frames before UIKit removes it,
+// and a dialog presented on top of it would close with it.
+const IOS_MODAL_REMOVAL_MS = 100;
+
 let lockedAt = -Infinity;
 let settledAt = -Infinity;
 
-async function waitForDismissal(): Promise<void> {
+function waitForIosDismissal(): Promise<void> {
   const remainingMs = settledAt + IOS_DISMISSAL_MS - performance.now();
-  if (Platform.OS === 'ios' && remainingMs > 0) {
-    await new Promise<void>(resolve => setTimeout(resolve, remainingMs));
-  }
+  const delayMs = Math.max(remainingMs, IOS_MODAL_REMOVAL_MS);
+  return new Promise(resolve => setTimeout(resolve, delayMs));
 }
 
 /**
@@ -30,7 +33,9 @@ export async function presentSystemDialog<Result>(
   }
   lockedAt = performance.now();
   try {
-    await waitForDismissal();
+    if (Platform.OS === 'ios') {
+      await waitForIosDismissal();
+    }
     return await presentDialog();
   } finally {
     lockedAt = -Infinity;
