@@ -13,6 +13,9 @@ const extensions = [
 // React Native libraries publish JSX in `.js` files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
+// The worklets plugin is expected to take most of the build time.
+const checks = { bundlerTimings: false };
+
 export default defineConfig(({ mode }) => {
   const define = {
     global: 'globalThis',
@@ -26,7 +29,7 @@ export default defineConfig(({ mode }) => {
     plugins: [createWorkletsPlugin(), createPdfPlugin()],
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     oxc: { jsx: { runtime: 'automatic' } },
-    worker: { format: 'es' },
+    worker: { format: 'es', rolldownOptions: { checks } },
     server: {
       host: LOOPBACK_HOST,
       cors: false,
@@ -61,7 +64,7 @@ export default defineConfig(({ mode }) => {
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
         moduleTypes,
-        checks: { bundlerTimings: false },
+        checks,
         // Warnings about libraries' own code would bury those about the app's.
         onLog(level, log, printLog) {
           if (!log.id?.includes('node_modules')) {
