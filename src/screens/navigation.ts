@@ -5,6 +5,7 @@ import type { BusinessRoutes } from './businesses/routes';
 import type { CategoryRoutes } from './categories/routes';
 import type { ContactRoutes } from './contacts/routes';
 import type { DashboardRoutes } from './dashboard/routes';
+import type { DocumentRoutes } from './documents/routes';
 import type { InventoryRoutes } from './inventory/routes';
 import type { InvoiceRoutes } from './invoices/routes';
 import type { MoreRoutes } from './more/routes';
@@ -21,6 +22,7 @@ export type RouteParams = BackupRoutes &
   CategoryRoutes &
   ContactRoutes &
   DashboardRoutes &
+  DocumentRoutes &
   InventoryRoutes &
   InvoiceRoutes &
   MoreRoutes &

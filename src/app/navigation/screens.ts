@@ -3,6 +3,7 @@ import { businessScreens } from '../../screens/businesses/routes';
 import { categoryScreens } from '../../screens/categories/routes';
 import { contactScreens } from '../../screens/contacts/routes';
 import { dashboardScreens } from '../../screens/dashboard/routes';
+import { documentScreens } from '../../screens/documents/routes';
 import { inventoryScreens } from '../../screens/inventory/routes';
 import { invoiceScreens } from '../../screens/invoices/routes';
 import { moreScreens } from '../../screens/more/routes';
@@ -22,6 +23,7 @@ export const SCREENS: ScreenRegistry<RouteParams> = {
   ...categoryScreens,
   ...contactScreens,
   ...dashboardScreens,
+  ...documentScreens,
   ...inventoryScreens,
   ...invoiceScreens,
   ...moreScreens,

@@ -22,7 +22,7 @@ const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 export function isIsoDate(text: string): boolean {
   // An impossible day such as 30 February rolls over to another day number.
   return (
-    /^[12]\d{3}-\d{2}-\d{2}$/.test(text) &&
+    /^[12]\d{3}-(0[1-9]|1[0-2])-\d{2}$/.test(text) &&
     new Date(`${text}T00:00:00Z`).getUTCDate() === Number(text.slice(8))
   );
 }

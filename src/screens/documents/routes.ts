@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../screenRegistry';
+
+export type DocumentRoutes = {
+  DocumentPreview: { request: { kind: 'invoice'; id: string } };
+};
+
+export const documentScreens: ScreenRegistry<DocumentRoutes> = {};
