@@ -1,0 +1,39 @@
+import { getFormatters } from './formatters';
+
+const american = getFormatters('en-US');
+
+test.each([
+  ['en-US', 1280_50, 'USD', '$1,280.50'],
+  ['en-US', -5, 'USD', '-$0.05'],
+  ['en-US', 7508, 'JPY', '¥7,508'],
+  ['en-US', 12_375, 'BHD', 'BHD\u00a012.375'],
+  ['de-DE', 1280_50, 'EUR', '1.280,50\u00a0€'],
+  ['en-IN', 100000_00, 'INR', '₹1,00,000.00'],
+])('%s formats %d %s as %s', (languageTag, amount, currency, expected) => {
+  expect(getFormatters(languageTag).formatMoney(amount, currency)).toBe(
+    expected,
+  );
+});
+
+test('the largest exact total keeps its last cent', () => {
+  expect(american.formatMoney(Number.MAX_SAFE_INTEGER, 'USD')).toBe(
+    '$90,071,992,547,409.91',
+  );
+});
+
+test('a unit price keeps decimals beyond those of its currency', () => {
+  expect(american.formatUnitPrice('0.0875', 'USD')).toBe('$0.0875');
+});
+
+test('a calendar day is not shifted by the time zone', () => {
+  expect(american.formatDate('2026-01-01')).toBe('Jan 1, 2026');
+});
+
+test.each([
+  ['2026-06-15', 'Today'],
+  ['2026-06-14', 'Yesterday'],
+  ['2026-06-01', 'Mon, Jun 1'],
+  ['2025-06-01', 'Jun 1, 2025'],
+])('seen from 2026-06-15, %s is "%s"', (date, expected) => {
+  expect(american.formatRelativeDate(date, '2026-06-15')).toBe(expected);
+});
