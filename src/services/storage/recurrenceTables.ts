@@ -1,9 +1,6 @@
+import type { RecurrenceFields } from '../../domain/recurrences/recurrence';
+
 export interface RecurrenceTables {
-  recurrences: {
-    id: string;
-    businessId: string;
-    categoryId: string | null;
-    contactId: string | null;
-    projectId: string | null;
-  };
+  /** `template` is JSON. */
+  recurrences: RecurrenceFields & { template: string };
 }
