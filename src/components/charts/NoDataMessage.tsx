@@ -1,0 +1,25 @@
+import styled from 'styled-components/native';
+import { radii, spacing } from '../../theme/scales';
+import { getColor } from '../../theme/theme';
+import { Text } from '../ui/Text';
+
+interface NoDataMessageProps {
+  message: string;
+}
+
+/** Stands in a card where its chart or ranking would be. */
+export function NoDataMessage({ message }: NoDataMessageProps) {
+  return (
+    <Container>
+      <Text variant="caption" color="textSecondary" align="center">
+        {message}
+      </Text>
+    </Container>
+  );
+}
+
+const Container = styled.View`
+  padding: ${spacing.xxl}px ${spacing.lg}px;
+  border-radius: ${radii.control}px;
+  background-color: ${getColor('inset')};
+`;

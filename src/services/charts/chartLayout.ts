@@ -1,0 +1,91 @@
+import clamp from 'lodash/clamp';
+import range from 'lodash/range';
+import type { MinorUnits } from '../../domain/money/money';
+import type { ChartData } from './chartData';
+
+/** The room for axis labels around the plot. */
+export const CHART_PADDING = { top: 8, right: 4, bottom: 22, left: 40 };
+
+const MAX_TICK_INTERVAL_COUNT = 4;
+const TICK_STEP_FACTORS = [1, 2, 5];
+const MIN_AXIS_LABEL_WIDTH = 44;
+const ALWAYS_LABELED_POINT_COUNT = 7;
+const BAR_GROUP_RATIO = 0.76;
+const MIN_BAR_WIDTH = 1;
+const MAX_BAR_WIDTH = 28;
+
+/** Round values that enclose zero and all of `values`. */
+export function listAxisTicks(values: MinorUnits[]): MinorUnits[] {
+  const minimum = Math.min(0, ...values);
+  const maximum = Math.max(0, ...values);
+  const minStep = Math.max(1, (maximum - minimum) / MAX_TICK_INTERVAL_COUNT);
+  const magnitude = 10 ** Math.floor(Math.log10(minStep));
+  const factor = TICK_STEP_FACTORS.find(each => each * magnitude >= minStep);
+  const step = (factor ?? 10) * magnitude;
+  return range(Math.floor(minimum / step), Math.ceil(maximum / step) + 1).map(
+    index => index * step,
+  );
+}
+
+export function getChartLayout(
+  chart: ChartData,
+  width: number,
+  height: number,
+) {
+  const { top, right, bottom, left } = CHART_PADDING;
+  const plotHeight = height - top - bottom;
+  const pointCount = Math.max(1, chart.points.length);
+  const slotWidth = (width - left - right) / pointCount;
+
+  const ticks = listAxisTicks(chart.series.flatMap(({ values }) => values));
+  const minValue = Math.min(...ticks);
+  const maxValue = Math.max(minValue + 1, ...ticks);
+
+  const barCount = chart.series.filter(({ kind }) => kind === 'bar').length;
+  const barWidth = clamp(
+    (slotWidth * BAR_GROUP_RATIO) / barCount,
+    MIN_BAR_WIDTH,
+    MAX_BAR_WIDTH,
+  );
+
+  const getX = (pointIndex: number) => left + (pointIndex + 0.5) * slotWidth;
+  const getY = (value: MinorUnits) =>
+    top + (plotHeight * (maxValue - value)) / (maxValue - minValue);
+
+  const labelStep =
+    pointCount <= ALWAYS_LABELED_POINT_COUNT
+      ? 1
+      : Math.ceil(MIN_AXIS_LABEL_WIDTH / slotWidth);
+  const labelWidth = Math.min(
+    labelStep * slotWidth,
+    Math.max(slotWidth, MIN_AXIS_LABEL_WIDTH),
+  );
+  const axisLabels = chart.points
+    .map((point, index) => ({ text: point.axisLabel, x: getX(index) }))
+    .filter(
+      ({ x }, index) => index % labelStep === 0 && x + labelWidth / 2 <= width,
+    );
+
+  return {
+    width,
+    height,
+    plotHeight,
+    pointCount,
+    slotWidth,
+    barWidth,
+    labelWidth,
+    minValue,
+    maxValue,
+    ticks,
+    axisLabels,
+    getX,
+    getY,
+    /** From the center of a point to the center of one of its bars. */
+    getBarOffset: (barIndex: number) =>
+      (barIndex - (barCount - 1) / 2) * barWidth,
+    getPointIndex: (x: number) =>
+      clamp(Math.floor((x - left) / slotWidth), 0, pointCount - 1),
+  };
+}
+
+export type ChartLayout = ReturnType<typeof getChartLayout>;
