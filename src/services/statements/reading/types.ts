@@ -1,9 +1,12 @@
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import type { DecimalText } from '../../../domain/money/decimal';
+import type {
+  AccountKind,
+  RowHint,
+  StatementFormat,
+} from '../../../domain/statementImport';
 
-export type StatementFormat = 'csv' | 'sumleaf' | 'ofx' | 'qif' | 'camt';
-
-export type AccountKind = 'bank' | 'card' | 'processor';
+export type { AccountKind, RowHint, StatementFormat };
 
 /** Labels are at `statementReading.roles.ROLE`. */
 export const COLUMN_ROLES = [
@@ -61,8 +64,6 @@ export interface ReadSettings {
 
 /** Receives the completed fraction, from 0 to 1. Throwing from it aborts the call. */
 export type ProgressListener = (fraction: number) => void;
-
-export type RowHint = 'payout' | 'transfer' | 'cardRepayment' | 'refund';
 
 /** Fields that only Sumleaf's own transactions CSV has. */
 export interface SumleafFields {
