@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/ui/Notice';
+import { isBackupDue } from '../../domain/backupNudge';
+import { useSetting } from '../../state/settings';
+import { useToday } from '../../state/today';
+import { useAppNavigation } from '../navigation';
+
+/** Renders nothing until a backup is due. */
+export function BackupNudge() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (!isBackupDue(useSetting('firstChangeSinceBackupAt'), useToday())) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon="shield-alert-outline"
+      message={t('backup.nudge')}
+      action={{
+        label: t('backup.create.start'),
+        onPress: () => navigation.navigate('Backup'),
+      }}
+    />
+  );
+}
