@@ -1,7 +1,11 @@
+import type { DocumentRequest } from '../../services/documents/renderDocument';
 import type { ScreenRegistry } from '../screenRegistry';
+import { DocumentPreviewScreen } from './DocumentPreviewScreen';
 
 export type DocumentRoutes = {
-  DocumentPreview: { request: { kind: 'invoice'; id: string } };
+  DocumentPreview: { request: DocumentRequest };
 };
 
-export const documentScreens: ScreenRegistry<DocumentRoutes> = {};
+export const documentScreens: ScreenRegistry<DocumentRoutes> = {
+  DocumentPreview: { getComponent: () => DocumentPreviewScreen, isForm: true },
+};

@@ -1,0 +1,124 @@
+import compact from 'lodash/compact';
+import type { Settlement } from '../../../domain/invoices/settlement';
+import { type DecimalText, MAX_DECIMALS } from '../../../domain/money/decimal';
+import { type MinorUnits, sumAmounts } from '../../../domain/money/money';
+import { i18n } from '../../../i18n/i18n';
+import type { InvoiceSource } from './invoiceSource';
+
+interface AmountRow {
+  label: string;
+  amount: MinorUnits;
+  isTotal?: boolean;
+}
+
+// A longer description may split across pages instead of leaving one mostly blank.
+const MAX_UNBROKEN_LENGTH = 400;
+const MAX_UNBROKEN_LINE_COUNT = 8;
+
+function getTaxLabel({ seller }: InvoiceSource): string {
+  return seller.taxLabel ?? i18n.t('documents.tax');
+}
+
+function formatTaxRate({ formatters }: InvoiceSource, taxPct: DecimalText) {
+  return formatters.formatPercent(Number(taxPct) / 100, MAX_DECIMALS.taxRate);
+}
+
+export function buildLinesView(source: InvoiceSource) {
+  const { invoice, lines, totals } = source;
+  const { formatMoney, formatNumber, formatUnitPrice } = source.formatters;
+  return {
+    taxLabel: getTaxLabel(source),
+    hasTaxColumn: totals.taxGroups.length > 1,
+    lines: lines.map(({ description, quantity, unitPrice, taxPct }, index) => ({
+      description,
+      quantity: formatNumber(quantity),
+      unitPrice: formatUnitPrice(unitPrice, invoice.currency),
+      taxRate: formatTaxRate(source, taxPct ?? invoice.taxPct),
+      amount: formatMoney(totals.lineAmounts[index] ?? 0, invoice.currency),
+      isUnbroken:
+        description.length <= MAX_UNBROKEN_LENGTH &&
+        description.split('\n').length <= MAX_UNBROKEN_LINE_COUNT,
+    })),
+  };
+}
+
+/** Each rate names the net amount that it applies to, as tax invoices must. */
+function listTaxRows(source: InvoiceSource): AmountRow[] {
+  const { invoice, totals, formatters } = source;
+  if (totals.taxGroups.every(group => group.taxPct === '0')) {
+    return [];
+  }
+  const labelName = invoice.isTaxIncluded ? 'includedTax' : 'addedTax';
+  return totals.taxGroups.map(group => ({
+    label: i18n.t(`documents.totals.${labelName}`, {
+      taxLabel: getTaxLabel(source),
+      rate: formatTaxRate(source, group.taxPct),
+      net: formatters.formatMoney(group.net, invoice.currency),
+    }),
+    amount: group.tax,
+  }));
+}
+
+function listPriceRows(source: InvoiceSource): AmountRow[] {
+  const { discount, isTaxIncluded } = source.invoice;
+  const { subtotal, rounding, total } = source.totals;
+  const taxRows = listTaxRows(source);
+  const adjustments = compact([
+    discount !== 0 && {
+      label: i18n.t('documents.totals.discount'),
+      amount: -discount,
+    },
+    ...(isTaxIncluded ? [] : taxRows),
+    rounding !== 0 && {
+      label: i18n.t('documents.totals.rounding'),
+      amount: rounding,
+    },
+  ]);
+  return compact([
+    adjustments.length > 0 && {
+      label: i18n.t('documents.totals.subtotal'),
+      amount: subtotal,
+    },
+    ...adjustments,
+    { label: i18n.t('documents.totals.total'), amount: total, isTotal: true },
+    ...(isTaxIncluded ? taxRows : []),
+  ]);
+}
+
+function toSettlementRow(
+  { children, formatters }: InvoiceSource,
+  { kind, date, amount, creditNoteId }: Settlement,
+): AmountRow {
+  const label = i18n.t(`documents.totals.${kind}`, {
+    date: formatters.formatDate(date),
+    number: children.find(({ id }) => id === creditNoteId)?.number,
+  });
+  return { label, amount: -amount };
+}
+
+function listBalanceRows(source: InvoiceSource): AmountRow[] {
+  const { invoice, settlements } = source;
+  if (settlements.length === 0) {
+    return [];
+  }
+  const refund =
+    sumAmounts(settlements.map(({ amount }) => amount)) - invoice.total;
+  return compact([
+    ...settlements.map(settlement => toSettlementRow(source, settlement)),
+    refund > 0 && { label: i18n.t('documents.totals.refund'), amount: refund },
+    {
+      label: i18n.t('documents.totals.balance'),
+      amount: invoice.balance,
+      isTotal: true,
+    },
+  ]);
+}
+
+export function buildTotalRows(source: InvoiceSource) {
+  const rows = [...listPriceRows(source), ...listBalanceRows(source)];
+  return rows.map(({ label, amount, isTotal = false }) => ({
+    label,
+    value: source.formatters.formatMoney(amount, source.invoice.currency),
+    isTotal,
+  }));
+}

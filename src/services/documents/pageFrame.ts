@@ -1,0 +1,83 @@
+import Mustache from 'mustache';
+import type { SellerDetails } from '../../domain/business';
+import { i18n } from '../../i18n/i18n';
+import type { Services } from '../services';
+import { findLogo } from '../storage/repositories/storedFiles';
+import { PAGE_PARTIALS } from './pagePartials';
+import { buildPageStyles } from './pageStyles';
+
+export interface Stamp {
+  label: string;
+  tone: 'positive' | 'negative' | 'neutral';
+}
+
+export interface PageFrame {
+  title: string;
+  subtitle: string;
+  seller: Pick<SellerDetails, 'name' | 'brandColor'>;
+  /** From `readLogoUri`. The seller's name replaces a missing logo. */
+  logoUri: string | null;
+  stamp?: Stamp | null;
+  footer?: string | null;
+}
+
+export interface PageBody {
+  /** A constant Mustache template. User text belongs in `view`, which is escaped. */
+  template: string;
+  /** Constant CSS, added to the shared styles. */
+  styles?: string;
+  /** Values that are formatted and translated already. */
+  view: object;
+}
+
+// Android prints with scripts and file access enabled; the policy blocks both.
+const FRAME_TEMPLATE = `<!DOCTYPE html>
+<html lang="{{language}}">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
+<title>{{frame.title}} {{frame.subtitle}}</title>
+<style>{{{styleSheet}}}</style>
+</head>
+<body>
+{{#frame}}
+<header class="columns">
+  <div>
+    {{#logoUri}}<img class="logo" src="{{logoUri}}" alt="{{seller.name}}">{{/logoUri}}
+    {{^logoUri}}<p class="wordmark user-text">{{seller.name}}</p>{{/logoUri}}
+  </div>
+  <div class="heading">
+    <h1>{{title}}</h1>
+    <p class="subtitle">{{subtitle}}</p>
+    {{#stamp}}<p class="stamp {{tone}}">{{label}}</p>{{/stamp}}
+  </div>
+</header>
+{{/frame}}
+{{> body}}
+{{#frame.footer}}<footer class="user-text">{{.}}</footer>{{/frame.footer}}
+</body>
+</html>`;
+
+/** A complete HTML document that loads nothing from outside itself. */
+export function renderPage(frame: PageFrame, body: PageBody): string {
+  const styleSheet =
+    buildPageStyles(frame.seller.brandColor) + (body.styles ?? '');
+  return Mustache.render(
+    FRAME_TEMPLATE,
+    { ...body.view, frame, styleSheet, language: i18n.language },
+    { ...PAGE_PARTIALS, body: body.template },
+  );
+}
+
+/** A data URI, because iOS does not print `file://` images. */
+export async function readLogoUri(
+  { db, files }: Pick<Services, 'db' | 'files'>,
+  logoFileId: string | null,
+): Promise<string | null> {
+  const logo = await findLogo(db, logoFileId);
+  // A sent invoice cannot change its logo, so a lost file must not block printing.
+  if (logo === null || (await files.getSize(logo.path)) === null) {
+    return null;
+  }
+  return `data:${logo.mimeType};base64,${await files.readBase64(logo.path)}`;
+}
