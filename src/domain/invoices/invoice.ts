@@ -120,3 +120,11 @@ export function getInvoiceStatus(
   }
   return kind === 'quote' ? 'expired' : 'overdue';
 }
+
+/** True when payments or credit notes cover some of the total, but not all. */
+export function isPartlySettled({
+  balance,
+  total,
+}: Pick<Invoice, 'balance' | 'total'>): boolean {
+  return balance > 0 && balance < total;
+}

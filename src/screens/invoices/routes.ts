@@ -1,4 +1,5 @@
 import type { ScreenRegistry } from '../screenRegistry';
+import { InvoiceResultsScreen } from './InvoiceResultsScreen';
 import { InvoicesScreen } from './InvoicesScreen';
 
 export type InvoiceRoutes = {
@@ -14,6 +15,7 @@ export type InvoiceRoutes = {
   InvoiceDetail: { id: string };
   InvoiceEditor: {
     id?: string;
+    kind?: 'invoice' | 'quote';
     businessId?: string;
     contactId?: string;
     projectId?: string;
@@ -22,4 +24,5 @@ export type InvoiceRoutes = {
 
 export const invoiceScreens: ScreenRegistry<InvoiceRoutes> = {
   Invoices: { getComponent: () => InvoicesScreen },
+  InvoiceResults: { getComponent: () => InvoiceResultsScreen },
 };
