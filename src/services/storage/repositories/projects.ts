@@ -49,3 +49,21 @@ export async function upsertMilestone(db: Database, milestone: Milestone) {
 export async function removeMilestone(db: Database, id: string) {
   await db.deleteFrom('milestones').where('id', '=', id).execute();
 }
+
+/** Undated milestones come last, in order of creation. */
+export function selectMilestonesByDueDate(db: Database) {
+  return db
+    .selectFrom('milestones')
+    .orderBy('dueDate', order => order.asc().nullsLast())
+    .orderBy('id');
+}
+
+export function listMilestones(
+  db: Database,
+  projectId: string,
+): Promise<Milestone[]> {
+  return selectMilestonesByDueDate(db)
+    .selectAll()
+    .where('projectId', '=', projectId)
+    .execute();
+}
