@@ -43,6 +43,9 @@ module.exports = {
       displayName: 'native',
       preset: '@react-native/jest-preset',
       testMatch: [`${NATIVE_ADAPTERS}**/*.test.{ts,tsx}`],
+      transform: {
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer',
+      },
       resolver: 'react-native-reanimated/jest/resolver',
       // Metro follows this package's "react-native" field, and Jest does not.
       moduleNameMapper: {
@@ -53,7 +56,11 @@ module.exports = {
         getTransformIgnorePattern([
           ...ESM_ONLY_PACKAGES,
           '(@[^/]+/)?[^/]*react-native[^/]*',
+          '@gorhom',
           '@op-engineering',
+          '@react-navigation',
+          '@shopify',
+          'victory-[^/]+',
         ]),
       ],
     },
