@@ -11,7 +11,14 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
 
-const views: DeviceViews = { DateTimePicker, PdfView };
+const views: DeviceViews = {
+  DateTimePicker,
+  PdfView,
+  setAppearance(appearance) {
+    document.documentElement.style.colorScheme =
+      appearance === 'system' ? '' : appearance;
+  },
+};
 
 export function BrowserApp() {
   return <App device={device} views={views} />;

@@ -14,7 +14,7 @@ import { createSampleBusiness, type Simulation } from './sampleBusiness';
 
 const TAX_PCT = 19;
 // Restocking stops this long before today, which leaves some items low.
-const DAYS_WITHOUT_RESTOCK = 20;
+const DAYS_WITHOUT_RESTOCK = 22;
 
 const SHOP = {
   name: 'Ton & Form',

@@ -5,9 +5,17 @@ import type { FilePath } from '../../src/services/device/files';
 import type {
   DatabaseStore,
   SqlConnection,
+  SqlValue,
 } from '../../src/services/device/sql';
 
 const JOURNAL_SUFFIXES = ['-wal', '-shm', '-journal'];
+
+/** op-sqlite binds a 32-bit integer as INTEGER and any other number as REAL. */
+function toBoundValue(value: SqlValue) {
+  return typeof value === 'number' && (value | 0) === value
+    ? BigInt(value)
+    : value;
+}
 
 function openConnection(filePath: string): SqlConnection {
   const database = new Sqlite(filePath);
@@ -16,9 +24,10 @@ function openConnection(filePath: string): SqlConnection {
   return {
     async execute(sql, parameters = []) {
       const statement = database.prepare(sql);
+      const values = parameters.map(toBoundValue);
       return statement.reader
-        ? { rows: statement.all(parameters), changedRowCount: 0 }
-        : { rows: [], changedRowCount: statement.run(parameters).changes };
+        ? { rows: statement.all(values), changedRowCount: 0 }
+        : { rows: [], changedRowCount: statement.run(values).changes };
     },
     async close() {
       database.close();

@@ -9,7 +9,8 @@ const MULTILINE_STYLE = { minHeight: 84, textAlignVertical: 'top' } as const;
 const INPUT_PRESETS = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
-  multiline: { multiline: true, style: MULTILINE_STYLE },
+  // It grows instead of scrolling, so that the form keeps the cursor above the keyboard.
+  multiline: { multiline: true, scrollEnabled: false, style: MULTILINE_STYLE },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
   url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
   phone: { inputMode: 'tel' },

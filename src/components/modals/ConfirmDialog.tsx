@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import Modal from 'react-native-modal';
 import styled from 'styled-components/native';
 import { radii, spacing } from '../../theme/scales';
@@ -11,6 +12,9 @@ import { Text } from '../ui/Text';
 import type { ConfirmRequest } from './useConfirm';
 
 const FADE_MS = 120;
+
+// On iOS `onModalHide` fires while the modal is still presented.
+const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 interface ConfirmDialogProps {
   request: ConfirmRequest;
@@ -34,7 +38,7 @@ export function ConfirmDialog({ request, onAnswer }: ConfirmDialogProps) {
       backdropTransitionOutTiming={1}
       statusBarTranslucent
       onBackButtonPress={handleCancel}
-      onModalHide={() => onAnswer(answer === true)}
+      {...{ [HIDDEN_EVENT]: () => onAnswer(answer === true) }}
     >
       <Surface>
         <Content gap="xl">

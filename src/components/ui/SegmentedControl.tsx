@@ -26,6 +26,8 @@ export function SegmentedControl<Value>({
             <Text
               variant="label"
               align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
               color={isSelected ? 'onFill' : 'text'}
             >
               {option.label}

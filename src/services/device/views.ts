@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Settings } from '../../domain/settings';
 import type { FilePath } from './files';
 
 /** Mounting presents the picker; the caller unmounts it in either callback. */
@@ -22,4 +23,6 @@ export interface PdfViewProps {
 export interface DeviceViews {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PdfView: ComponentType<PdfViewProps>;
+  /** Themes the system's own pickers, dialogs and keyboard. */
+  setAppearance(appearance: Settings['appearance']): void;
 }

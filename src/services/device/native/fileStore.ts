@@ -8,6 +8,8 @@ import {
   stat,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { UserError } from '../../../domain/errors';
+import { MAX_ATTACHMENT_BYTES } from '../../../domain/fileSize';
 import type { FileStore } from '../files';
 import {
   listIfExists,
@@ -18,13 +20,27 @@ import {
   toFileUri,
 } from './sandbox';
 
+async function getFreeBytes() {
+  return (await getFSInfo()).freeSpace;
+}
+
+/** iOS reports a full disk as ENOENT, so only the free space identifies it. */
+async function rethrowWriteError(error: unknown): Promise<never> {
+  const isDiskFull = (await getFreeBytes()) < MAX_ATTACHMENT_BYTES;
+  throw isDiskFull ? new UserError('common.errors.storageFull') : error;
+}
+
 export const fileStore: FileStore = {
   async write(path, content, encoding) {
-    await writeFile(await prepareDestination(path), content, encoding);
+    await writeFile(await prepareDestination(path), content, encoding).catch(
+      rethrowWriteError,
+    );
   },
 
   async append(path, content, encoding) {
-    await appendFile(await prepareDestination(path), content, encoding);
+    await appendFile(await prepareDestination(path), content, encoding).catch(
+      rethrowWriteError,
+    );
   },
 
   async readBase64(path, range) {
@@ -52,7 +68,7 @@ export const fileStore: FileStore = {
     await copyFile(
       toAbsolutePath(source),
       await prepareDestination(destination),
-    );
+    ).catch(rethrowWriteError);
   },
 
   move: (source, destination) =>
@@ -60,7 +76,7 @@ export const fileStore: FileStore = {
 
   remove: path => removeIfExists(toAbsolutePath(path)),
 
-  getFreeBytes: async () => (await getFSInfo()).freeSpace,
+  getFreeBytes,
 
   getImageUri: async path => toFileUri(path),
 };

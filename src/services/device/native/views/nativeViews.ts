@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import type { DeviceViews } from '../../views';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
@@ -8,4 +8,8 @@ export const nativeViews: DeviceViews = {
   DateTimePicker:
     Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
   PdfView,
+  setAppearance: appearance =>
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    ),
 };

@@ -78,7 +78,7 @@ export const transactionStatements = [
   ) STRICT`,
   `CREATE INDEX transactionsByDate ON transactions (businessId, date)`,
   `CREATE INDEX transactionsByCategory
-    ON transactions (businessId, categoryId, date, income, expenses)`,
+    ON transactions (businessId, categoryId, date, income, expenses, deductibleExpenses)`,
   `CREATE INDEX transactionsByContact
     ON transactions (businessId, contactId, date, income, expenses)`,
   `CREATE INDEX transactionsByProject
@@ -91,6 +91,9 @@ export const transactionStatements = [
   `CREATE INDEX transactionsByParent ON transactions (parentId) WHERE parentId NOT NULL`,
   `CREATE INDEX pendingTransactions ON transactions (businessId, status, date)
     WHERE status = 'pending'`,
+  `CREATE INDEX taxedSales
+    ON transactions (businessId, coalesce(saleDate, date), isRefund, baseTaxAmount)
+    WHERE type = 'income' AND treatment = 'standard' AND invoiceId ISNULL AND baseTaxAmount <> 0`,
 
   `CREATE TABLE storedFiles (
     id TEXT PRIMARY KEY,
