@@ -1,3 +1,4 @@
+import size from 'lodash/size';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AttachmentsField } from '../../../components/forms/AttachmentsField';
@@ -11,11 +12,19 @@ import type { TransactionValues } from './initialValues';
 function hasDetails(values: TransactionValues): boolean {
   const { contactId, projectId, taxAmount, isRefund, attachments } = values;
   return Boolean(
-    contactId || projectId || taxAmount || isRefund || attachments.length,
+    contactId || projectId || taxAmount || isRefund || size(attachments),
   );
 }
 
-export function DetailFields() {
+interface DetailFieldsProps {
+  hasAttachments?: boolean;
+  summary?: string;
+}
+
+export function DetailFields({
+  hasAttachments = true,
+  summary,
+}: DetailFieldsProps) {
   const { t } = useTranslation();
   const { control, getValues } = useFormContext<TransactionValues>();
   const [businessId, type, currency] = useWatch({
@@ -25,7 +34,7 @@ export function DetailFields() {
   return (
     <FoldedCard
       title={t('common.moreDetails')}
-      summary={t(`transactions.editor.detailsSummary.${type}`)}
+      summary={summary ?? t(`transactions.editor.detailsSummary.${type}`)}
       control={control}
       fieldNames={['taxAmount', 'attachments']}
       isInitiallyOpen={hasDetails(getValues())}
@@ -42,7 +51,9 @@ export function DetailFields() {
         name="projectId"
         businessId={businessId}
       />
-      <AttachmentsField control={control} name="attachments" />
+      {hasAttachments && (
+        <AttachmentsField control={control} name="attachments" />
+      )}
       <MoneyField
         control={control}
         name="taxAmount"
