@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { type PartyDetails, partyDetailsSchema } from './contact';
 import { isIsoDate, type IsoDateTime } from './dates/isoDate';
 import { CALENDAR_YEAR_START, type YearStart } from './dates/period';
-import { fileInputSchema } from './storedFile';
+import { toCommonYearDate } from './dates/yearStart';
+import { fileInputSchema, type StoredFile } from './storedFile';
 import {
   allowNull,
   colorSchema,
@@ -49,6 +50,28 @@ export const DOCUMENT_COUNTERS = [
   'nextCreditNoteNo',
 ] as const;
 
+export const COUNTED_RECORDS = [
+  'transactions',
+  'invoices',
+  'projects',
+  'items',
+  'contacts',
+  'recurrences',
+] as const;
+
+export type RecordCounts = Record<(typeof COUNTED_RECORDS)[number], number>;
+
+/** Every record but a contact holds amounts in the base currency. */
+export function isBaseCurrencyLocked({ contacts, ...counts }: RecordCounts) {
+  return Object.values(counts).some(count => count > 0);
+}
+
+export interface BusinessDetails {
+  business: Business;
+  logo: StoredFile | null;
+  recordCounts: RecordCounts;
+}
+
 /** Businesses whose figures may be added, because they share a base currency. */
 export interface CurrencyGroup {
   currency: string;
@@ -82,10 +105,12 @@ const MAX_PAYMENT_LINK_LENGTH = 500;
 
 const prefixSchema = z.string().max(MAX_PREFIX_LENGTH, 'common.errors.tooLong');
 
-// Checked in a common year, because 29 February cannot start every year.
 const yearStartSchema = z
   .string()
-  .refine(text => isIsoDate(`2025-${text}`), 'businesses.errors.yearStart');
+  .refine(
+    text => isIsoDate(toCommonYearDate(text)),
+    'businesses.errors.yearStart',
+  );
 
 function allowEmpty(isValid: (text: string) => boolean) {
   return (text: string | null) => text === null || isValid(text);

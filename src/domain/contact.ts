@@ -18,6 +18,14 @@ export interface PartyDetails {
   taxId: string | null;
 }
 
+export const EMPTY_PARTY_DETAILS: PartyDetails = {
+  name: '',
+  email: null,
+  phone: null,
+  address: null,
+  taxId: null,
+};
+
 export interface Contact extends PartyDetails {
   id: string;
   businessId: string;

@@ -1,7 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
-import { saveBusiness } from '../services/commands/businesses';
-import { listBusinesses } from '../services/storage/repositories/businesses';
+import {
+  addBusiness,
+  deleteBusiness,
+  saveBusiness,
+} from '../services/commands/businesses';
+import {
+  getBusinessDetails,
+  listBusinesses,
+} from '../services/storage/repositories/businesses';
 import { useServices } from './services';
+import { useInitialQuery } from './useBooksQuery';
 import { useCommand } from './useCommand';
 
 /** Runs above the navigator. Screens read the result through `useBusinesses`. */
@@ -13,4 +21,12 @@ export function useBusinessesQuery() {
   });
 }
 
+export function useBusinessEditorData(id: string | undefined) {
+  return useInitialQuery(['businessEditor', id], async ({ db }) =>
+    id ? getBusinessDetails(db, id) : null,
+  );
+}
+
 export const useSaveBusiness = () => useCommand(saveBusiness);
+export const useAddBusiness = () => useCommand(addBusiness);
+export const useDeleteBusiness = () => useCommand(deleteBusiness);

@@ -1,8 +1,13 @@
 import type { ScreenRegistry } from '../screenRegistry';
+import { BusinessEditorScreen } from './BusinessEditorScreen';
+import { BusinessesScreen } from './BusinessesScreen';
 
 export type BusinessRoutes = {
   Businesses: undefined;
   BusinessEditor: { id?: string };
 };
 
-export const businessScreens: ScreenRegistry<BusinessRoutes> = {};
+export const businessScreens: ScreenRegistry<BusinessRoutes> = {
+  Businesses: { getComponent: () => BusinessesScreen },
+  BusinessEditor: { getComponent: () => BusinessEditorScreen, isForm: true },
+};

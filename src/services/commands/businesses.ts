@@ -1,8 +1,10 @@
 import {
   type Business,
   BUSINESS_DEFAULTS,
+  type BusinessInput,
   businessInputSchema,
   DOCUMENT_COUNTERS,
+  isBaseCurrencyLocked,
 } from '../../domain/business';
 import { ValidationError } from '../../domain/errors';
 import { createId } from '../../domain/ids';
@@ -10,19 +12,17 @@ import { idInputSchema } from '../../domain/validation';
 import {
   countBusinessRecords,
   findBusiness,
-  type RecordCounts,
   removeBusiness,
   upsertBusiness,
 } from '../storage/repositories/businesses';
 import { removeUnusedLogos } from '../storage/repositories/storedFiles';
 import { seedCategories } from './categories';
-import { type CommandContext, defineCommand } from './defineCommand';
+import {
+  type CommandContext,
+  type CommandServices,
+  defineCommand,
+} from './defineCommand';
 import { storeFile } from './storeFiles';
-
-/** Every record but a contact holds amounts in the base currency. */
-export function isBaseCurrencyLocked({ contacts, ...counts }: RecordCounts) {
-  return Object.values(counts).some(count => count > 0);
-}
 
 async function assertAllowedChange(
   { db }: CommandContext,
@@ -75,6 +75,19 @@ export const saveBusiness = defineCommand(
     return business;
   },
 );
+
+/** Saves a new business and, once it is committed, makes it the active one. */
+export async function addBusiness(
+  services: CommandServices,
+  input: BusinessInput,
+): Promise<Business> {
+  const business = await saveBusiness(services, input);
+  await services.settings.updateSettings({
+    activeBusinessId: business.id,
+    isShowingAllBusinesses: false,
+  });
+  return business;
+}
 
 export const deleteBusiness = defineCommand(
   idInputSchema,

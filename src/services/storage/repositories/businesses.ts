@@ -1,6 +1,12 @@
-import type { Business } from '../../../domain/business';
+import {
+  type Business,
+  type BusinessDetails,
+  COUNTED_RECORDS,
+  type RecordCounts,
+} from '../../../domain/business';
 import type { Database } from '../schema';
 import { createNotFoundError, omitKeyColumns } from '../sqlHelpers';
+import { findLogo } from './storedFiles';
 
 export function listBusinesses(db: Database): Promise<Business[]> {
   return db.selectFrom('businesses').selectAll().orderBy('id').execute();
@@ -45,22 +51,11 @@ export async function removeBusiness(db: Database, id: string) {
   await db.deleteFrom('businesses').where('id', '=', id).execute();
 }
 
-const COUNTED_TABLES = [
-  'transactions',
-  'invoices',
-  'projects',
-  'items',
-  'contacts',
-  'recurrences',
-] as const;
-
-export type RecordCounts = Record<(typeof COUNTED_TABLES)[number], number>;
-
 export function countBusinessRecords(
   db: Database,
   businessId: string,
 ): Promise<RecordCounts> {
-  const counts = COUNTED_TABLES.map(table =>
+  const counts = COUNTED_RECORDS.map(table =>
     db
       .selectFrom(table)
       .select(db.fn.countAll().as('count'))
@@ -71,4 +66,16 @@ export function countBusinessRecords(
     .selectNoFrom(counts)
     .$castTo<RecordCounts>()
     .executeTakeFirstOrThrow();
+}
+
+export async function getBusinessDetails(
+  db: Database,
+  id: string,
+): Promise<BusinessDetails> {
+  const business = await getBusiness(db, id);
+  return {
+    business,
+    logo: await findLogo(db, business.logoFileId),
+    recordCounts: await countBusinessRecords(db, id),
+  };
 }
