@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type { MinorUnits } from './money/money';
 
 /**
@@ -43,4 +44,15 @@ export function hasRecordedTax(figures: Figures): boolean {
     figures.taxOnPurchases !== 0 ||
     figures.taxRemitted !== 0
   );
+}
+
+/** The rows of a profit and loss statement. Those of unused features are left out. */
+export function listProfitAndLossNames(figures: Figures): FigureName[] {
+  return compact([
+    'income',
+    figures.costOfGoods !== 0 && 'costOfGoods',
+    'expenses',
+    'profit',
+    hasRecordedTax(figures) && 'profitExcludingTax',
+  ]);
 }

@@ -35,11 +35,15 @@ export const AxisLabels = memo(function AxisLabels({
           {formatCompactAmount(tick, currency)}
         </Label>
       ))}
-      {layout.axisLabels.map(({ text, x }, index) => (
+      {layout.axisLabels.map(({ text, pointIndex }) => (
         <Label
-          key={index}
+          key={pointIndex}
           align="center"
-          style={{ bottom: 0, left: x - labelWidth / 2, width: labelWidth }}
+          style={{
+            bottom: 0,
+            left: layout.getX(pointIndex) - labelWidth / 2,
+            width: labelWidth,
+          }}
         >
           {text}
         </Label>

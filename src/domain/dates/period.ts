@@ -17,7 +17,19 @@ export type YearStart = string;
 
 export const CALENDAR_YEAR_START: YearStart = '01-01';
 
-const MONTHS_PER_UNIT = { month: 1, quarter: 3, year: 12 };
+export const MONTHS_PER_UNIT = { month: 1, quarter: 3, year: 12 };
+
+function getCalendarMonth(date: IsoDate): DateRange {
+  const yearMonth = date.slice(0, 7);
+  // Day zero of the next month is the last day of this one.
+  const lastDay = new Date(
+    Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)), 0),
+  );
+  return {
+    from: `${yearMonth}-01`,
+    to: `${yearMonth}-${lastDay.getUTCDate()}`,
+  };
+}
 
 /** Quarters and years follow `yearStart`; months are always calendar months. */
 export function getPeriod(
@@ -28,9 +40,11 @@ export function getPeriod(
   if (unit === 'day') {
     return { unit, from: date, to: date };
   }
+  if (unit === 'month') {
+    return { unit, ...getCalendarMonth(date) };
+  }
   const monthCount = MONTHS_PER_UNIT[unit];
-  const monthDay = unit === 'month' ? `${date.slice(5, 7)}-01` : yearStart;
-  const startThisYear = `${date.slice(0, 4)}-${monthDay}`;
+  const startThisYear = `${date.slice(0, 4)}-${yearStart}`;
   const origin =
     startThisYear <= date ? startThisYear : addMonths(startThisYear, -12);
 

@@ -1,10 +1,95 @@
+import { type ComponentType, memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryContent } from '../../components/layout/QueryContent';
+import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TabScreen } from '../../components/layout/TabScreen';
-import { NoEntriesState } from '../transactions/list/NoEntriesState';
+import { useDashboard } from '../../state/dashboard';
+import { useScope } from '../../state/scope';
+import { useSetting } from '../../state/settings';
+import { BackupNudge } from '../backup/BackupNudge';
+import { useAppNavigation } from '../navigation';
+import { PeriodSelector } from '../reports/period/PeriodSelector';
+import { usePeriodSelection } from '../reports/period/usePeriodSelection';
+import type { DashboardCardProps } from './cards/cardProps';
+import { IncomeVersusExpensesCard } from './cards/IncomeVersusExpensesCard';
+import { LowStockCard } from './cards/LowStockCard';
+import { NoEntriesCard } from './cards/NoEntriesCard';
+import { OverdueInvoicesCard } from './cards/OverdueInvoicesCard';
+import { PeriodFiguresCard } from './cards/PeriodFiguresCard';
+import { TodayProfitCard } from './cards/TodayProfitCard';
+import { TopCategoriesCard } from './cards/TopCategoriesCard';
+import { TopProjectsCard } from './cards/TopProjectsCard';
+import { type DashboardBlock, listDashboardBlocks } from './dashboardBlocks';
+import { QuickActions } from './QuickActions';
+
+const PERIOD_UNITS = ['day', 'month', 'quarter', 'year'] as const;
+
+// Memoized, so that the selector answers a tap before the new figures arrive.
+const BLOCK_COMPONENTS: Record<
+  Exclude<DashboardBlock, 'periodSelector'>,
+  ComponentType<DashboardCardProps>
+> = {
+  quickActions: memo(QuickActions),
+  backupNudge: memo(BackupNudge),
+  todayProfit: memo(TodayProfitCard),
+  profitAndLoss: memo(PeriodFiguresCard),
+  incomeVersusExpenses: memo(IncomeVersusExpensesCard),
+  overdueInvoices: memo(OverdueInvoicesCard),
+  lowStock: memo(LowStockCard),
+  topProjects: memo(TopProjectsCard),
+  topCategories: memo(TopCategoriesCard),
+};
 
 export function DashboardScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const selection = usePeriodSelection();
+  const query = useDashboard(useScope().currencyGroups, selection.period);
+  const cardKeys = useSetting('dashboardCards')
+    .filter(card => card.isVisible)
+    .map(card => card.key);
+  const periodSelector = (
+    <PeriodSelector
+      key="periodSelector"
+      selection={selection}
+      units={PERIOD_UNITS}
+    />
+  );
+
+  function renderBlocks(sections: DashboardCardProps['sections']) {
+    if (sections.every(section => section.isEmpty)) {
+      return (
+        <>
+          <NoEntriesCard />
+          <BackupNudge />
+          {cardKeys.includes('lowStock') && <LowStockCard />}
+        </>
+      );
+    }
+    return listDashboardBlocks(cardKeys).map(block => {
+      if (block === 'periodSelector') {
+        return periodSelector;
+      }
+      const Block = BLOCK_COMPONENTS[block];
+      return <Block key={block} sections={sections} />;
+    });
+  }
+
   return (
-    <TabScreen title="Dashboard" hasBusinessSwitcher>
-      <NoEntriesState />
+    <TabScreen
+      title={t('common.tabs.Dashboard')}
+      hasBusinessSwitcher
+      action={{
+        icon: 'view-dashboard-edit-outline',
+        label: t('dashboard.editor.title'),
+        onPress: () => navigation.navigate('DashboardEditor'),
+      }}
+    >
+      <ScrollBody>
+        {/* A period whose total is too large must not trap the owner in it. */}
+        {query.error && periodSelector}
+        <QueryContent query={query}>{renderBlocks}</QueryContent>
+      </ScrollBody>
     </TabScreen>
   );
 }

@@ -1,14 +1,15 @@
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import type { MinorUnits } from '../../domain/money/money';
-import type { ChartData } from './chartData';
+import type { ChartData, ChartPoint } from './chartData';
 
 /** The room for axis labels around the plot. */
 export const CHART_PADDING = { top: 8, right: 4, bottom: 22, left: 40 };
 
 const MAX_TICK_INTERVAL_COUNT = 4;
 const TICK_STEP_FACTORS = [1, 2, 5];
-const MIN_AXIS_LABEL_WIDTH = 44;
+const AXIS_CHARACTER_WIDTH = 6.5;
+const AXIS_LABEL_GAP = 10;
 const ALWAYS_LABELED_POINT_COUNT = 7;
 const BAR_GROUP_RATIO = 0.76;
 const MIN_BAR_WIDTH = 1;
@@ -25,6 +26,27 @@ export function listAxisTicks(values: MinorUnits[]): MinorUnits[] {
   return range(Math.floor(minimum / step), Math.ceil(maximum / step) + 1).map(
     index => index * step,
   );
+}
+
+/** Labels as many points as fit. A few points are all labeled, and shortened instead. */
+function layOutAxisLabels(points: ChartPoint[], slotWidth: number) {
+  const labels = points.map(({ axisLabel }, pointIndex) => ({
+    text: axisLabel,
+    pointIndex,
+  }));
+  if (points.length <= ALWAYS_LABELED_POINT_COUNT) {
+    return { axisLabels: labels, labelWidth: slotWidth };
+  }
+  const maxLength = Math.max(...labels.map(({ text }) => text.length));
+  const labelWidth = maxLength * AXIS_CHARACTER_WIDTH + AXIS_LABEL_GAP;
+  const step = Math.ceil(labelWidth / slotWidth);
+  const axisLabels = labels.filter(({ pointIndex }) => {
+    const roomAfter = (points.length - pointIndex - 0.5) * slotWidth;
+    return (
+      pointIndex % step === 0 && roomAfter + AXIS_LABEL_GAP >= labelWidth / 2
+    );
+  });
+  return { axisLabels, labelWidth };
 }
 
 export function getChartLayout(
@@ -52,20 +74,6 @@ export function getChartLayout(
   const getY = (value: MinorUnits) =>
     top + (plotHeight * (maxValue - value)) / (maxValue - minValue);
 
-  const labelStep =
-    pointCount <= ALWAYS_LABELED_POINT_COUNT
-      ? 1
-      : Math.ceil(MIN_AXIS_LABEL_WIDTH / slotWidth);
-  const labelWidth = Math.min(
-    labelStep * slotWidth,
-    Math.max(slotWidth, MIN_AXIS_LABEL_WIDTH),
-  );
-  const axisLabels = chart.points
-    .map((point, index) => ({ text: point.axisLabel, x: getX(index) }))
-    .filter(
-      ({ x }, index) => index % labelStep === 0 && x + labelWidth / 2 <= width,
-    );
-
   return {
     width,
     height,
@@ -73,11 +81,10 @@ export function getChartLayout(
     pointCount,
     slotWidth,
     barWidth,
-    labelWidth,
     minValue,
     maxValue,
     ticks,
-    axisLabels,
+    ...layOutAxisLabels(chart.points, slotWidth),
     getX,
     getY,
     /** From the center of a point to the center of one of its bars. */

@@ -1,7 +1,15 @@
+import { sql } from 'kysely';
 import type { CurrencyGroup } from '../../../domain/business';
+import { splitRange } from '../../../domain/dates/intervals';
 import type { DateRange } from '../../../domain/dates/isoDate';
 import { FIGURE_NAMES, type Figures } from '../../../domain/figures';
 import { type MinorUnits, sumAmounts } from '../../../domain/money/money';
+import {
+  type Trend,
+  TREND_FIGURE_NAMES,
+  type TrendFigures,
+  type TrendSpan,
+} from '../../../domain/reports/trend';
 import type { Database } from '../schema';
 import { assertExactRow, sumColumn, sumColumns } from '../sqlHelpers';
 import { IS_PENDING } from './transactionConditions';
@@ -18,6 +26,62 @@ export async function getFigures(
     .where(build => build.between('date', range.from, range.to))
     .executeTakeFirstOrThrow();
   return assertExactRow(figures);
+}
+
+const NO_TREND_FIGURES: TrendFigures = { income: 0, expenses: 0, profit: 0 };
+
+/** Has a point for every interval of the span, including those with no transactions. */
+export async function getTrend(
+  db: Database,
+  { businessIds }: CurrencyGroup,
+  span: TrendSpan,
+): Promise<Trend> {
+  const intervals = splitRange(span.range, span.unit);
+  // CROSS JOIN fixes the join order: one primary key range scan for each interval.
+  const { rows } = await sql<TrendFigures & { position: number }>`
+    SELECT intervals.key AS position, ${sql.join(sumColumns(TREND_FIGURE_NAMES))}
+    FROM json_each(${JSON.stringify(intervals)}) AS intervals CROSS JOIN dailyTotals
+    WHERE businessId IN (${sql.join(businessIds)})
+      AND date BETWEEN intervals.value ->> 'from' AND intervals.value ->> 'to'
+    GROUP BY intervals.rowid`.execute(db);
+  const figuresByPosition = new Map(
+    rows.map(({ position, ...figures }) => [position, assertExactRow(figures)]),
+  );
+  const points = intervals.map((interval, position) => ({
+    ...interval,
+    ...(figuresByPosition.get(position) ?? NO_TREND_FIGURES),
+  }));
+  return { ...span, points };
+}
+
+/** Only the days that have transactions, earliest first. */
+export async function listDailyFigures(
+  db: Database,
+  { businessIds }: CurrencyGroup,
+  range: DateRange,
+) {
+  const days = await db
+    .selectFrom('dailyTotals')
+    .select(['date', ...sumColumns(['income', 'expenses'])])
+    .where('businessId', 'in', businessIds)
+    .where(build => build.between('date', range.from, range.to))
+    .groupBy('date')
+    .orderBy('date')
+    .execute();
+  return days.map(assertExactRow);
+}
+
+export async function hasTransactions(
+  db: Database,
+  businessIds: string[],
+): Promise<boolean> {
+  const day = await db
+    .selectFrom('dailyTotals')
+    .select('date')
+    .where('businessId', 'in', businessIds)
+    .limit(1)
+    .executeTakeFirst();
+  return day !== undefined;
 }
 
 export interface Outstanding {

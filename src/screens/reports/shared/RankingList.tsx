@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from 'styled-components/native';
+import { RankedBar } from '../../../components/charts/RankedBar';
+import { Column } from '../../../components/layout/Column';
+import { Button } from '../../../components/ui/Button';
+import type { IconName } from '../../../components/ui/Icon';
+import { type Ranking, toRowFilter } from '../../../domain/reports/ranking';
+import { listRankingViews } from '../../../services/reports/rankingView';
+import type { Overview } from '../../../services/reports/readOverview';
+import { useBusinesses } from '../../../state/scope';
+import { useFormatters } from '../../../state/services';
+import { useOpenFigure } from './useOpenFigure';
+
+const DEFAULT_ROW_COUNT = 5;
+const EXPANSION_ROW_COUNT = 20;
+
+const LINK_ICONS: Record<Ranking['link'], IconName> = {
+  categoryId: 'help',
+  contactId: 'account-outline',
+  projectId: 'briefcase-outline',
+};
+
+interface RankingListProps {
+  overview: Overview;
+  ranking: Ranking;
+  /** Shows only this many rows, and offers no more. */
+  fixedRowCount?: number;
+}
+
+/** Ranked bars, each of which opens its transactions. */
+export function RankingList({
+  overview,
+  ranking,
+  fixedRowCount,
+}: RankingListProps) {
+  const { t } = useTranslation();
+  const palette = useTheme();
+  const formatters = useFormatters();
+  const businesses = useBusinesses();
+  const openFigure = useOpenFigure();
+  const [rowCount, setRowCount] = useState(fixedRowCount ?? DEFAULT_ROW_COUNT);
+  const { group, period } = overview;
+  const views = listRankingViews(ranking, rowCount, {
+    group,
+    businesses,
+    formatters,
+    palette,
+  });
+  return (
+    <Column>
+      {views.map(({ row, ...view }) => (
+        <RankedBar
+          key={row.id ?? row.businessId}
+          {...view}
+          icon={row.icon ?? LINK_ICONS[ranking.link]}
+          onPress={() =>
+            openFigure(toRowFilter(ranking, row, period), view.label)
+          }
+        />
+      ))}
+      {fixedRowCount === undefined && ranking.rows.length > rowCount && (
+        <Button
+          variant="soft"
+          tone="neutral"
+          label={t('reports.rankings.showMore', {
+            count: Math.min(
+              EXPANSION_ROW_COUNT,
+              ranking.rows.length - rowCount,
+            ),
+          })}
+          onPress={() => setRowCount(rowCount + EXPANSION_ROW_COUNT)}
+        />
+      )}
+    </Column>
+  );
+}

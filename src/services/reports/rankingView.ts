@@ -1,0 +1,52 @@
+import type { Business, CurrencyGroup } from '../../domain/business';
+import type { Ranking, RankingRow } from '../../domain/reports/ranking';
+import type { Formatters } from '../../i18n/formatters';
+import { i18n } from '../../i18n/i18n';
+import type { Palette, Tone } from '../../theme/colors';
+
+export interface RankingContext {
+  group: CurrencyGroup;
+  businesses: Business[];
+  formatters: Formatters;
+  palette: Palette;
+}
+
+const MIN_PRINTED_SHARE = 0.01;
+
+function getDefaultTone({ id, amount }: RankingRow): Tone {
+  if (id === null) {
+    return 'neutral';
+  }
+  return amount < 0 ? 'negative' : 'positive';
+}
+
+function formatShare(share: number | null, { formatPercent }: Formatters) {
+  if (share === null) {
+    return '';
+  }
+  return share < MIN_PRINTED_SHARE
+    ? `<${formatPercent(MIN_PRINTED_SHARE)}`
+    : formatPercent(share, 0);
+}
+
+/** The first `rowCount` rows, ready for a screen or a PDF to draw. */
+export function listRankingViews(
+  { figure, rows }: Ranking,
+  rowCount: number,
+  { group, businesses, formatters, palette }: RankingContext,
+) {
+  const maxMagnitude = Math.max(...rows.map(({ amount }) => Math.abs(amount)));
+  // Several businesses may each have a record of the same name.
+  const namedBusinesses = group.businessIds.length > 1 ? businesses : [];
+  return rows.slice(0, rowCount).map(row => ({
+    row,
+    label: row.name ?? i18n.t('common.uncategorized'),
+    detail: namedBusinesses.find(({ id }) => id === row.businessId)?.name,
+    value: formatters.formatMoney(row.amount, group.currency),
+    isNegative: row.amount < 0,
+    // Profits and losses are not parts of a whole.
+    share: figure === 'profit' ? undefined : formatShare(row.share, formatters),
+    ratio: Math.abs(row.amount) / maxMagnitude,
+    color: row.color ?? palette.tones[getDefaultTone(row)].vivid,
+  }));
+}
