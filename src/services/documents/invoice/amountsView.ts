@@ -1,9 +1,23 @@
 import compact from 'lodash/compact';
+import type { SellerDetails } from '../../../domain/business';
+import type { Invoice } from '../../../domain/invoices/invoice';
 import type { Settlement } from '../../../domain/invoices/settlement';
 import { type DecimalText, MAX_DECIMALS } from '../../../domain/money/decimal';
 import { type MinorUnits, sumAmounts } from '../../../domain/money/money';
 import { i18n } from '../../../i18n/i18n';
 import type { InvoiceSource } from './invoiceSource';
+
+/** The part of a document that its total rows need, which an unsaved one has too. */
+export interface TotalsSource extends Pick<
+  InvoiceSource,
+  'totals' | 'settlements' | 'children' | 'formatters'
+> {
+  invoice: Pick<
+    Invoice,
+    'currency' | 'discount' | 'isTaxIncluded' | 'total' | 'balance'
+  >;
+  seller: Pick<SellerDetails, 'taxLabel'>;
+}
 
 interface AmountRow {
   label: string;
@@ -15,11 +29,11 @@ interface AmountRow {
 const MAX_UNBROKEN_LENGTH = 400;
 const MAX_UNBROKEN_LINE_COUNT = 8;
 
-function getTaxLabel({ seller }: InvoiceSource): string {
+function getTaxLabel({ seller }: TotalsSource): string {
   return seller.taxLabel ?? i18n.t('documents.tax');
 }
 
-function formatTaxRate({ formatters }: InvoiceSource, taxPct: DecimalText) {
+function formatTaxRate({ formatters }: TotalsSource, taxPct: DecimalText) {
   return formatters.formatPercent(Number(taxPct) / 100, MAX_DECIMALS.taxRate);
 }
 
@@ -43,7 +57,7 @@ export function buildLinesView(source: InvoiceSource) {
 }
 
 /** Each rate names the net amount that it applies to, as tax invoices must. */
-function listTaxRows(source: InvoiceSource): AmountRow[] {
+function listTaxRows(source: TotalsSource): AmountRow[] {
   const { invoice, totals, formatters } = source;
   if (totals.taxGroups.every(group => group.taxPct === '0')) {
     return [];
@@ -59,7 +73,7 @@ function listTaxRows(source: InvoiceSource): AmountRow[] {
   }));
 }
 
-function listPriceRows(source: InvoiceSource): AmountRow[] {
+function listPriceRows(source: TotalsSource): AmountRow[] {
   const { discount, isTaxIncluded } = source.invoice;
   const { subtotal, rounding, total } = source.totals;
   const taxRows = listTaxRows(source);
@@ -86,7 +100,7 @@ function listPriceRows(source: InvoiceSource): AmountRow[] {
 }
 
 function toSettlementRow(
-  { children, formatters }: InvoiceSource,
+  { children, formatters }: TotalsSource,
   { kind, date, amount, creditNoteId }: Settlement,
 ): AmountRow {
   const label = i18n.t(`documents.totals.${kind}`, {
@@ -96,7 +110,7 @@ function toSettlementRow(
   return { label, amount: -amount };
 }
 
-function listBalanceRows(source: InvoiceSource): AmountRow[] {
+function listBalanceRows(source: TotalsSource): AmountRow[] {
   const { invoice, settlements } = source;
   if (settlements.length === 0) {
     return [];
@@ -114,7 +128,7 @@ function listBalanceRows(source: InvoiceSource): AmountRow[] {
   ]);
 }
 
-export function buildTotalRows(source: InvoiceSource) {
+export function buildTotalRows(source: TotalsSource) {
   const rows = [...listPriceRows(source), ...listBalanceRows(source)];
   return rows.map(({ label, amount, isTotal = false }) => ({
     label,
