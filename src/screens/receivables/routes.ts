@@ -1,9 +1,26 @@
+import type { ReceivableFilter } from '../../domain/receivables/receivable';
 import type { ScreenRegistry } from '../screenRegistry';
+import { ClientStatementScreen } from './ClientStatementScreen';
+import { ForecastScreen } from './ForecastScreen';
+import { ReceivableResultsScreen } from './ReceivableResultsScreen';
+import { ReceivablesScreen } from './ReceivablesScreen';
 
 export type ReceivableRoutes = {
-  Receivables: undefined;
+  /** `currency` preselects a base currency when all businesses are shown. */
+  Receivables: { currency: string } | undefined;
+  /** The unpaid invoices and pending income behind a figure. */
+  ReceivableResults: {
+    title: string;
+    subtitle?: string;
+    filter: ReceivableFilter;
+  };
   ClientStatement: { contactId: string };
   Forecast: undefined;
 };
 
-export const receivableScreens: ScreenRegistry<ReceivableRoutes> = {};
+export const receivableScreens: ScreenRegistry<ReceivableRoutes> = {
+  Receivables: { getComponent: () => ReceivablesScreen },
+  ReceivableResults: { getComponent: () => ReceivableResultsScreen },
+  ClientStatement: { getComponent: () => ClientStatementScreen, isForm: true },
+  Forecast: { getComponent: () => ForecastScreen },
+};

@@ -13,12 +13,13 @@ const PAGE_STYLES = `
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
 body {
   color: var(--text);
-  font: 10pt/1.45 Roboto, -apple-system, 'Helvetica Neue', 'Noto Sans', Arial, sans-serif;
+  font: 9.5pt/1.4 Roboto, -apple-system, 'Helvetica Neue', 'Noto Sans', Arial, sans-serif;
   word-break: break-word;
 }
-section { margin-top: 20pt; }
+section { margin-top: 16pt; }
 h2, th, .label { font-size: 7.5pt; font-weight: 700; letter-spacing: 0.04em; text-transform: uppercase; }
 h2 { margin-bottom: 4pt; color: var(--muted); page-break-after: avoid; }
+h3 { font-size: 11pt; page-break-after: avoid; }
 .muted { color: var(--muted); }
 .strong { font-weight: 700; }
 .user-text { white-space: pre-wrap; unicode-bidi: plaintext; text-align: left; }
@@ -27,7 +28,7 @@ h2 { margin-bottom: 4pt; color: var(--muted); page-break-after: avoid; }
 .columns > * { flex: 1; min-width: 0; }
 
 header { align-items: flex-start; }
-.logo { display: block; max-width: 200pt; max-height: 60pt; }
+.logo { display: block; max-width: 100%; max-height: 52pt; }
 .wordmark { font-size: 16pt; font-weight: 700; line-height: 1.25; }
 .heading { text-align: right; }
 h1 { color: var(--brand-text); font-size: 24pt; line-height: 1.15; }
@@ -44,7 +45,7 @@ h1 { color: var(--brand-text); font-size: 24pt; line-height: 1.15; }
 
 .summary {
   display: flex; flex-wrap: wrap; align-items: center; gap: 8pt 28pt;
-  padding: 12pt 16pt; border-radius: 8pt;
+  padding: 10pt 16pt; border-radius: 8pt;
   background: var(--brand); color: var(--on-brand);
 }
 .summary .value { font-size: 11pt; }
@@ -53,7 +54,7 @@ h1 { color: var(--brand-text); font-size: 24pt; line-height: 1.15; }
 .panel { padding: 12pt 16pt; border-radius: 8pt; background: var(--inset); }
 
 table { width: 100%; border-collapse: collapse; }
-th, td { padding: 6pt 0 6pt 14pt; text-align: left; vertical-align: top; }
+th, td { padding: 5.5pt 0 5.5pt 16pt; text-align: left; vertical-align: top; }
 th:first-child, td:first-child { padding-left: 0; }
 th { border-bottom: 1.5pt solid var(--brand-text); color: var(--muted); }
 td { border-bottom: 0.5pt solid var(--border); }
@@ -63,8 +64,8 @@ td { border-bottom: 0.5pt solid var(--border); }
 .total td { border-top: 1pt solid var(--text); border-bottom: 0; font-size: 11pt; font-weight: 700; }
 
 footer {
-  margin-top: 20pt; padding-top: 8pt; border-top: 0.5pt solid var(--border);
-  color: var(--muted); font-size: 8pt;
+  margin-top: 16pt; padding-top: 8pt; border-top: 0.5pt solid var(--border);
+  color: var(--muted); font-size: 8pt; page-break-before: avoid;
 }`;
 
 export function buildPageStyles(brandColor: string): string {

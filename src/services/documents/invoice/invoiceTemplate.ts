@@ -1,23 +1,20 @@
-export const INVOICE_STYLES = `
-.introduction { font-size: 10.5pt; }
-.totals { margin-top: 6pt; }
-.totals table { width: auto; min-width: 48%; margin-left: auto; }
-.totals td { padding-top: 3.5pt; padding-bottom: 3.5pt; border-bottom: 0; }
-.totals .total td { padding-top: 6pt; padding-bottom: 6pt; }
-.tax-heading { white-space: normal; min-width: 56pt; }
-.payment { display: flex; gap: 16pt; }
-.payment-details { flex: 1; min-width: 0; }
-.payment-details table { margin-top: 4pt; }
-.payment-details td { padding-top: 1pt; padding-bottom: 1pt; border: 0; }
-.payment-details a { color: inherit; }
-.payment-code { width: 108pt; font-size: 7.5pt; text-align: center; }
-.payment-code svg { display: block; width: 108pt; height: 108pt; margin-bottom: 3pt; }`;
+import { PAYMENT_STYLES, PAYMENT_TEMPLATE } from '../paymentPanel';
 
-// `svg` is the only unescaped value. It holds generated path coordinates and no text.
+// The notes flow beside the totals, which keeps a short invoice on one page.
+export const INVOICE_STYLES = `
+.closing { display: flow-root; margin-top: 0; }
+.totals { float: right; width: auto; min-width: 46%; max-width: 70%; margin: 6pt 0 0 24pt; }
+.totals td { padding-top: 3pt; padding-bottom: 3pt; border-bottom: 0; }
+.totals .total td { padding-top: 5pt; padding-bottom: 5pt; }
+.totals tr:first-child td { border-top: 0; }
+.notes { padding-top: 12pt; }
+.tax-heading { white-space: normal; min-width: 56pt; }
+${PAYMENT_STYLES}`;
+
 export const INVOICE_TEMPLATE = `
 {{> parties}}
 {{> summary}}
-{{#introduction}}<section class="introduction">{{.}}</section>{{/introduction}}
+{{#introduction}}<section>{{.}}</section>{{/introduction}}
 <section>
   <table>
     <thead>
@@ -42,8 +39,8 @@ export const INVOICE_TEMPLATE = `
     </tbody>
   </table>
 </section>
-<section class="totals unbroken">
-  <table>
+<section class="closing">
+  <table class="totals unbroken">
     {{#totalRows}}
     <tr class="{{#isTotal}}total{{/isTotal}}{{^isTotal}}muted{{/isTotal}}">
       <td>{{label}}</td>
@@ -51,27 +48,11 @@ export const INVOICE_TEMPLATE = `
     </tr>
     {{/totalRows}}
   </table>
-</section>
-{{#notes}}
-<section>
-  <h2>{{labels.notes}}</h2>
-  <p class="user-text">{{notes}}</p>
-</section>
-{{/notes}}
-{{#payment}}
-<section class="payment panel unbroken">
-  <div class="payment-details">
-    <h2>{{labels.payment}}</h2>
-    {{#instructions}}<p class="user-text">{{.}}</p>{{/instructions}}
-    <table>
-      {{#details}}
-      <tr><td class="muted nowrap">{{label}}</td><td class="wide strong">{{value}}</td></tr>
-      {{/details}}
-      {{#link}}
-      <tr><td class="muted nowrap">{{labels.paymentLink}}</td><td><a href="{{.}}">{{.}}</a></td></tr>
-      {{/link}}
-    </table>
+  {{#notes}}
+  <div class="notes">
+    <h2>{{labels.notes}}</h2>
+    <p class="user-text">{{notes}}</p>
   </div>
-  {{#code}}<div class="payment-code muted">{{{svg}}}{{caption}}</div>{{/code}}
+  {{/notes}}
 </section>
-{{/payment}}`;
+${PAYMENT_TEMPLATE}`;

@@ -1,0 +1,77 @@
+import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
+import {
+  addDays,
+  type DateRange,
+  isInRange,
+  type IsoDate,
+} from '../dates/isoDate';
+import { type MinorUnits, sumAmounts } from '../money/money';
+import {
+  type ExpectedPayment,
+  type ForecastSources,
+  listExpectedPayments,
+} from './expectedPayments';
+
+const FORECAST_DAY_COUNT = 90;
+const DAYS_PER_WEEK = 7;
+
+interface CashTotals {
+  moneyIn: MinorUnits;
+  moneyOut: MinorUnits;
+  net: MinorUnits;
+}
+
+export interface ForecastWeek extends DateRange, CashTotals {
+  payments: ExpectedPayment[];
+  /** The net from today through this week. */
+  runningNet: MinorUnits;
+}
+
+export interface Forecast extends DateRange, CashTotals {
+  currency: string;
+  weeks: ForecastWeek[];
+  /** The part of `moneyIn` whose expected date has passed. */
+  lateAmount: MinorUnits;
+}
+
+function sumPayments(payments: ExpectedPayment[]): MinorUnits {
+  return sumAmounts(payments.map(payment => payment.amount));
+}
+
+function calculateCashTotals(payments: ExpectedPayment[]): CashTotals {
+  const moneyIn = sumPayments(payments.filter(({ amount }) => amount > 0));
+  const net = sumPayments(payments);
+  return { moneyIn, moneyOut: moneyIn - net, net };
+}
+
+/** Weeks count from today, and the last one is shorter. */
+function listWeekRanges(today: IsoDate): DateRange[] {
+  return range(0, FORECAST_DAY_COUNT, DAYS_PER_WEEK).map(offset => {
+    const nextOffset = Math.min(offset + DAYS_PER_WEEK, FORECAST_DAY_COUNT);
+    return { from: addDays(today, offset), to: addDays(today, nextOffset - 1) };
+  });
+}
+
+export function buildForecast(
+  sources: ForecastSources,
+  currency: string,
+  today: IsoDate,
+): Forecast {
+  const period = { from: today, to: addDays(today, FORECAST_DAY_COUNT - 1) };
+  const allPayments = sortBy(listExpectedPayments(sources, period), 'date');
+  let runningNet = 0;
+  const weeks = listWeekRanges(today).map(week => {
+    const payments = allPayments.filter(({ date }) => isInRange(date, week));
+    const totals = calculateCashTotals(payments);
+    runningNet = sumAmounts([runningNet, totals.net]);
+    return { ...week, ...totals, payments, runningNet };
+  });
+  return {
+    ...period,
+    ...calculateCashTotals(allPayments),
+    currency,
+    weeks,
+    lateAmount: sumPayments(allPayments.filter(({ isLate }) => isLate)),
+  };
+}

@@ -1,0 +1,125 @@
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { Column } from '../../../components/layout/Column';
+import { Row } from '../../../components/layout/Row';
+import { Card } from '../../../components/ui/Card';
+import { Divider } from '../../../components/ui/Divider';
+import { FigureStrip } from '../../../components/ui/FigureStrip';
+import { FigureText } from '../../../components/ui/FigureText';
+import { OptionalTouchable } from '../../../components/ui/OptionalTouchable';
+import { Text } from '../../../components/ui/Text';
+import { ValueRow } from '../../../components/ui/ValueRow';
+import type {
+  AgeBucket,
+  ReceivableCriteria,
+} from '../../../domain/receivables/receivable';
+import { SWATCHES } from '../../../domain/swatches';
+import type { AgingReport } from '../../../services/storage/repositories/receivables';
+import { useFormatters } from '../../../state/services';
+import { radii, spacing } from '../../../theme/scales';
+import { useAppNavigation } from '../../navigation';
+
+const BUCKET_COLORS: Record<AgeBucket, string> = {
+  notDue: SWATCHES.blue,
+  upTo30: SWATCHES.amber,
+  upTo60: SWATCHES.pink,
+  upTo90: SWATCHES.violet,
+  over90: SWATCHES.red,
+};
+
+interface AgingCardProps {
+  report: AgingReport;
+  /** Set for one client's report, which is shorter because its records follow it. */
+  clientName?: string;
+}
+
+export function AgingCard({ report, clientName }: AgingCardProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const navigation = useAppNavigation();
+  const { aging, filter } = report;
+  const isOverview = clientName === undefined;
+  const usedBuckets = aging.buckets.filter(({ amount }) => amount > 0);
+
+  function buildFigure(
+    label: string,
+    amount: number,
+    criteria: ReceivableCriteria,
+  ) {
+    return {
+      label,
+      value: formatMoney(amount, filter.currency),
+      color: amount === 0 ? 'textMuted' : 'text',
+      onPress: () =>
+        navigation.push('ReceivableResults', {
+          title: label,
+          subtitle: clientName,
+          filter: { ...filter, ...criteria },
+        }),
+    };
+  }
+
+  const total = buildFigure(t('receivables.outstanding'), aging.total, {});
+  return (
+    <Card gap="sm">
+      <OptionalTouchable
+        groupLabel={`${total.label} ${total.value}`}
+        onPress={isOverview ? total.onPress : undefined}
+      >
+        <Text variant="label" color="textSecondary">
+          {total.label}
+        </Text>
+        <FigureText variant="display">{total.value}</FigureText>
+      </OptionalTouchable>
+      <Bar aria-hidden>
+        {usedBuckets.map(({ bucket, ratio }) => (
+          <Segment key={bucket} $bucket={bucket} style={{ flexGrow: ratio }} />
+        ))}
+      </Bar>
+      <Column gap="none">
+        {(isOverview ? aging.buckets : usedBuckets).map(
+          ({ bucket, amount }) => (
+            <Row key={bucket}>
+              <Marker $bucket={bucket} />
+              <Column isFlexible>
+                <ValueRow
+                  {...buildFigure(t(`receivables.buckets.${bucket}`), amount, {
+                    bucket,
+                  })}
+                />
+              </Column>
+            </Row>
+          ),
+        )}
+      </Column>
+      {isOverview && (
+        <>
+          <Divider />
+          <FigureStrip
+            figures={aging.kinds.map(({ kind, amount }) =>
+              buildFigure(t(`receivables.kinds.${kind}`), amount, { kind }),
+            )}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const Bar = styled.View`
+  flex-direction: row;
+  gap: ${spacing.xs / 2}px;
+  overflow: hidden;
+  border-radius: ${radii.round}px;
+`;
+
+const Segment = styled.View<{ $bucket: AgeBucket }>`
+  width: ${spacing.xs}px;
+  height: ${spacing.md}px;
+  background-color: ${({ $bucket }) => BUCKET_COLORS[$bucket]};
+`;
+
+const Marker = styled(Segment)`
+  width: ${spacing.md}px;
+  border-radius: ${radii.round}px;
+`;
