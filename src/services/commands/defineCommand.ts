@@ -6,6 +6,8 @@ import {
 } from '../../domain/dates/isoDate';
 import { validateInput } from '../../domain/validation';
 import type { Services } from '../services';
+import { isForeignKeyError } from '../storage/sqlErrors';
+import { createNotFoundError } from '../storage/sqlHelpers';
 
 export type CommandServices = Pick<
   Services,
@@ -35,7 +37,11 @@ export function runInTransaction<Result>(
   }
   return services.db
     .transaction()
-    .execute(db => task({ ...services, ...time, db }));
+    .execute(db => task({ ...services, ...time, db }))
+    .catch(error => {
+      // An open form can still name a record that was deleted in another tab.
+      throw isForeignKeyError(error) ? createNotFoundError() : error;
+    });
 }
 
 /** A command validates its input, then commits everything or nothing. */

@@ -13,3 +13,7 @@ export function isCorruptionError(error: unknown): boolean {
 export function isConstraintError(error: unknown): boolean {
   return CONSTRAINT_MESSAGE.test(String(error));
 }
+
+export function isForeignKeyError(error: unknown): boolean {
+  return /FOREIGN KEY constraint failed/i.test(String(error));
+}

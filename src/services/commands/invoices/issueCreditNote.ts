@@ -42,7 +42,12 @@ async function resolveReturnedLines(
         key: 'invoices.errors.returnAboveSold',
       });
     }
-    return { ...line, unitCost: movements.find(isSameItem)?.unitCost };
+    const sale = movements.find(isSameItem);
+    return {
+      ...line,
+      unitCost: sale?.unitCost,
+      isCounted: sale?.stockChange !== 0,
+    };
   });
 }
 

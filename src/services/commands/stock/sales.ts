@@ -21,6 +21,8 @@ export interface SoldLine {
   quantity: number;
   /** Defaults to the item's current unit cost. */
   unitCost?: DecimalText;
+  /** Whether the line changes the quantity. Defaults to true for a physical item. */
+  isCounted?: boolean;
 }
 
 interface Sale {
@@ -49,7 +51,7 @@ function buildMovement(
   const quantity = kind === 'sale' ? -unitCount : unitCount;
   const isCounted = existing
     ? existing.stockChange !== 0
-    : item.kind === 'physical';
+    : (itemLines[0]?.isCounted ?? item.kind === 'physical');
   return {
     id: existing?.id ?? createId(),
     businessId,
