@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { MinorUnits } from './money/money';
+import { matchesSearch } from './text';
 import {
   createOptionalTextSchema,
   emailSchema,
@@ -30,6 +32,32 @@ export interface Contact extends PartyDetails {
   id: string;
   businessId: string;
   kind: ContactKind;
+}
+
+/** A contact with all-time figures in the base currency, net of refunds. */
+export interface ContactSummary extends Contact {
+  /** Money from the contact, inside profit or not. */
+  received: MinorUnits;
+  /** Money to the contact, restocks included. */
+  paid: MinorUnits;
+  pendingIncome: MinorUnits;
+  unpaidInvoices: MinorUnits;
+  outstanding: MinorUnits;
+}
+
+/** An undefined `kind` matches clients and vendors. */
+export function filterContacts(
+  contacts: Contact[],
+  { kind, search }: { kind?: ContactKind; search: string },
+): Contact[] {
+  return contacts.filter(
+    contact =>
+      (kind === undefined || contact.kind === kind) &&
+      matchesSearch(
+        [contact.name, contact.email, contact.phone].join(' '),
+        search,
+      ),
+  );
 }
 
 const MAX_ADDRESS_LENGTH = 1000;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { IsoDate } from './dates/isoDate';
+import { isPastDue } from './dates/overdue';
 import { optionalAmountSchema } from './money/amountInput';
 import type { MinorUnits } from './money/money';
 import {
@@ -23,6 +24,13 @@ export interface Project {
   startDate: IsoDate | null;
   deadline: IsoDate | null;
   status: ProjectStatus;
+}
+
+export function isProjectOverdue(
+  { status, deadline }: Project,
+  today: IsoDate,
+): boolean {
+  return status === 'active' && isPastDue(deadline, today);
 }
 
 export interface Milestone {

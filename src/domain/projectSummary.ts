@@ -11,6 +11,8 @@ export interface ProjectSummary extends Project {
   contactName: string | null;
   /** Received income only. */
   income: MinorUnits;
+  expenses: MinorUnits;
+  costOfGoods: MinorUnits;
   /** Expenses plus cost of goods. */
   actualCost: MinorUnits;
   profit: MinorUnits;

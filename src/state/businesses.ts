@@ -9,8 +9,8 @@ import {
   listBusinesses,
 } from '../services/storage/repositories/businesses';
 import { useServices } from './services';
-import { useInitialQuery } from './useBooksQuery';
 import { useCommand } from './useCommand';
+import { useSavedRecord } from './useSavedRecord';
 
 /** Runs above the navigator. Screens read the result through `useBusinesses`. */
 export function useBusinessesQuery() {
@@ -22,9 +22,7 @@ export function useBusinessesQuery() {
 }
 
 export function useBusinessEditorData(id: string | undefined) {
-  return useInitialQuery(['businessEditor', id], async ({ db }) =>
-    id ? getBusinessDetails(db, id) : null,
-  );
+  return useSavedRecord('business', id, getBusinessDetails);
 }
 
 export const useSaveBusiness = () => useCommand(saveBusiness);

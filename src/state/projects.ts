@@ -13,8 +13,9 @@ import {
   getProjectSummary,
   listProjectSummaries,
 } from '../services/storage/repositories/projectSummaries';
-import { useBooksQuery, useInitialQuery } from './useBooksQuery';
+import { useBooksQuery } from './useBooksQuery';
 import { useCommand } from './useCommand';
+import { useSavedRecord } from './useSavedRecord';
 
 /** `range` limits the figures, and defaults to all time. */
 export function useProjectSummaries(businessIds: string[], range?: DateRange) {
@@ -31,9 +32,7 @@ export function useProjectDetails(id: string) {
 }
 
 export function useProjectEditorData(id: string | undefined) {
-  return useInitialQuery(['projectEditor', id], async ({ db }) =>
-    id ? getProject(db, id) : null,
-  );
+  return useSavedRecord('project', id, getProject);
 }
 
 export const useSaveProject = () => useCommand(saveProject);

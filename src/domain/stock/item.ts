@@ -10,6 +10,7 @@ import {
   idSchema,
   MAX_COUNT,
   nameSchema,
+  requireValue,
 } from '../validation';
 
 export const ITEM_KINDS = ['physical', 'digital'] as const;
@@ -31,6 +32,15 @@ export interface Item {
   isLowStock: boolean;
   isLowAlertSent: boolean;
   isArchived: boolean;
+}
+
+export interface ItemDetails extends Item {
+  /** Net of returns. */
+  unitsSold: number;
+  /** Lowering the count of a restocked item books an expense. */
+  isRestocked: boolean;
+  /** The books refer to the item, so it can be archived but not deleted. */
+  hasTradingHistory: boolean;
 }
 
 export type MovementKind =
@@ -63,9 +73,16 @@ export const itemInputSchema = z.object({
   sku: createOptionalTextSchema(),
   unitCost: unitPriceSchema,
   salePrice: unitPriceSchema,
-  quantity: createIntegerSchema(-MAX_COUNT).default(0),
-  lowStockThreshold: createIntegerSchema(0).default(0),
+  /** Null keeps the stored count, which is zero for a new item. */
+  quantity: allowNull(createIntegerSchema(-MAX_COUNT)),
+  lowStockThreshold: allowNull(createIntegerSchema(0)).transform(
+    threshold => threshold ?? 0,
+  ),
   isArchived: z.boolean().default(false),
+  /** The values that the editor opened with. */
+  original: allowNull(
+    z.object({ quantity: z.int(), unitCost: unitPriceSchema }),
+  ),
 });
 
 export type ItemInput = z.input<typeof itemInputSchema>;
@@ -77,7 +94,7 @@ export const adjustmentInputSchema = z.object({
 
 /** `id` is the restock's transaction, and `amount` its total cost with tax. */
 export const restockInputSchema = moneyMovementSchema.extend({
-  itemId: idSchema,
+  itemId: requireValue(idSchema, 'inventory.errors.itemRequired'),
   quantity: createIntegerSchema(1),
 });
 

@@ -1,18 +1,20 @@
-import type { RestockInput } from '../../domain/stock/item';
-
 import type { ScreenRegistry } from '../screenRegistry';
+import { InventoryScreen } from './InventoryScreen';
+import { ItemDetailScreen } from './ItemDetailScreen';
+import { ItemEditorScreen } from './ItemEditorScreen';
+import type { RestockEditorParams } from './restock/restockValues';
+import { RestockEditorScreen } from './RestockEditorScreen';
 
 export type InventoryRoutes = {
   Inventory: undefined;
   ItemDetail: { id: string };
-  /** `id` is the transaction of an existing restock. */
-  RestockEditor: {
-    businessId: string;
-    id?: string;
-    itemId?: string;
-    /** What was typed in the expense form before switching. */
-    typedValues?: Partial<RestockInput>;
-  };
+  ItemEditor: { id?: string };
+  RestockEditor: RestockEditorParams;
 };
 
-export const inventoryScreens: ScreenRegistry<InventoryRoutes> = {};
+export const inventoryScreens: ScreenRegistry<InventoryRoutes> = {
+  Inventory: { getComponent: () => InventoryScreen },
+  ItemDetail: { getComponent: () => ItemDetailScreen },
+  ItemEditor: { getComponent: () => ItemEditorScreen, isForm: true },
+  RestockEditor: { getComponent: () => RestockEditorScreen, isForm: true },
+};

@@ -43,6 +43,15 @@ function buildFromTemplate(
   };
 }
 
+function findDuplicate(category: Category, siblings: Category[]) {
+  return siblings.find(
+    ({ id, type, name }) =>
+      id !== category.id &&
+      type === category.type &&
+      name.toLowerCase() === category.name.toLowerCase(),
+  );
+}
+
 export async function seedCategories(
   { db }: CommandContext,
   businessId: string,
@@ -63,6 +72,20 @@ export async function ensureSystemCategory(
     return existing;
   }
   const category = buildFromTemplate(businessId, key);
+  // The owner may have deleted this category and added one of the same name.
+  const duplicate = findDuplicate(
+    category,
+    await listCategories(db, [businessId]),
+  );
+  if (
+    duplicate?.systemKey === null &&
+    duplicate.treatment === category.treatment &&
+    !hasFixedTreatment(category)
+  ) {
+    const replacement = { ...duplicate, systemKey: key };
+    await updateCategory(db, replacement);
+    return replacement;
+  }
   await insertCategories(db, [category]);
   return category;
 }
@@ -84,13 +107,7 @@ export async function getAssignableCategory(
 }
 
 function assertUniqueName(category: Category, siblings: Category[]) {
-  const hasDuplicate = siblings.some(
-    ({ id, type, name }) =>
-      id !== category.id &&
-      type === category.type &&
-      name.toLowerCase() === category.name.toLowerCase(),
-  );
-  if (hasDuplicate) {
+  if (findDuplicate(category, siblings)) {
     throw new ValidationError({
       field: 'name',
       key: 'categories.errors.duplicateName',
@@ -109,6 +126,10 @@ export const saveCategory = defineCommand(
       type: existing?.type ?? fields.type,
       color: fields.color ?? getSwatchColor(siblings.length),
       treatment: isOutsideProfit ? 'outsideProfit' : 'standard',
+      isDeductibleByDefault:
+        fields.isDeductibleByDefault &&
+        fields.type === 'expense' &&
+        !isOutsideProfit,
       systemKey: existing?.systemKey ?? null,
     };
     if (existing && hasFixedTreatment(existing)) {

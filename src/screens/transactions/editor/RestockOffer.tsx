@@ -1,8 +1,8 @@
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { LeaveEditor } from '../../../components/forms/useLeaveGuard';
 import { Notice } from '../../../components/ui/Notice';
-import { useHasItems } from '../../../state/lookups';
+import { useHasPhysicalItems } from '../../../state/items';
 import { useAppNavigation } from '../../navigation';
 import type { TransactionValues } from './initialValues';
 
@@ -15,7 +15,9 @@ interface RestockOfferProps {
 export function RestockOffer({ businessId, leaveEditor }: RestockOfferProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { getValues } = useFormContext<TransactionValues>();
+  const { control, getValues } = useFormContext<TransactionValues>();
+  const isRefund = useWatch({ control, name: 'isRefund' });
+  const canRestock = useHasPhysicalItems(businessId) && !isRefund;
 
   function switchToRestock() {
     leaveEditor(() =>
@@ -27,7 +29,7 @@ export function RestockOffer({ businessId, leaveEditor }: RestockOfferProps) {
   }
 
   return (
-    useHasItems(businessId) && (
+    canRestock && (
       <Notice
         icon="package-variant-closed"
         message={t('transactions.editor.restockOffer')}

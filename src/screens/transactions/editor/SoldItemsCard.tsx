@@ -4,9 +4,11 @@ import { ItemPickerSheet } from '../../../components/modals/ItemPickerSheet';
 import { useDisclosure } from '../../../components/modals/useDisclosure';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
+import { Notice } from '../../../components/ui/Notice';
 import type { Business } from '../../../domain/business';
 import type { Item, StockMovement } from '../../../domain/stock/item';
 import { useHasItems, useItemsById } from '../../../state/lookups';
+import { useFormatters } from '../../../state/services';
 import type { TransactionValues } from './initialValues';
 import { SoldItemRow } from './SoldItemRow';
 import { useSuggestedAmount } from './useSuggestedAmount';
@@ -22,16 +24,23 @@ export function SoldItemsCard({
   savedMovements,
 }: SoldItemsCardProps) {
   const { t } = useTranslation();
+  const { formatUnitPrice } = useFormatters();
   const { control, getValues, setValue } = useFormContext<TransactionValues>();
   const { fields, append, remove } = useFieldArray({
     control,
     name: 'soldItems',
   });
-  const isRefund = useWatch({ control, name: 'isRefund' });
+  const [isRefund, currency] = useWatch({
+    control,
+    name: ['isRefund', 'currency'],
+  });
   const { data: items = [] } = useItemsById(fields.map(line => line.itemId));
   const hasItems = useHasItems(business.id);
   const picker = useDisclosure();
-  useSuggestedAmount(items, business.baseCurrency);
+  const { unappliedSuggestion, applySuggestion } = useSuggestedAmount(
+    items,
+    business.baseCurrency,
+  );
 
   function addItem({ id }: Item) {
     const index = fields.findIndex(line => line.itemId === id);
@@ -77,6 +86,18 @@ export function SoldItemsCard({
         label={t('transactions.soldItems.add')}
         onPress={picker.open}
       />
+      {unappliedSuggestion !== null && (
+        <Notice
+          tone="neutral"
+          message={t('inventory.suggestion.message', {
+            amount: formatUnitPrice(unappliedSuggestion, currency),
+          })}
+          action={{
+            label: t('inventory.suggestion.apply'),
+            onPress: applySuggestion,
+          }}
+        />
+      )}
       <ItemPickerSheet
         businessId={business.id}
         isOpen={picker.isOpen}

@@ -1,15 +1,19 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { Decimal } from '../../../domain/money/decimal';
 import type { Item } from '../../../domain/stock/item';
 import { suggestSaleAmount } from '../../../domain/stock/suggestAmount';
 import type { TransactionValues } from './initialValues';
 
-/** Fills the amount from the sold items' prices, unless the owner has typed another. */
+/**
+ * Fills the amount from the sold items' prices. A typed or saved amount is never
+ * replaced; the suggestion is then returned for the owner to apply.
+ */
 export function useSuggestedAmount(items: Item[], baseCurrency: string) {
-  const { control, getValues, setValue } = useFormContext<TransactionValues>();
-  const [soldItems, currency, fxRateToBase] = useWatch({
+  const { control, setValue } = useFormContext<TransactionValues>();
+  const [soldItems, amount, currency, fxRateToBase] = useWatch({
     control,
-    name: ['soldItems', 'currency', 'fxRateToBase'],
+    name: ['soldItems', 'amount', 'currency', 'fxRateToBase'],
   });
   const suggestion = suggestSaleAmount(
     soldItems.map(({ itemId, quantity }) => ({
@@ -21,13 +25,25 @@ export function useSuggestedAmount(items: Item[], baseCurrency: string) {
   );
 
   const appliedSuggestionRef = useRef<string | null>(null);
-  useEffect(() => {
-    const amount = getValues('amount');
+
+  function applySuggestion() {
+    appliedSuggestionRef.current = suggestion;
+    setValue('amount', suggestion, { shouldDirty: true, shouldValidate: true });
+  }
+
+  const applyUnlessTyped = useEffectEvent(() => {
     const isUntouched =
       amount === null || amount === appliedSuggestionRef.current;
     if (isUntouched && amount !== suggestion) {
-      appliedSuggestionRef.current = suggestion;
-      setValue('amount', suggestion, { shouldValidate: true });
+      applySuggestion();
     }
-  }, [suggestion, getValues, setValue]);
+  });
+  useEffect(() => applyUnlessTyped(), [suggestion]);
+
+  const isDifferent =
+    suggestion !== null && !Decimal(suggestion).eq(amount ?? 0);
+  return {
+    unappliedSuggestion: isDifferent ? suggestion : null,
+    applySuggestion,
+  };
 }

@@ -8,7 +8,9 @@ import {
   type MovementKind,
   type StockMovement,
 } from '../../../domain/stock/item';
+import { mergeItemEdit } from '../../../domain/stock/mergeItemEdit';
 import { idInputSchema } from '../../../domain/validation';
+import { getItemDetails } from '../../storage/repositories/itemDetails';
 import {
   findItem,
   getItem,
@@ -18,11 +20,9 @@ import {
 } from '../../storage/repositories/items';
 import {
   findLastMovement,
-  hasMovementOfKind,
   removeMovements,
   upsertMovements,
 } from '../../storage/repositories/stockMovements';
-import type { Database } from '../../storage/schema';
 import { type CommandContext, defineCommand } from '../defineCommand';
 import { syncStockLosses } from './stockLosses';
 
@@ -67,48 +67,58 @@ export const adjustStock = defineCommand(
         buildCountMovement(context, item, 'adjustment', quantity),
       ]);
     }
-    await syncStockLosses(context, itemId);
+    const changedLosses = await syncStockLosses(context, itemId);
+    return {
+      quantity: item.quantity + change,
+      /** Today's stock loss for the item, or null when this correction left it unchanged. */
+      lossAmount: changedLosses.get(today) ?? null,
+    };
   },
 );
 
 /** A changed quantity or unit cost is recorded as a movement. */
 export const saveItem = defineCommand(
   itemInputSchema,
-  async (context, { id = createId(), quantity, ...fields }) => {
+  async (context, { id = createId(), quantity, original, ...fields }) => {
     const { db } = context;
-    const item = { ...fields, id };
-    const isPhysical = item.kind === 'physical';
-    const existing = await findItem(db, id);
-    await upsertItem(db, item);
+    const isPhysical = fields.kind === 'physical';
+    const stored = await findItem(db, id);
 
-    if (!existing) {
+    if (!stored) {
+      const item = { ...fields, id };
+      const openingQuantity = isPhysical ? (quantity ?? 0) : 0;
+      await upsertItem(db, item);
       await upsertMovements(db, [
-        buildCountMovement(context, item, 'opening', isPhysical ? quantity : 0),
+        buildCountMovement(context, item, 'opening', openingQuantity),
       ]);
       return getItem(db, id);
     }
-    if (!Decimal(item.unitCost).eq(existing.unitCost)) {
+
+    const merged = mergeItemEdit({
+      original: original ?? stored,
+      edited: { ...fields, quantity: quantity ?? stored.quantity },
+      stored,
+    });
+    const item = { ...fields, id, unitCost: merged.unitCost };
+    await upsertItem(db, item);
+    if (!Decimal(item.unitCost).eq(stored.unitCost)) {
       await upsertMovements(db, [
         buildCountMovement(context, item, 'costChange', 0),
       ]);
     }
-    if (isPhysical && quantity !== existing.quantity) {
-      const change = quantity - existing.quantity;
+    const change = merged.quantity - stored.quantity;
+    if (isPhysical && change !== 0) {
       await adjustStock(context, { itemId: id, change });
     }
     return getItem(db, id);
   },
 );
 
-/** True when the books refer to the item, so that it can only be archived. */
-export function hasTradingHistory(db: Database, itemId: string) {
-  return hasMovementOfKind(db, itemId, ['sale', 'return', 'restock']);
-}
-
 export const deleteItem = defineCommand(
   idInputSchema,
   async ({ db }, { id }) => {
-    if (await hasTradingHistory(db, id)) {
+    const { hasTradingHistory } = await getItemDetails(db, id);
+    if (hasTradingHistory) {
       await updateItem(db, id, { isArchived: true });
       return 'archived';
     }

@@ -36,7 +36,8 @@ async function getLossAmountsByDate(
 
 /**
  * The cost of restocked goods has not reached profit yet, so each day's net
- * decrease in the count has one expense.
+ * decrease in the count has one expense. Returns the new amount of each expense
+ * that changed, which is zero for a removed one.
  */
 export async function syncStockLosses(context: CommandContext, itemId: string) {
   const { db } = context;
@@ -51,9 +52,11 @@ export async function syncStockLosses(context: CommandContext, itemId: string) {
   const transactions = await listOwnedTransactions(db, 'itemId', item);
   const expenses = transactions.filter(({ source }) => source === 'stockLoss');
 
+  const changedAmounts = new Map<IsoDate, MinorUnits>();
   for (const expense of expenses) {
     if (!amountsByDate.has(expense.date)) {
       await removeTransaction(db, expense.id);
+      changedAmounts.set(expense.date, 0);
     }
   }
   const expensesByDate = new Map(expenses.map(row => [row.date, row]));
@@ -79,7 +82,9 @@ export async function syncStockLosses(context: CommandContext, itemId: string) {
       amount,
       date,
     });
+    changedAmounts.set(date, amount);
   }
+  return changedAmounts;
 }
 
 /** Puts back the units that were counted down on `date`, and removes their expense. */

@@ -1,4 +1,8 @@
-import type { Item } from '../../../domain/stock/item';
+import {
+  type Item,
+  ITEM_KINDS,
+  type ItemKind,
+} from '../../../domain/stock/item';
 import { foldText } from '../../../domain/text';
 import type { Database } from '../schema';
 import { createNotFoundError, omitKeyColumns } from '../sqlHelpers';
@@ -39,10 +43,15 @@ export function listItemsById(db: Database, ids: string[]): Promise<Item[]> {
   return selectItems(db).where('id', 'in', ids).execute();
 }
 
-export async function hasItems(db: Database, businessId: string) {
+export async function hasItems(
+  db: Database,
+  businessId: string,
+  kinds: readonly ItemKind[] = ITEM_KINDS,
+) {
   const item = await selectItems(db)
     .where('businessId', '=', businessId)
     .where('isArchived', '=', false)
+    .where('kind', 'in', kinds)
     .limit(1)
     .executeTakeFirst();
   return item !== undefined;

@@ -17,6 +17,8 @@ function selectProjectTotals(db: Database, range: DateRange) {
     .selectAll('projects')
     .select([
       sumColumn('income').as('income'),
+      sumColumn('expenses').as('expenses'),
+      sumColumn('costOfGoods').as('costOfGoods'),
       sumColumn('profit').as('profit'),
     ])
     .select(

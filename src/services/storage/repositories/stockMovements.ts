@@ -1,4 +1,4 @@
-import type { MovementKind, StockMovement } from '../../../domain/stock/item';
+import type { StockMovement } from '../../../domain/stock/item';
 import type { Database } from '../schema';
 
 /** The record that a sale, return or restock movement belongs to. */
@@ -56,18 +56,6 @@ export function findLastMovement(db: Database, itemId: string) {
     .orderBy('sequence', 'desc')
     .limit(1)
     .executeTakeFirst();
-}
-
-export async function hasMovementOfKind(
-  db: Database,
-  itemId: string,
-  kinds: MovementKind[],
-): Promise<boolean> {
-  const movement = await selectItemMovements(db, itemId)
-    .where('kind', 'in', kinds)
-    .limit(1)
-    .executeTakeFirst();
-  return movement !== undefined;
 }
 
 export function listAdjustmentsSinceFirstRestock(

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { CardRow } from '../../components/lists/CardRow';
+import { joinDetails } from '../../components/lists/joinDetails';
+import { useBusinessLabel } from '../../components/lists/useBusinessLabel';
+import { Icon } from '../../components/ui/Icon';
+import type { Contact } from '../../domain/contact';
+import { useAppNavigation } from '../navigation';
+
+const KIND_ICONS = {
+  client: { icon: 'account-outline', iconColor: 'positive' },
+  vendor: { icon: 'truck-outline', iconColor: 'info' },
+} as const;
+
+interface ContactRowProps {
+  contact: Contact;
+}
+
+export function ContactRow({ contact }: ContactRowProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const businessLabel = useBusinessLabel(contact.businessId);
+
+  return (
+    <CardRow
+      {...KIND_ICONS[contact.kind]}
+      title={contact.name}
+      subtitle={joinDetails([
+        t(`common.${contact.kind}`),
+        businessLabel,
+        contact.email ?? contact.phone,
+      ])}
+      valueDetail={<Icon name="chevron-right" color="textMuted" />}
+      onPress={() => navigation.navigate('ContactDetail', { id: contact.id })}
+    />
+  );
+}
