@@ -1,7 +1,21 @@
 import { addDays, type IsoDate } from '../dates/isoDate';
-import { toMajorText } from '../money/money';
+import type { DecimalText } from '../money/decimal';
+import { type MinorUnits, toMajorText } from '../money/money';
 import type { Invoice, InvoiceLine } from './invoice';
 import type { InvoiceInput } from './invoiceInput';
+
+/** A rate of zero is an empty field. */
+export function toTaxInput(taxPct: DecimalText): DecimalText | null {
+  return taxPct === '0' ? null : taxPct;
+}
+
+/** A discount of zero is an empty field. */
+export function toDiscountInput(
+  discount: MinorUnits,
+  currency: string,
+): DecimalText | null {
+  return discount === 0 ? null : toMajorText(discount, currency);
+}
 
 /** The input that saves `invoice` unchanged. */
 export function toInvoiceInput(invoice: Invoice, lines: InvoiceLine[]) {
@@ -15,9 +29,9 @@ export function toInvoiceInput(invoice: Invoice, lines: InvoiceLine[]) {
     currency,
     fxRateToBase: invoice.fxRateToBase,
     lines,
-    taxPct: invoice.taxPct,
+    taxPct: toTaxInput(invoice.taxPct),
     isTaxIncluded: invoice.isTaxIncluded,
-    discount: discount === 0 ? null : toMajorText(discount, currency),
+    discount: toDiscountInput(discount, currency),
     issueDate: invoice.issueDate,
     dueDate: invoice.dueDate,
     supplyDate: invoice.supplyDate,
@@ -26,14 +40,14 @@ export function toInvoiceInput(invoice: Invoice, lines: InvoiceLine[]) {
 }
 
 /** The input for a new document with the content of `source` and new dates. */
-export function copyInvoiceInput(
-  source: InvoiceInput,
+export function copyInvoiceInput<Input extends InvoiceInput>(
+  source: Input,
   issueDate: IsoDate,
   paymentTermsDays: number,
-): InvoiceInput {
+) {
+  const { id, ...content } = source;
   return {
-    ...source,
-    id: undefined,
+    ...content,
     issueDate,
     dueDate: addDays(issueDate, paymentTermsDays),
     supplyDate: null,

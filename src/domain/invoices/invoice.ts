@@ -128,3 +128,17 @@ export function isPartlySettled({
 }: Pick<Invoice, 'balance' | 'total'>): boolean {
   return balance > 0 && balance < total;
 }
+
+/** The tax settings of a business's newest invoice, which its next one starts with. */
+export type LastTaxTerms = Pick<
+  Invoice,
+  'businessId' | 'taxPct' | 'isTaxIncluded'
+>;
+
+/** The part of a sent invoice that is no longer owed. */
+export function getSettledAmount({
+  balance,
+  total,
+}: Pick<Invoice, 'balance' | 'total'>): MinorUnits {
+  return total - balance;
+}

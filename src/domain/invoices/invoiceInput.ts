@@ -45,6 +45,8 @@ const lineSchema = z
     error: 'invoices.errors.stockQuantity',
   });
 
+export type LineInput = z.input<typeof lineSchema>;
+
 /** The fields shared by invoices, quotes and credit notes. */
 const documentContentSchema = z.object({
   id: idSchema.optional(),

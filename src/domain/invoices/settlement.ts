@@ -132,3 +132,22 @@ export function canUndoSettlement(
   const hasWriteOff = settlements.some(({ kind }) => kind === 'writeOff');
   return settlements.at(-1)?.id === id || !(hasRefund || hasWriteOff);
 }
+
+/** The settlement that returning to sent removes. It is never an earlier deposit. */
+export function findLastPaymentOrWriteOff(
+  settlements: Settlement[],
+): Settlement | undefined {
+  return settlements.filter(({ kind }) => kind !== 'creditNote').at(-1);
+}
+
+export function canReturnToSent(
+  { status, total }: Pick<Invoice, 'status' | 'total'>,
+  settlements: Settlement[],
+): boolean {
+  const last = findLastPaymentOrWriteOff(settlements);
+  return (
+    (status === 'paid' || status === 'writtenOff') &&
+    last !== undefined &&
+    canUndoSettlement(last.id, total, settlements)
+  );
+}

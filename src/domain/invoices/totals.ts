@@ -47,6 +47,14 @@ export function calculateExactSubtotal(lines: PricedLine[]): Decimal {
   );
 }
 
+/** Normalized, so that `19.00` and `19` compare equal. */
+export function getLineTaxRate(
+  line: Pick<PricedLine, 'taxPct'>,
+  terms: Pick<PricingTerms, 'taxPct'>,
+): DecimalText {
+  return toDecimalText(Decimal(line.taxPct ?? terms.taxPct));
+}
+
 function calculateTaxGroup(
   taxPct: DecimalText,
   groupSubtotal: Decimal,
@@ -82,9 +90,7 @@ export function calculateTotals(
   terms: PricingTerms,
 ): InvoiceTotals {
   const exactSubtotal = calculateExactSubtotal(lines);
-  const linesByRate = groupBy(lines, line =>
-    toDecimalText(Decimal(line.taxPct ?? terms.taxPct)),
-  );
+  const linesByRate = groupBy(lines, line => getLineTaxRate(line, terms));
   const taxGroups = Object.entries(linesByRate).map(([taxPct, groupLines]) =>
     calculateTaxGroup(
       taxPct,

@@ -3,6 +3,7 @@ import { canVoid } from '../../../domain/invoices/settlement';
 import { idInputSchema } from '../../../domain/validation';
 import {
   getInvoice,
+  listChildDocuments,
   removeInvoice,
   upsertInvoice,
 } from '../../storage/repositories/invoices';
@@ -62,7 +63,10 @@ export const returnInvoiceToDraft = defineCommand(
       invoice: ['sent'],
       quote: ['sent'],
     });
-    if ((await listSettlements(context.db, id)).length > 0) {
+    const settlements = await listSettlements(context.db, id);
+    // A void credit note has no settlement, but still refers to the invoice.
+    const children = await listChildDocuments(context.db, id);
+    if (settlements.length > 0 || children.length > 0) {
       throw new UserError('invoices.errors.wrongStatus');
     }
     await reverseStockMovements(context, id);

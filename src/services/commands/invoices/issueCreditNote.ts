@@ -1,14 +1,19 @@
 import sumBy from 'lodash/sumBy';
 import { UserError, ValidationError } from '../../../domain/errors';
 import { createId } from '../../../domain/ids';
+import { getCreditableAmount } from '../../../domain/invoices/creditNote';
 import type { Invoice, InvoiceLine } from '../../../domain/invoices/invoice';
-import { creditNoteInputSchema } from '../../../domain/invoices/invoiceInput';
+import {
+  creditNoteInputSchema,
+  type DocumentContent,
+} from '../../../domain/invoices/invoiceInput';
 import { priceDocument } from '../../../domain/invoices/pricing';
-import { sumSettlements } from '../../../domain/invoices/settlement';
+import { getLineTaxRate } from '../../../domain/invoices/totals';
 import { assertDateWithinOneYear } from '../../../domain/transactions/transactionInput';
 import { getBusiness } from '../../storage/repositories/businesses';
 import {
   findInvoice,
+  listInvoiceLines,
   replaceInvoiceLines,
   upsertInvoice,
 } from '../../storage/repositories/invoices';
@@ -57,11 +62,28 @@ async function assertCreditableAmount(
   amount: number,
 ) {
   const settlements = await listSettlements(db, invoice.id);
-  const uncredited = invoice.total - sumSettlements(settlements, 'creditNote');
-  if (amount === 0 || amount > uncredited) {
+  if (amount === 0 || amount > getCreditableAmount(invoice, settlements)) {
     throw new ValidationError({
       field: 'lines',
       key: 'invoices.errors.creditOutOfRange',
+    });
+  }
+}
+
+/** A credit at another rate would reverse tax that the invoice never charged. */
+async function assertInvoiceTaxRates(
+  { db }: CommandContext,
+  invoice: Invoice,
+  credit: DocumentContent,
+) {
+  const invoiceLines = await listInvoiceLines(db, invoice.id);
+  const rates = invoiceLines.map(line => getLineTaxRate(line, invoice));
+  if (
+    credit.lines.some(line => !rates.includes(getLineTaxRate(line, credit)))
+  ) {
+    throw new ValidationError({
+      field: 'lines',
+      key: 'invoices.errors.creditTaxRate',
     });
   }
 }
@@ -85,6 +107,7 @@ export const issueCreditNote = defineCommand(
       invoice.currency,
       business.baseCurrency,
     );
+    await assertInvoiceTaxRates(context, invoice, input);
     await assertCreditableAmount(context, invoice, pricing.total);
 
     const stockReturn = await planSale(context, {

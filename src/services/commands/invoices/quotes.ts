@@ -3,6 +3,7 @@ import {
   copyInvoiceInput,
   toInvoiceInput,
 } from '../../../domain/invoices/copyInvoice';
+import { findQuoteInvoice } from '../../../domain/invoices/invoiceActions';
 import { quoteAnswerInputSchema } from '../../../domain/invoices/invoiceInput';
 import { getRatePairKey } from '../../../domain/settings';
 import { idInputSchema } from '../../../domain/validation';
@@ -24,8 +25,7 @@ export const answerQuote = defineCommand(
     const quote = await getDocumentInStatus(context, id, {
       quote: ['sent', 'accepted', 'declined'],
     });
-    const invoices = await listChildDocuments(context.db, id);
-    if (invoices.some(({ status }) => status !== 'void')) {
+    if (findQuoteInvoice(await listChildDocuments(context.db, id))) {
       throw new UserError('invoices.errors.quoteInvoiced');
     }
     if (quote.status !== answer) {

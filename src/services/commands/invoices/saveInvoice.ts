@@ -51,9 +51,9 @@ export const saveInvoice = defineCommand(
   async (context, { id = createId(), ...input }) => {
     const { db } = context;
     assertDateWithinOneYear(input.issueDate, context.today, 'issueDate');
-    const business = await getBusiness(db, input.businessId);
-    const { baseCurrency } = business;
     const existing = await findInvoice(db, id);
+    const business = await getBusiness(db, (existing ?? input).businessId);
+    const { baseCurrency } = business;
     const identity = existing ?? {
       ...DRAFT_FIELDS,
       id,

@@ -1,5 +1,8 @@
 import { UserError } from '../../../domain/errors';
-import { canUndoSettlement } from '../../../domain/invoices/settlement';
+import {
+  canUndoSettlement,
+  findLastPaymentOrWriteOff,
+} from '../../../domain/invoices/settlement';
 import { idInputSchema } from '../../../domain/validation';
 import { getInvoice } from '../../storage/repositories/invoices';
 import {
@@ -44,8 +47,9 @@ export const returnInvoiceToSent = defineCommand(
   idInputSchema,
   async (context, { id }) => {
     await getDocumentInStatus(context, id, { invoice: ['paid', 'writtenOff'] });
-    const settlements = await listSettlements(context.db, id);
-    const last = settlements.filter(({ kind }) => kind !== 'creditNote').at(-1);
+    const last = findLastPaymentOrWriteOff(
+      await listSettlements(context.db, id),
+    );
     if (last) {
       await undoSettlement(context, { id: last.id });
     }

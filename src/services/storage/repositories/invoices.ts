@@ -83,16 +83,32 @@ export async function removeInvoice(db: Database, id: string) {
   await db.deleteFrom('invoices').where('id', '=', id).execute();
 }
 
+function selectLines(db: Database) {
+  return db
+    .selectFrom('invoiceLines')
+    .select(['description', 'quantity', 'unitPrice', 'taxPct', 'itemId'])
+    .orderBy('invoiceId')
+    .orderBy('position');
+}
+
 export function listInvoiceLines(
   db: Database,
   invoiceId: string,
 ): Promise<InvoiceLine[]> {
-  return db
-    .selectFrom('invoiceLines')
-    .select(['description', 'quantity', 'unitPrice', 'taxPct', 'itemId'])
-    .where('invoiceId', '=', invoiceId)
-    .orderBy('position')
-    .execute();
+  return selectLines(db).where('invoiceId', '=', invoiceId).execute();
+}
+
+/** The lines of the issued credit notes of an invoice. */
+export function listCreditedLines(
+  db: Database,
+  invoiceId: string,
+): Promise<InvoiceLine[]> {
+  const creditNoteIds = db
+    .selectFrom('invoices')
+    .select('id')
+    .where('parentId', '=', invoiceId)
+    .where('status', '=', 'issued');
+  return selectLines(db).where('invoiceId', 'in', creditNoteIds).execute();
 }
 
 export async function replaceInvoiceLines(
