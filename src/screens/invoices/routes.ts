@@ -1,4 +1,6 @@
 import type { ScreenRegistry } from '../screenRegistry';
+import { InvoiceDetailScreen } from './InvoiceDetailScreen';
+import { InvoiceEditorScreen } from './InvoiceEditorScreen';
 import { InvoiceResultsScreen } from './InvoiceResultsScreen';
 import { InvoicesScreen } from './InvoicesScreen';
 
@@ -14,7 +16,9 @@ export type InvoiceRoutes = {
   };
   InvoiceDetail: { id: string };
   InvoiceEditor: {
+    /** The document to edit or, with `intent`, to duplicate or to credit. */
     id?: string;
+    intent?: 'duplicate' | 'credit';
     kind?: 'invoice' | 'quote';
     businessId?: string;
     contactId?: string;
@@ -25,4 +29,6 @@ export type InvoiceRoutes = {
 export const invoiceScreens: ScreenRegistry<InvoiceRoutes> = {
   Invoices: { getComponent: () => InvoicesScreen },
   InvoiceResults: { getComponent: () => InvoiceResultsScreen },
+  InvoiceDetail: { getComponent: () => InvoiceDetailScreen },
+  InvoiceEditor: { getComponent: () => InvoiceEditorScreen, isForm: true },
 };

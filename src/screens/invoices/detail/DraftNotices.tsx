@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/ui/Notice';
+import { isPastDue } from '../../../domain/dates/overdue';
+import type { InvoiceDetails } from '../../../domain/invoices/invoiceDetails';
+import { useToday } from '../../../state/today';
+import { StockShortageNotices } from '../StockShortageNotices';
+
+interface DraftNoticesProps {
+  details: InvoiceDetails;
+}
+
+/** What the owner should know before sending a draft. */
+export function DraftNotices({
+  details: { invoice, lines },
+}: DraftNoticesProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const isInvoice = invoice.kind === 'invoice';
+  return (
+    <>
+      {invoice.contactId === null && (
+        <Notice tone="warning" message={t('invoices.detail.missingClient')} />
+      )}
+      {isPastDue(invoice.dueDate, today) && (
+        <Notice
+          tone="warning"
+          message={t(
+            `invoices.detail.staleDraft.${isInvoice ? 'invoice' : 'quote'}`,
+          )}
+        />
+      )}
+      {isInvoice && <StockShortageNotices lines={lines} />}
+    </>
+  );
+}

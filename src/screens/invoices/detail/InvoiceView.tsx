@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { StackScreen } from '../../../components/layout/StackScreen';
+import { joinDetails } from '../../../components/lists/joinDetails';
+import { ActionSheet } from '../../../components/modals/ActionSheet';
+import { Sheet } from '../../../components/modals/Sheet';
+import { useDisclosure } from '../../../components/modals/useDisclosure';
+import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
+import { Card } from '../../../components/ui/Card';
+import { Text } from '../../../components/ui/Text';
+import type { InvoiceDetails } from '../../../domain/invoices/invoiceDetails';
+import { useBusiness } from '../../../state/scope';
+import { ContentCard } from './ContentCard';
+import { DraftNotices } from './DraftNotices';
+import { HistoryCard } from './HistoryCard';
+import { PaymentForm, type PaymentAction } from './PaymentForm';
+import { SummaryCard } from './SummaryCard';
+import { useInvoiceActions } from './useInvoiceActions';
+
+interface InvoiceViewProps {
+  details: InvoiceDetails;
+  paymentCategoryId: string | null;
+}
+
+export function InvoiceView({ details, paymentCategoryId }: InvoiceViewProps) {
+  const { t } = useTranslation();
+  const { invoice } = details;
+  const business = useBusiness(invoice.businessId);
+  const menu = useDisclosure();
+  const paymentSheet = useDisclosure();
+  const [paymentAction, setPaymentAction] = useState<PaymentAction>('markPaid');
+  const { nextAction, secondaryAction, menuActions } = useInvoiceActions(
+    details,
+    action => {
+      setPaymentAction(action);
+      paymentSheet.open();
+    },
+  );
+
+  return (
+    <StackScreen
+      title={invoice.number}
+      subtitle={joinDetails([
+        t(`documents.titles.${invoice.kind}`),
+        business.name,
+      ])}
+      action={{
+        icon: 'dots-vertical',
+        label: t('invoices.detail.moreActions'),
+        onPress: menu.open,
+      }}
+      footer={
+        <ButtonRow>
+          <Button variant="soft" {...secondaryAction} />
+          <Button {...nextAction} />
+        </ButtonRow>
+      }
+    >
+      <ScrollBody>
+        {invoice.status === 'draft' && <DraftNotices details={details} />}
+        <SummaryCard details={details} baseCurrency={business.baseCurrency} />
+        <ContentCard details={details} business={business} />
+        {invoice.notes !== null && (
+          <Card title={t('common.notes')} gap="sm">
+            <Text color="textSecondary">{invoice.notes}</Text>
+          </Card>
+        )}
+        <HistoryCard details={details} />
+      </ScrollBody>
+      <ActionSheet
+        title={invoice.number}
+        isOpen={menu.isOpen}
+        onClose={menu.close}
+        actions={menuActions}
+      />
+      <Sheet
+        title={t(`invoices.actions.${paymentAction}`)}
+        isOpen={paymentSheet.isOpen}
+        onClose={paymentSheet.close}
+      >
+        <PaymentForm
+          action={paymentAction}
+          invoice={invoice}
+          defaultCategoryId={paymentCategoryId}
+          onDone={paymentSheet.close}
+        />
+      </Sheet>
+    </StackScreen>
+  );
+}

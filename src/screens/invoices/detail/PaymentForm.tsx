@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { CategoryField } from '../../../components/forms/CategoryField';
+import { DateField } from '../../../components/forms/DateField';
+import { ExchangeRateField } from '../../../components/forms/ExchangeRateField';
+import { MoneyField } from '../../../components/forms/MoneyField';
+import { useSubmit } from '../../../components/forms/useSubmit';
+import { Row } from '../../../components/layout/Row';
+import { showToast } from '../../../components/modals/toast';
+import { useDisclosure } from '../../../components/modals/useDisclosure';
+import { Button } from '../../../components/ui/Button';
+import { Chip } from '../../../components/ui/Chip';
+import { ValueRow } from '../../../components/ui/ValueRow';
+import type { Invoice } from '../../../domain/invoices/invoice';
+import type { PaymentInput } from '../../../domain/invoices/invoiceInput';
+import { toMajorText } from '../../../domain/money/money';
+import { useRecordPayment } from '../../../state/invoices';
+import { useBusiness } from '../../../state/scope';
+import { useFormatters } from '../../../state/services';
+import { useRememberedRates } from '../../../state/settings';
+import { useToday } from '../../../state/today';
+
+/** `markPaid` books the whole balance. `recordPayment` asks for an amount. */
+export type PaymentAction = 'markPaid' | 'recordPayment';
+
+interface PaymentFormProps {
+  action: PaymentAction;
+  invoice: Invoice;
+  defaultCategoryId: string | null;
+  onDone: () => void;
+}
+
+export function PaymentForm({
+  action,
+  invoice,
+  defaultCategoryId,
+  onDone,
+}: PaymentFormProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { businessId, currency } = invoice;
+  const { baseCurrency } = useBusiness(businessId);
+  const getRememberedRate = useRememberedRates();
+  const recordPayment = useRecordPayment();
+  const feeField = useDisclosure();
+  // The opening balance stays on display while the sheet closes after the payment.
+  const [balanceText] = useState(formatMoney(invoice.balance, currency));
+
+  const form = useForm<Required<PaymentInput>>({
+    defaultValues: {
+      invoiceId: invoice.id,
+      amount:
+        action === 'markPaid' ? toMajorText(invoice.balance, currency) : null,
+      fee: null,
+      date: useToday(),
+      categoryId: defaultCategoryId,
+      fxRateToBase:
+        getRememberedRate(currency, baseCurrency) ?? invoice.fxRateToBase,
+    },
+  });
+  const { control } = form;
+  const amount = useWatch({ control, name: 'amount' });
+
+  const handleConfirm = useSubmit(form, async values => {
+    const payment = await recordPayment(values);
+    showToast(
+      t('invoices.payment.recorded', {
+        amount: formatMoney(payment.amount, currency),
+      }),
+    );
+    onDone();
+  });
+
+  return (
+    <>
+      {action === 'markPaid' ? (
+        <ValueRow label={t('money.amount')} value={balanceText} isTotal />
+      ) : (
+        <MoneyField
+          control={control}
+          name="amount"
+          label={t('money.amount')}
+          hint={t('invoices.payment.balanceHint', { amount: balanceText })}
+          currency={currency}
+          autoFocus
+        />
+      )}
+      <DateField
+        control={control}
+        name="date"
+        label={t('invoices.payment.date')}
+      />
+      <CategoryField
+        control={control}
+        name="categoryId"
+        businessId={businessId}
+        type="income"
+      />
+      <ExchangeRateField
+        control={control}
+        name="fxRateToBase"
+        amount={amount}
+        currency={currency}
+        baseCurrency={baseCurrency}
+      />
+      {feeField.isOpen ? (
+        <MoneyField
+          control={control}
+          name="fee"
+          label={t('invoices.payment.fee')}
+          hint={t('invoices.payment.feeHint')}
+          currency={currency}
+          autoFocus
+        />
+      ) : (
+        <Row>
+          <Chip
+            icon="plus"
+            label={t('invoices.payment.addFee')}
+            onPress={feeField.open}
+          />
+        </Row>
+      )}
+      <Button label={t('invoices.payment.confirm')} onPress={handleConfirm} />
+    </>
+  );
+}

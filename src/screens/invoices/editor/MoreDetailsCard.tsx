@@ -1,0 +1,34 @@
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '../../../components/forms/DateField';
+import { FoldedCard } from '../../../components/forms/FoldedCard';
+import { SwitchField } from '../../../components/forms/SwitchField';
+import type { InvoiceValues } from './editorValues';
+
+export function MoreDetailsCard() {
+  const { t } = useTranslation();
+  const { control, getValues } = useFormContext<InvoiceValues>();
+  return (
+    <FoldedCard
+      title={t('common.moreDetails')}
+      summary={t('invoices.editor.detailsSummary')}
+      control={control}
+      fieldNames={['supplyDate']}
+      isInitiallyOpen={getValues(['isTaxIncluded', 'supplyDate']).some(Boolean)}
+    >
+      <SwitchField
+        control={control}
+        name="isTaxIncluded"
+        label={t('invoices.editor.taxIncluded')}
+        hint={t('invoices.editor.taxIncludedHint')}
+      />
+      <DateField
+        control={control}
+        name="supplyDate"
+        label={t('documents.supplyDate')}
+        hint={t('invoices.editor.supplyDateHint')}
+        isClearable
+      />
+    </FoldedCard>
+  );
+}
