@@ -6,9 +6,9 @@ import type { ChartData, ChartPoint } from './chartData';
 /** The room for axis labels around the plot. */
 export const CHART_PADDING = { top: 8, right: 4, bottom: 22, left: 40 };
 
-const MAX_TICK_INTERVAL_COUNT = 4;
+const MAX_TICK_INTERVAL_COUNT = 5;
 const TICK_STEP_FACTORS = [1, 2, 5];
-const AXIS_CHARACTER_WIDTH = 6.5;
+export const AXIS_CHARACTER_WIDTH = 6.5;
 const AXIS_LABEL_GAP = 10;
 const ALWAYS_LABELED_POINT_COUNT = 7;
 const BAR_GROUP_RATIO = 0.76;

@@ -1,8 +1,10 @@
 import type { Business, CurrencyGroup } from '../../domain/business';
+import { sumAmounts } from '../../domain/money/money';
 import type { Ranking, RankingRow } from '../../domain/reports/ranking';
 import type { Formatters } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import type { Palette, Tone } from '../../theme/colors';
+import type { DoughnutSlice } from '../charts/doughnutLayout';
 
 export interface RankingContext {
   group: CurrencyGroup;
@@ -12,6 +14,7 @@ export interface RankingContext {
 }
 
 const MIN_PRINTED_SHARE = 0.01;
+const NAMED_SLICE_COUNT = 8;
 
 function getDefaultTone({ id, amount }: RankingRow): Tone {
   if (id === null) {
@@ -49,4 +52,29 @@ export function listRankingViews(
     ratio: Math.abs(row.amount) / maxMagnitude,
     color: row.color ?? palette.tones[getDefaultTone(row)].vivid,
   }));
+}
+
+/** The leading rows, and one slice for the rest. A negative amount cannot be a slice. */
+export function listRankingSlices(
+  ranking: Ranking,
+  context: RankingContext,
+): DoughnutSlice[] {
+  const otherAmounts = ranking.rows
+    .slice(NAMED_SLICE_COUNT)
+    .map(({ amount }) => Math.max(0, amount));
+  const slices = [
+    ...listRankingViews(ranking, NAMED_SLICE_COUNT, context).map(
+      ({ row, label, color }) => ({
+        label,
+        color,
+        amount: row.amount,
+      }),
+    ),
+    {
+      label: i18n.t('reports.charts.otherSlices'),
+      color: context.palette.colors.inputBorder,
+      amount: sumAmounts(otherAmounts),
+    },
+  ];
+  return slices.filter(({ amount }) => amount > 0);
 }

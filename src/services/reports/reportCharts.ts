@@ -1,12 +1,18 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 import { DAYS_PER_WEEK } from '../../domain/dates/intervals';
 import type { IsoDate } from '../../domain/dates/isoDate';
-import type { Trend, TrendFigureName } from '../../domain/reports/trend';
+import type { WeekdaySpending } from '../../domain/reports/spending';
+import {
+  type Trend,
+  TREND_FIGURE_NAMES,
+  type TrendFigureName,
+} from '../../domain/reports/trend';
 import type { DateStyle } from '../../i18n/dateFormatters';
 import type { Formatters } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import type { Tone } from '../../theme/colors';
 import type { ChartData, ChartSeries } from '../charts/chartData';
+import type { ComparisonSection } from './readComparison';
 import { describeRange } from './reportLabels';
 
 const FIGURE_TONES: Record<TrendFigureName, Tone> = {
@@ -73,5 +79,32 @@ export function buildTrendChart(
       title: describeRange(point, formatters),
       axisLabel: formatters.formatDate(point.from, getAxisDateStyle(trend)),
     })),
+  };
+}
+
+export function buildWeekdayChart(
+  weekdays: WeekdaySpending[],
+  currency: string,
+  { formatDate }: Formatters,
+): ChartData {
+  return {
+    currency,
+    series: [buildSeries('expenses', weekdays)],
+    points: weekdays.map(({ date }) => ({
+      title: formatDate(date, 'weekday'),
+      axisLabel: formatDate(date, 'shortWeekday'),
+    })),
+  };
+}
+
+/** The series follow the order of `TREND_FIGURE_NAMES`. */
+export function buildComparisonChart({
+  group,
+  rows,
+}: ComparisonSection): ChartData {
+  return {
+    currency: group.currency,
+    series: TREND_FIGURE_NAMES.map(name => buildSeries(name, rows)),
+    points: rows.map(({ name }) => ({ title: name, axisLabel: name })),
   };
 }

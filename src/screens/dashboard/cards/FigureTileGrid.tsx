@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Row } from '../../../components/layout/Row';
 import { Divider } from '../../../components/ui/Divider';
+import { Text } from '../../../components/ui/Text';
 import { ValueRow } from '../../../components/ui/ValueRow';
 import { listProfitAndLossNames } from '../../../domain/figures';
 import type { Overview } from '../../../services/reports/readOverview';
@@ -63,13 +64,18 @@ export function FigureTileGrid({ overview }: FigureTileGridProps) {
       </Row>
       {(rowNames.length > 0 || hasOutstanding) && (
         <Rows style={shadows.card}>
-          {hasOutstanding && (
-            <OutstandingParts group={group} outstanding={outstanding} />
-          )}
-          {hasOutstanding && rowNames.length > 0 && <Divider />}
           {rowNames.map(name => (
             <ValueRow key={name} {...getLabeledFigure(name)} />
           ))}
+          {hasOutstanding && (
+            <>
+              {rowNames.length > 0 && <Divider />}
+              <Caption variant="small" color="warning">
+                {t('dashboard.outstandingParts')}
+              </Caption>
+              <OutstandingParts group={group} outstanding={outstanding} />
+            </>
+          )}
         </Rows>
       )}
     </>
@@ -80,4 +86,8 @@ const Rows = styled.View`
   padding: ${spacing.xs}px ${spacing.md}px ${spacing.xs}px ${spacing.lg}px;
   border-radius: ${radii.card}px;
   background-color: ${getColor('card')};
+`;
+
+const Caption = styled(Text)`
+  margin-top: ${spacing.md}px;
 `;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTheme } from 'styled-components/native';
 import { RankedBar } from '../../../components/charts/RankedBar';
 import { Column } from '../../../components/layout/Column';
 import { Button } from '../../../components/ui/Button';
@@ -8,9 +7,8 @@ import type { IconName } from '../../../components/ui/Icon';
 import { type Ranking, toRowFilter } from '../../../domain/reports/ranking';
 import { listRankingViews } from '../../../services/reports/rankingView';
 import type { Overview } from '../../../services/reports/readOverview';
-import { useBusinesses } from '../../../state/scope';
-import { useFormatters } from '../../../state/services';
 import { useOpenFigure } from './useOpenFigure';
+import { useRankingContext } from './useRankingContext';
 
 const DEFAULT_ROW_COUNT = 5;
 const EXPANSION_ROW_COUNT = 20;
@@ -35,18 +33,10 @@ export function RankingList({
   fixedRowCount,
 }: RankingListProps) {
   const { t } = useTranslation();
-  const palette = useTheme();
-  const formatters = useFormatters();
-  const businesses = useBusinesses();
   const openFigure = useOpenFigure();
   const [rowCount, setRowCount] = useState(fixedRowCount ?? DEFAULT_ROW_COUNT);
   const { group, period } = overview;
-  const views = listRankingViews(ranking, rowCount, {
-    group,
-    businesses,
-    formatters,
-    palette,
-  });
+  const views = listRankingViews(ranking, rowCount, useRankingContext(group));
   return (
     <Column>
       {views.map(({ row, ...view }) => (

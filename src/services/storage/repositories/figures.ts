@@ -4,6 +4,7 @@ import { splitRange } from '../../../domain/dates/intervals';
 import type { DateRange } from '../../../domain/dates/isoDate';
 import { FIGURE_NAMES, type Figures } from '../../../domain/figures';
 import { type MinorUnits, sumAmounts } from '../../../domain/money/money';
+import type { DailyFigures } from '../../../domain/reports/insights';
 import {
   type Trend,
   TREND_FIGURE_NAMES,
@@ -59,7 +60,7 @@ export async function listDailyFigures(
   db: Database,
   { businessIds }: CurrencyGroup,
   range: DateRange,
-) {
+): Promise<DailyFigures[]> {
   const days = await db
     .selectFrom('dailyTotals')
     .select(['date', ...sumColumns(['income', 'expenses'])])

@@ -1,0 +1,21 @@
+import { addMonths, type DateRange } from '../dates/isoDate';
+import { MONTHS_PER_UNIT } from '../dates/period';
+import { ValidationError } from '../errors';
+
+const MAX_YEAR_COUNT = 50;
+
+export function assertValidRange({ from, to }: DateRange) {
+  if (from > to) {
+    throw new ValidationError({
+      field: 'to',
+      key: 'transactions.errors.rangeReversed',
+    });
+  }
+  if (addMonths(from, MAX_YEAR_COUNT * MONTHS_PER_UNIT.year) <= to) {
+    throw new ValidationError({
+      field: 'from',
+      key: 'reports.errors.rangeTooLong',
+      params: { yearCount: MAX_YEAR_COUNT },
+    });
+  }
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FigureStrip } from '../../../components/ui/FigureStrip';
+import { useLabeledFigure } from '../shared/useLabeledFigure';
+import type { ReportCardProps } from './cardProps';
+
+export function SummaryStrip({ section }: ReportCardProps) {
+  const { t } = useTranslation();
+  const getLabeledFigure = useLabeledFigure(section);
+  return (
+    <View role="group" aria-label={t('reports.summary')}>
+      <FigureStrip
+        figures={[
+          { ...getLabeledFigure('income'), color: 'positive' },
+          { ...getLabeledFigure('expenses'), color: 'negative' },
+          {
+            ...getLabeledFigure('profit'),
+            color: section.figures.profit < 0 ? 'negative' : 'info',
+          },
+        ]}
+      />
+    </View>
+  );
+}

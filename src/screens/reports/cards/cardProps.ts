@@ -1,0 +1,5 @@
+import type { ReportSection } from '../../../services/reports/readReport';
+
+export interface ReportCardProps {
+  section: ReportSection;
+}
