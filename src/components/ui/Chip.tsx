@@ -14,6 +14,8 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: IconName;
   iconColor?: ThemeColor;
+  /** Shares its row with the other chips, with less padding of its own. */
+  isStretched?: boolean;
 }
 
 export function Chip({
@@ -23,14 +25,16 @@ export function Chip({
   isSelected = false,
   icon,
   iconColor,
+  isStretched = false,
 }: ChipProps) {
   return (
     <TouchArea
+      $isStretched={isStretched}
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
     >
-      <Pill $isSelected={isSelected}>
+      <Pill $isSelected={isSelected} $isStretched={isStretched}>
         {icon && (
           <Icon
             name={icon}
@@ -50,20 +54,21 @@ export function Chip({
   );
 }
 
-const TouchArea = styled(Touchable)`
+const TouchArea = styled(Touchable)<{ $isStretched: boolean }>`
+  flex-grow: ${({ $isStretched }) => ($isStretched ? 1 : 0)};
   min-width: ${sizes.touchTarget}px;
   min-height: ${sizes.touchTarget}px;
   max-width: 100%;
   justify-content: center;
 `;
 
-const Pill = styled.View<{ $isSelected: boolean }>`
+const Pill = styled.View<{ $isSelected: boolean; $isStretched: boolean }>`
   min-height: ${PILL_HEIGHT}px;
   flex-direction: row;
   align-items: center;
   justify-content: center;
   gap: ${spacing.xs}px;
-  padding: 0 ${spacing.md}px;
+  padding: 0 ${({ $isStretched }) => ($isStretched ? spacing.xs : spacing.md)}px;
   border-radius: ${radii.round}px;
   background-color: ${({ theme, $isSelected }) =>
     $isSelected ? theme.tones.positive.text : theme.tones.neutral.soft};
