@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { Card } from '../../../components/ui/Card';
@@ -9,23 +8,11 @@ import { FigureText } from '../../../components/ui/FigureText';
 import { OptionalTouchable } from '../../../components/ui/OptionalTouchable';
 import { Text } from '../../../components/ui/Text';
 import { ValueRow } from '../../../components/ui/ValueRow';
-import type {
-  AgeBucket,
-  ReceivableCriteria,
-} from '../../../domain/receivables/receivable';
-import { SWATCHES } from '../../../domain/swatches';
+import type { ReceivableCriteria } from '../../../domain/receivables/receivable';
 import type { AgingReport } from '../../../services/storage/repositories/receivables';
 import { useFormatters } from '../../../state/services';
-import { radii, spacing } from '../../../theme/scales';
 import { useAppNavigation } from '../../navigation';
-
-const BUCKET_COLORS: Record<AgeBucket, string> = {
-  notDue: SWATCHES.blue,
-  upTo30: SWATCHES.amber,
-  upTo60: SWATCHES.pink,
-  upTo90: SWATCHES.violet,
-  over90: SWATCHES.red,
-};
+import { AgingBar, BucketMarker } from './AgingBar';
 
 interface AgingCardProps {
   report: AgingReport;
@@ -71,16 +58,12 @@ export function AgingCard({ report, clientName }: AgingCardProps) {
         </Text>
         <FigureText variant="display">{total.value}</FigureText>
       </OptionalTouchable>
-      <Bar aria-hidden>
-        {usedBuckets.map(({ bucket, ratio }) => (
-          <Segment key={bucket} $bucket={bucket} style={{ flexGrow: ratio }} />
-        ))}
-      </Bar>
+      <AgingBar buckets={usedBuckets} />
       <Column gap="none">
         {(isOverview ? aging.buckets : usedBuckets).map(
           ({ bucket, amount }) => (
             <Row key={bucket}>
-              <Marker $bucket={bucket} />
+              <BucketMarker $bucket={bucket} />
               <Column isFlexible>
                 <ValueRow
                   {...buildFigure(t(`receivables.buckets.${bucket}`), amount, {
@@ -105,21 +88,3 @@ export function AgingCard({ report, clientName }: AgingCardProps) {
     </Card>
   );
 }
-
-const Bar = styled.View`
-  flex-direction: row;
-  gap: ${spacing.xs / 2}px;
-  overflow: hidden;
-  border-radius: ${radii.round}px;
-`;
-
-const Segment = styled.View<{ $bucket: AgeBucket }>`
-  width: ${spacing.xs}px;
-  height: ${spacing.md}px;
-  background-color: ${({ $bucket }) => BUCKET_COLORS[$bucket]};
-`;
-
-const Marker = styled(Segment)`
-  width: ${spacing.md}px;
-  border-radius: ${radii.round}px;
-`;

@@ -8,6 +8,7 @@ import type { Forecast } from '../../../domain/receivables/forecast';
 import type { ChartData } from '../../../services/charts/chartData';
 import { useFormatters } from '../../../state/services';
 import { getAmountTone } from '../../../theme/theme';
+import { useAppNavigation } from '../../navigation';
 
 const SERIES = [
   { name: 'moneyIn', kind: 'bar', tone: 'positive' },
@@ -23,6 +24,7 @@ export function ForecastCard({ forecast }: ForecastCardProps) {
   const { t } = useTranslation();
   const { formatDate, formatDateRange, formatMoney, formatSignedMoney } =
     useFormatters();
+  const navigation = useAppNavigation();
   const { currency, weeks, moneyIn, moneyOut, net, lateAmount } = forecast;
   const title = t('receivables.forecast.chartTitle');
   const chart = useMemo<ChartData>(
@@ -67,6 +69,15 @@ export function ForecastCard({ forecast }: ForecastCardProps) {
           message={t('receivables.forecast.lateNotice', {
             amount: formatMoney(lateAmount, currency),
           })}
+        />
+      )}
+      {moneyOut === 0 && (
+        <Notice
+          message={t('receivables.forecast.noExpensesNotice')}
+          action={{
+            label: t('receivables.forecast.openRecurring'),
+            onPress: () => navigation.navigate('Recurrences'),
+          }}
         />
       )}
     </Card>

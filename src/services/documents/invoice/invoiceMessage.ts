@@ -29,7 +29,7 @@ export function buildInvoiceMessage(source: InvoiceSource) {
   };
   const subjectName = variant === 'reminder' ? 'reminder' : 'document';
   return buildCoverMessage(
-    source,
+    { seller, client: source.recipient },
     i18n.t(`documents.subjects.${subjectName}`, values),
     i18n.t(`documents.messages.${getMessageName(source)}`, values),
   );

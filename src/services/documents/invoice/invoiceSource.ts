@@ -1,3 +1,4 @@
+import type { PartyDetails } from '../../../domain/contact';
 import { type IsoDate, toIsoDate } from '../../../domain/dates/isoDate';
 import type {
   Invoice,
@@ -15,12 +16,14 @@ import { type Formatters, getFormatters } from '../../../i18n/formatters';
 import { readParties } from '../../commands/invoices/documentSteps';
 import type { Services } from '../../services';
 import { getBusiness } from '../../storage/repositories/businesses';
+import { getContact } from '../../storage/repositories/contacts';
 import {
   getInvoice,
   listChildDocuments,
   listInvoiceLines,
 } from '../../storage/repositories/invoices';
 import { listSettlements } from '../../storage/repositories/settlements';
+import type { Database } from '../../storage/schema';
 import { readLogoUri } from '../pageFrame';
 
 export interface InvoiceRequest {
@@ -40,8 +43,22 @@ export interface InvoiceSource extends InvoiceParties {
   children: Invoice[];
   amountDue: MinorUnits;
   logoUri: string | null;
+  recipient: PartyDetails;
   today: IsoDate;
   formatters: Formatters;
+}
+
+/**
+ * A message goes to the client's current address. A contact with another name may
+ * be another party, to whom the invoice was reassigned, so the stored copy applies.
+ */
+async function readRecipient(
+  db: Database,
+  contactId: string | null,
+  client: PartyDetails,
+): Promise<PartyDetails> {
+  const contact = contactId ? await getContact(db, contactId) : null;
+  return contact?.name === client.name ? contact : client;
 }
 
 export async function readInvoiceSource(
@@ -69,6 +86,7 @@ export async function readInvoiceSource(
     amountDue:
       isDraft && invoice.kind === 'invoice' ? invoice.total : invoice.balance,
     logoUri: await readLogoUri(services, logoFileId),
+    recipient: await readRecipient(db, invoice.contactId, parties.client),
     today: toIsoDate(clock.now()),
     formatters: getFormatters(locale.languageTag),
   };

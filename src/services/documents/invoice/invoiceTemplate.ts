@@ -1,13 +1,13 @@
 import { PAYMENT_STYLES, PAYMENT_TEMPLATE } from '../paymentPanel';
 
-// The notes flow beside the totals, which keeps a short invoice on one page.
+// The notes are beside the totals, which keeps a short invoice on one page.
 export const INVOICE_STYLES = `
-.closing { display: flow-root; margin-top: 0; }
-.totals { float: right; width: auto; min-width: 46%; max-width: 70%; margin: 6pt 0 0 24pt; }
+.closing { display: flex; flex-direction: row-reverse; align-items: flex-start; gap: 24pt; margin-top: 6pt; }
+.totals { width: auto; min-width: 46%; max-width: 70%; }
 .totals td { padding-top: 3pt; padding-bottom: 3pt; border-bottom: 0; }
 .totals .total td { padding-top: 5pt; padding-bottom: 5pt; }
 .totals tr:first-child td { border-top: 0; }
-.notes { padding-top: 12pt; }
+.notes { flex: 1; min-width: 0; padding-top: 6pt; }
 .tax-heading { white-space: normal; min-width: 56pt; }
 ${PAYMENT_STYLES}`;
 
