@@ -1,5 +1,4 @@
 import { addDays, type DateRange, type IsoDate } from '../dates/isoDate';
-import { isPastDue } from '../dates/overdue';
 import type { MinorUnits } from '../money/money';
 import {
   findProblem,
@@ -57,7 +56,7 @@ function toExpectedPayment(
     date,
     amount: receivable.baseAmount,
     delayDays,
-    isLate: receivable.dueDate !== null && isPastDue(date, today),
+    isLate: receivable.dueDate !== null && date < today,
   };
 }
 
