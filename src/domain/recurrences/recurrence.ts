@@ -1,3 +1,4 @@
+import type { CategoryIcon } from '../category';
 import type { IsoDate } from '../dates/isoDate';
 import type { InvoiceLine } from '../invoices/invoice';
 import type { DecimalText } from '../money/decimal';
@@ -56,7 +57,7 @@ export type Recurrence = TransactionRecurrence | InvoiceRecurrence;
 export type RecurrenceDetails = Recurrence & {
   contactName: string | null;
   categoryName: string | null;
-  categoryIcon: string | null;
+  categoryIcon: CategoryIcon | null;
   categoryColor: string | null;
   /** Template items that have been deleted or archived. */
   missingItemIds: string[];
@@ -81,3 +82,8 @@ export function findProblem(
 export function isRecurringMoneyIn({ kind, isRefund }: Recurrence): boolean {
   return kind === 'invoice' || isMoneyIn({ type: kind, isRefund });
 }
+
+export type RecurrenceAddition = Pick<
+  RecurrenceFields,
+  'kind' | 'unannouncedCount' | 'lastDate' | 'lastRecordId'
+>;

@@ -55,6 +55,11 @@ export function findOccurrenceOnOrAfter(rule: RepeatRule, date: IsoDate) {
   return getOccurrence(rule, findIndexOnOrAfter(rule, date));
 }
 
+/** For repeating a record dated `startDate`: neither that date again nor a past one. */
+export function findFirstRepeatDate(rule: RepeatRule, today: IsoDate) {
+  return getOccurrence(rule, Math.max(1, findIndexOnOrAfter(rule, today)));
+}
+
 function listOccurrenceIndexes(schedule: Schedule, lastDate: IsoDate) {
   const { nextDate, endDate, isPaused } = schedule;
   const cutoff = endDate !== null && endDate < lastDate ? endDate : lastDate;

@@ -66,7 +66,7 @@ export async function listDueRecurrences(db: Database, today: IsoDate) {
 export function listUnannouncedAdditions(db: Database) {
   return db
     .selectFrom('recurrences')
-    .select(['kind', 'unannouncedCount', 'lastRecordId'])
+    .select(['kind', 'unannouncedCount', 'lastDate', 'lastRecordId'])
     .where('unannouncedCount', '>', 0)
     .execute();
 }
