@@ -3,29 +3,35 @@ import { SheetProvider } from '../../components/modals/SheetProvider';
 import type { Business } from '../../domain/business';
 import { OnboardingScreen } from '../../screens/onboarding/OnboardingScreen';
 import { useBusinessesQuery } from '../../state/businesses';
+import { useDiagnostics } from '../../state/diagnostics';
 import { BusinessesContext, type BusinessList } from '../../state/scope';
+import { ErrorBoundary } from '../errors/ErrorBoundary';
+import { AppListeners } from '../listeners/AppListeners';
 import { TabNavigator } from './TabNavigator';
 
 function isBusinessList(businesses: Business[]): businesses is BusinessList {
   return businesses.length > 0;
 }
 
+/** Sheets render inside `SheetProvider`, so the error boundary stands above it. */
 export function RootNavigator() {
+  const { reportError } = useDiagnostics();
   return (
-    <QueryContent query={useBusinessesQuery()}>
-      {businesses =>
-        isBusinessList(businesses) ? (
-          <BusinessesContext value={businesses}>
-            <SheetProvider>
-              <TabNavigator />
-            </SheetProvider>
-          </BusinessesContext>
-        ) : (
-          <SheetProvider>
-            <OnboardingScreen />
-          </SheetProvider>
-        )
-      }
-    </QueryContent>
+    <ErrorBoundary onError={error => reportError(error, 'render')}>
+      <QueryContent query={useBusinessesQuery()}>
+        {businesses => {
+          const businessList = isBusinessList(businesses) ? businesses : null;
+          return (
+            <BusinessesContext value={businessList}>
+              {/* The key unmounts the open sheets together with the screens that own them. */}
+              <SheetProvider key={businessList ? 'tabs' : 'onboarding'}>
+                {businessList ? <TabNavigator /> : <OnboardingScreen />}
+                <AppListeners businesses={businesses} />
+              </SheetProvider>
+            </BusinessesContext>
+          );
+        }}
+      </QueryContent>
+    </ErrorBoundary>
   );
 }

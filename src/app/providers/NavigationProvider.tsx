@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { type PropsWithChildren, useMemo } from 'react';
 import { useTheme } from 'styled-components/native';
+import { navigationRef } from '../navigation/navigationRef';
 
 export function NavigationProvider({ children }: PropsWithChildren) {
   const { isDark, colors } = useTheme();
@@ -18,6 +19,7 @@ export function NavigationProvider({ children }: PropsWithChildren) {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >

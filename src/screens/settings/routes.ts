@@ -1,7 +1,10 @@
 import type { ScreenRegistry } from '../screenRegistry';
+import { SettingsScreen } from './SettingsScreen';
 
 export type SettingsRoutes = {
   Settings: undefined;
 };
 
-export const settingsScreens: ScreenRegistry<SettingsRoutes> = {};
+export const settingsScreens: ScreenRegistry<SettingsRoutes> = {
+  Settings: { getComponent: () => SettingsScreen },
+};
