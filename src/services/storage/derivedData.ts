@@ -5,6 +5,9 @@ import type { Database } from './schema';
 /** Tables that triggers fill from other tables. */
 export const DERIVED_TABLES = ['dailyTotals'];
 
+/** Ordinary columns that triggers fill. */
+export const DERIVED_COLUMNS = ['items.quantity'];
+
 export const EXPECTED_DAILY_TOTALS = sql`
   SELECT businessId, date, type, count(*),
     ${sql.join(FIGURE_COLUMNS.map(column => sql`sum(${sql.ref(column)})`))}
@@ -14,7 +17,10 @@ export const EXPECTED_ITEM_QUANTITY = sql`(
   SELECT coalesce(sum(stockChange), 0) FROM stockMovements WHERE itemId = items.id
 )`;
 
-/** Recomputes all that triggers maintain, after rows were written without them. */
+/**
+ * Recomputes all that triggers maintain, after rows were written without them.
+ * It also runs before an older backup is migrated, so it must suit every released schema.
+ */
 export async function rebuildDerivedData(db: Database) {
   const statements = [
     sql`DELETE FROM dailyTotals`,

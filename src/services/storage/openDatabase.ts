@@ -1,45 +1,69 @@
-import { Kysely, sql } from 'kysely';
 import { UserError } from '../../domain/errors';
 import type { DatabaseStore } from '../device/sql';
+import {
+  BOOKS_DATABASE_NAME,
+  connectDatabase,
+  setPragmas,
+} from './connections';
+import { listCopies, RETAINED_KINDS } from './databaseCopies';
 import {
   migrateDatabase,
   readSchemaVersion,
 } from './migrations/migrateDatabase';
-import { MIGRATIONS } from './migrations/migrations';
-import type { Database, Tables } from './schema';
-import { createSqlDialect } from './sqlDialect';
+import { type Migration, MIGRATIONS } from './migrations/migrations';
+import type { Database } from './schema';
+import {
+  createSnapshot,
+  type DatabaseDevice,
+  pruneSnapshots,
+} from './snapshots';
 
-export const BOOKS_DATABASE_NAME = 'sumleaf.db';
+/** An empty database beside copies of earlier books means that the books were lost. */
+async function assertFirstLaunch(databases: DatabaseStore) {
+  if ((await listCopies(databases, RETAINED_KINDS)).length > 0) {
+    throw new UserError('backup.errors.missingDatabase');
+  }
+}
 
-// Defaults differ between SQLite builds, so every one that matters is set.
-const PRAGMAS = [
-  'journal_mode = WAL',
-  'synchronous = FULL',
-  // On Apple systems a plain fsync does not flush the drive's cache.
-  'fullfsync = ON',
-  'foreign_keys = ON',
-  // Android gives SQLite no directory for temporary files.
-  'temp_store = MEMORY',
-];
-
-/** Opens and migrates the database. A file that cannot be used is left untouched. */
-export async function openDatabase(
-  databases: DatabaseStore,
-  name = BOOKS_DATABASE_NAME,
-): Promise<Database> {
-  const dialect = createSqlDialect(await databases.open(name));
-  const db = new Kysely<Tables>({ dialect });
+async function migrateWithSnapshot(
+  device: DatabaseDevice,
+  db: Database,
+  version: number,
+  migrations: readonly Migration[],
+) {
+  const snapshotName = await createSnapshot(device, db, 'beforeMigration');
   try {
-    // The background check holds a second connection.
-    await sql`PRAGMA busy_timeout = 10000`.execute(db);
+    await migrateDatabase(db, version, migrations);
+  } catch (error) {
+    // Otherwise each retry would add another copy of the unchanged books.
+    if ((await readSchemaVersion(db)) === version) {
+      await device.databases.remove(snapshotName);
+    }
+    throw error;
+  }
+  await pruneSnapshots(device.databases, 'beforeMigration', snapshotName);
+}
+
+/** Opens and migrates the books. A file that cannot be used is left untouched. */
+export async function openDatabase(
+  device: DatabaseDevice,
+  migrations = MIGRATIONS,
+): Promise<Database> {
+  const db = await connectDatabase(device.databases, BOOKS_DATABASE_NAME);
+  try {
     const version = await readSchemaVersion(db);
-    if (version > MIGRATIONS.length) {
+    if (version > migrations.length) {
       throw new UserError('backup.errors.newerDatabase');
     }
-    for (const pragma of PRAGMAS) {
-      await sql.raw(`PRAGMA ${pragma}`).execute(db);
+    if (version === 0) {
+      await assertFirstLaunch(device.databases);
     }
-    await migrateDatabase(db, version);
+    await setPragmas(db, ['journal_mode = WAL']);
+    if (version === 0) {
+      await migrateDatabase(db, version, migrations);
+    } else if (version < migrations.length) {
+      await migrateWithSnapshot(device, db, version, migrations);
+    }
     return db;
   } catch (error) {
     await db.destroy();

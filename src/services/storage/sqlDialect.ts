@@ -13,7 +13,7 @@ import type { SqlConnection, SqlValue } from '../device/sql';
 import { createMutex } from '../mutex';
 
 // SQLite has no boolean type, so the column name marks a 0 or 1 as one.
-const BOOLEAN_COLUMN = /^(is|has)[A-Z]/;
+export const BOOLEAN_COLUMN = /^(is|has)[A-Z]/;
 
 function encodeParameter(value: unknown): SqlValue {
   return typeof value === 'boolean' ? Number(value) : (value as SqlValue);

@@ -47,6 +47,7 @@ export const VALUE_INVARIANTS = {
   currenciesAreKnown: defineColumnInvariant(isKnownCurrency, {
     businesses: ['baseCurrency'],
     invoices: ['currency'],
+    recurrences: ['currency'],
     transactions: ['currency'],
   }),
 
@@ -54,6 +55,7 @@ export const VALUE_INVARIANTS = {
     invoiceLines: ['quantity', 'unitPrice', 'taxPct'],
     invoices: ['fxRateToBase', 'taxPct'],
     items: ['unitCost', 'salePrice'],
+    recurrences: ['fxRateToBase'],
     stockMovements: ['unitCost'],
     transactions: ['fxRateToBase'],
   }),
@@ -69,6 +71,7 @@ export const VALUE_INVARIANTS = {
       'soldItemsCost',
     ],
     projects: ['budget'],
+    recurrences: ['amount', 'baseAmount'],
     settlements: ['amount'],
     stockMovements: ['quantity'],
     transactions: [
@@ -84,9 +87,19 @@ export const VALUE_INVARIANTS = {
     businesses: ['createdAt'],
     invoiceEvents: ['occurredAt'],
     invoices: ['issueDate', 'dueDate', 'sentAt', 'lastReminderAt', 'createdAt'],
+    recurrences: ['startDate'],
     settlements: ['date', 'createdAt'],
+    statementImports: ['createdAt'],
     transactions: ['date', 'createdAt', 'updatedAt'],
   }),
+
+  templatesAreComplete: defineInvariant(
+    sql`SELECT 1 FROM recurrences WHERE
+      json_type(template, iif(kind = 'invoice', '$.lines', '$.soldItems')) IS NOT 'array'`,
+    sql`SELECT 1 FROM recurrences, json_tree(template) field
+      WHERE field.key IN ('quantity', 'unitPrice', 'taxPct', 'taxAmount', 'discount')
+        AND NOT (${isDecimal(sql.ref('field.atom'))})`,
+  ),
 
   partiesAreComplete: defineInvariant(
     sql`SELECT 1 FROM invoices WHERE parties NOT NULL AND (

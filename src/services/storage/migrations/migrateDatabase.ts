@@ -19,6 +19,10 @@ export async function migrateDatabase(
   for (const statements of migrations.slice(fromVersion)) {
     version += 1;
     await db.transaction().execute(async transaction => {
+      // The background check's connection may have run it in the meantime.
+      if ((await readSchemaVersion(transaction)) >= version) {
+        return;
+      }
       for (const statement of statements) {
         await sql.raw(statement).execute(transaction);
       }

@@ -3,6 +3,7 @@ import { derivedTableStatements } from './initial/derivedTables';
 import { importStatements } from './initial/imports';
 import { invoiceStatements } from './initial/invoices';
 import { recurrenceStatements } from './initial/recurrences';
+import { replacementStatements } from './initial/replacements';
 import { stockStatements } from './initial/stock';
 import { transactionStatements } from './initial/transactions';
 
@@ -19,5 +20,6 @@ export const MIGRATIONS: readonly Migration[] = [
     ...derivedTableStatements,
     ...recurrenceStatements,
     ...importStatements,
+    ...replacementStatements,
   ],
 ];

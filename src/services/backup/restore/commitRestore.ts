@@ -1,0 +1,73 @@
+import noop from 'lodash/noop';
+import { createId } from '../../../domain/ids';
+import type { Services } from '../../services';
+import { getDatabaseSize } from '../../storage/connections';
+import { replaceRowsFrom } from '../../storage/replaceRows';
+import { hasBusiness } from '../../storage/repositories/booksContents';
+import { listPendingReplacements } from '../../storage/repositories/pendingReplacements';
+import { createSnapshot, pruneSnapshots } from '../../storage/snapshots';
+import { finishReplacements } from '../finishReplacements';
+import { assertFreeSpace } from '../freeSpace';
+import {
+  discardStagingArea,
+  moveStagedFiles,
+  type StagedRestore,
+} from './stagingArea';
+
+export interface RestoreOutcome {
+  /** False when the records are restored but the settings wait for the next launch. */
+  isFinished: boolean;
+}
+
+async function replaceBooks(services: Services, staged: StagedRestore) {
+  const { db, databases, files } = services;
+  const booksBytes = await getDatabaseSize(db);
+  const logBytes = Math.max(booksBytes, staged.databaseBytes);
+  // The snapshot, the write-ahead log and the growth of the books file.
+  await assertFreeSpace(files, booksBytes + logBytes + (logBytes - booksBytes));
+
+  const snapshotName = (await hasBusiness(db))
+    ? await createSnapshot(services, db, 'beforeRestore')
+    : null;
+  const id = createId();
+  try {
+    await moveStagedFiles(files, staged);
+    const sourcePath = databases.getPath(staged.area.databaseName);
+    await replaceRowsFrom(db, sourcePath, {
+      id,
+      kind: 'restore',
+      settings: staged.settings,
+    });
+  } catch (error) {
+    // A COMMIT can take effect and still report an error.
+    const replacements = await listPendingReplacements(db);
+    if (!replacements.some(replacement => replacement.id === id)) {
+      if (snapshotName) {
+        await databases.remove(snapshotName);
+      }
+      throw error;
+    }
+  }
+  if (snapshotName) {
+    // A failure leaves one snapshot too many, which the next restore prunes.
+    await pruneSnapshots(databases, 'beforeRestore', snapshotName).catch(noop);
+  }
+}
+
+/** Replaces the open books in one transaction. If it throws, they are unchanged. */
+export function commitRestore(
+  services: Services,
+  staged: StagedRestore,
+): Promise<RestoreOutcome> {
+  return services.maintenanceMutex.runExclusive(async () => {
+    try {
+      // Holding the connection keeps a save from falling between snapshot and commit.
+      await services.db
+        .connection()
+        .execute(db => replaceBooks({ ...services, db }, staged));
+    } finally {
+      await discardStagingArea(services, staged.area);
+    }
+    return { isFinished: await finishReplacements(services) };
+  });
+}

@@ -1,0 +1,39 @@
+import { UserError } from '../../../domain/errors';
+import { scaleProgress } from '../../statements/reading/timeSlicing';
+import type { ProgressListener } from '../../statements/reading/types';
+import {
+  copyDatabase,
+  getDatabaseSize,
+  withDatabase,
+} from '../../storage/connections';
+import type { Snapshot } from '../../storage/snapshots';
+import { assertFreeSpace } from '../freeSpace';
+import { checkStagedBooks } from './checkStagedBooks';
+import {
+  type RestoreDevice,
+  type StagedRestore,
+  withStagingArea,
+} from './stagingArea';
+
+/** Copies and checks a snapshot. It holds no settings, so the current ones stay. */
+export async function stageSnapshot(
+  device: RestoreDevice,
+  snapshot: Snapshot,
+  onProgress?: ProgressListener,
+): Promise<StagedRestore> {
+  const { databases, files } = device;
+  // Opening a snapshot that has just been pruned would create it again, empty.
+  if (!(await databases.list()).includes(snapshot.name)) {
+    throw new UserError('common.errors.notFound');
+  }
+  return withStagingArea(device, async area => {
+    await withDatabase(databases, snapshot.name, async db => {
+      await assertFreeSpace(files, await getDatabaseSize(db));
+      await copyDatabase(db, databases, area.databaseName);
+    });
+    const checkedBooks = await withDatabase(databases, area.databaseName, db =>
+      checkStagedBooks(db, files, area, scaleProgress(onProgress, 0.3, 1)),
+    );
+    return { ...checkedBooks, createdAt: snapshot.createdAt, settings: {} };
+  });
+}

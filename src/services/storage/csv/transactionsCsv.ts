@@ -1,0 +1,85 @@
+import { sql } from 'kysely';
+import type { IsoDate } from '../../../domain/dates/isoDate';
+import { getOverdueCutoff } from '../../../domain/dates/overdue';
+import {
+  formatBaseMoney,
+  formatBoolean,
+  formatMoney,
+  formatPlain,
+  formatText,
+} from './cells';
+import { createLinkColumns, type CsvTable } from './csvTable';
+
+/** Positive for money in, and negative for money out. */
+function signByDirection(column: string) {
+  const amount = sql.ref(column);
+  return sql`iif((transactions.type = 'income') <> transactions.isRefund, ${amount}, -${amount})`;
+}
+
+export function createTransactionsCsv(today: IsoDate): CsvTable {
+  return {
+    fileName: 'transactions.csv',
+    table: 'transactions',
+    keyColumns: ['businessId', 'date', 'sequence'],
+    joins: {
+      businesses: 'transactions.businessId',
+      categories: 'transactions.categoryId',
+      contacts: 'transactions.contactId',
+      projects: 'transactions.projectId',
+      invoices: 'transactions.invoiceId',
+    },
+    columns: {
+      id: formatPlain('transactions.id'),
+      ...createLinkColumns('business', 'businesses'),
+      date: formatPlain('transactions.date'),
+      type: formatPlain('transactions.type'),
+      is_refund: formatBoolean('transactions.isRefund'),
+      amount: formatMoney(
+        signByDirection('transactions.amount'),
+        'transactions.currency',
+      ),
+      currency: formatPlain('transactions.currency'),
+      exchange_rate: formatPlain('transactions.fxRateToBase'),
+      base_amount: formatBaseMoney(signByDirection('transactions.baseAmount')),
+      base_currency: formatPlain('businesses.baseCurrency'),
+      tax_amount: formatMoney(
+        'transactions.taxAmount',
+        'transactions.currency',
+      ),
+      base_tax_amount: formatBaseMoney('transactions.baseTaxAmount'),
+      cost_of_goods: formatBaseMoney('transactions.costOfGoods'),
+      ...createLinkColumns('category', 'categories'),
+      outside_profit: formatBoolean(
+        sql`transactions.treatment IN ('outsideProfit', 'restock')`,
+      ),
+      ...createLinkColumns('contact', 'contacts'),
+      ...createLinkColumns('project', 'projects'),
+      status: sql`iif(
+        transactions.status = 'pending' AND transactions.dueDate <= ${getOverdueCutoff(today)},
+        'overdue', transactions.status)`,
+      due_date: formatPlain('transactions.dueDate'),
+      sale_date: formatPlain('transactions.saleDate'),
+      deductible: formatBoolean('transactions.isDeductible'),
+      ...createLinkColumns('invoice', 'invoices', 'number'),
+      source: formatPlain('transactions.source'),
+      notes: formatText('transactions.notes'),
+      created_at: formatPlain('transactions.createdAt'),
+      updated_at: formatPlain('transactions.updatedAt'),
+    },
+  };
+}
+
+export const ATTACHMENTS_CSV: CsvTable = {
+  fileName: 'attachments.csv',
+  table: 'storedFiles',
+  condition: sql`storedFiles.transactionId NOT NULL`,
+  joins: { transactions: 'storedFiles.transactionId' },
+  columns: {
+    id: formatPlain('storedFiles.id'),
+    transaction_id: formatPlain('storedFiles.transactionId'),
+    transaction_date: formatPlain('transactions.date'),
+    name: formatText('storedFiles.name'),
+    mime_type: formatText('storedFiles.mimeType'),
+    size_bytes: formatPlain('storedFiles.sizeBytes'),
+  },
+};

@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { Database } from './schema';
+import type { SourceTable } from './sourceTables';
+import { BOOLEAN_COLUMN } from './sqlDialect';
+
+export type JsonRow = Record<string, string | number | boolean | null>;
+
+/** `"column": value`, or null when the value is null. */
+function formatJsonMember(column: string) {
+  const value = sql.id(column);
+  const json = BOOLEAN_COLUMN.test(column)
+    ? sql`iif(${value}, 'true', 'false')`
+    : sql`json_quote(${value})`;
+  return sql`CASE WHEN ${value} NOT NULL THEN ${sql.lit(`"${column}": `)} || ${json} END`;
+}
+
+/** The expression for one row as a JSON object that omits its null columns. */
+export function formatJsonRow(columns: string[]) {
+  return sql`'{' || concat_ws(', ', ${sql.join(columns.map(formatJsonMember))}) || '}'`;
+}
+
+/** One statement inserts all of `rows`. An omitted column is null. */
+export async function insertJsonRows(
+  db: Database,
+  { name, columns }: SourceTable,
+  rows: JsonRow[],
+) {
+  const tuples = rows.map(row => columns.map(column => row[column] ?? null));
+  await sql`
+    INSERT INTO ${sql.table(name)} (${sql.join(columns.map(column => sql.id(column)))})
+    SELECT ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
+    FROM json_each(${JSON.stringify(tuples)})`.execute(db);
+}
