@@ -1,8 +1,9 @@
 import type { FilePath } from '../../../src/services/device/files';
 import type { DatabaseStore } from '../../../src/services/device/sql';
 import { writeBlob } from '../files/fileStore';
-import { getBaseName } from '../files/opfs';
 import { createWorkerClient } from '../support/workerRpc';
+import { isolateTransactions } from './isolateTransactions';
+import { getName, getPath, swapPaths } from './poolPaths';
 import type { SqliteWorkerMethods } from './sqlite.worker';
 
 const JOURNAL_SUFFIX = /-(wal|journal)$/;
@@ -39,38 +40,39 @@ export async function acquireDatabasePool(): Promise<boolean> {
   return hasLock;
 }
 
-function getPath(name: string): string {
-  return `/${name}`;
-}
-
 export const databaseStore: DatabaseStore = {
   getPath,
   async open(name) {
     const path = getPath(name);
     await callWorker('open', path);
-    return {
+    return isolateTransactions(path, {
       execute: (sql, parameters = []) =>
         callWorker('execute', path, sql, parameters),
       close: () => callWorker('close', path),
-    };
+    });
   },
   async list() {
     const paths = await callWorker('listPaths');
-    return paths.filter(path => !JOURNAL_SUFFIX.test(path)).map(getBaseName);
+    return paths.filter(path => !JOURNAL_SUFFIX.test(path)).map(getName);
   },
-  rename: (name, newName) =>
-    callWorker('rename', getPath(name), getPath(newName)),
+  async rename(name, newName) {
+    if (!(await databaseStore.list()).includes(name)) {
+      throw new Error(`Cannot rename database ${name}: it does not exist`);
+    }
+    await callWorker('assertClosed', getPath(name));
+    await databaseStore.remove(newName);
+    swapPaths(name, newName);
+  },
   remove: name => callWorker('remove', getPath(name)),
   async copyToDirectory(name, directory) {
     const paths = await callWorker('listPaths');
-    const walName = `${name}-wal`;
-    const fileNames = paths.includes(getPath(walName))
-      ? [name, walName]
-      : [name];
+    const suffixes = ['', '-wal'].filter(suffix =>
+      paths.includes(getPath(name) + suffix),
+    );
     return Promise.all(
-      fileNames.map(async fileName => {
-        const destination: FilePath = `${directory}/${fileName}`;
-        const bytes = await callWorker('readFile', getPath(fileName));
+      suffixes.map(async suffix => {
+        const destination: FilePath = `${directory}/${name}${suffix}`;
+        const bytes = await callWorker('readFile', getPath(name) + suffix);
         await writeBlob(destination, new Blob([bytes]));
         return destination;
       }),

@@ -35,18 +35,6 @@ async function reserveSpareFiles() {
   await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILE_COUNT);
 }
 
-// The pool imports main database files only, so a WAL is merged beforehand.
-function checkpointWal(path: string) {
-  if (pool.getFileNames().includes(`${path}-wal`)) {
-    const connection = openConnection(pool, path);
-    try {
-      connection.execute('PRAGMA wal_checkpoint', []);
-    } finally {
-      connection.close();
-    }
-  }
-}
-
 const methods = {
   async initialize() {
     pool = await installPool();
@@ -74,20 +62,7 @@ const methods = {
   },
   listPaths: () => pool.getFileNames(),
   readFile: async (path: string) => new Uint8Array(await pool.exportFile(path)),
-  // The pool has no rename operation.
-  async rename(path: string, newPath: string) {
-    assertClosed(path);
-    await reserveSpareFiles();
-    checkpointWal(path);
-    const bytes = await pool.exportFile(path);
-    methods.remove(newPath);
-    if (bytes.length === 0) {
-      openConnection(pool, newPath).close();
-    } else {
-      await pool.importDb(newPath, bytes);
-    }
-    methods.remove(path);
-  },
+  assertClosed,
   remove(path: string) {
     assertClosed(path);
     for (const suffix of ['-wal', '-journal', '']) {
