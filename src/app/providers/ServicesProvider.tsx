@@ -1,29 +1,44 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import type { PropsWithChildren } from 'react';
+import { RecoveryScreen } from '../../screens/backup/RecoveryScreen';
 import type { DeviceServices } from '../../services/device/deviceServices';
-import { openServices, type Services } from '../../services/services';
-import { createQueryClient } from '../../state/queryClient';
+import { BooksLifecycleContext } from '../../state/booksLifecycle';
 import { ServicesContext } from '../../state/services';
+import { BooksMaintenance } from './BooksMaintenance';
+import { BooksQueryProvider } from './BooksQueryProvider';
+import { InterfaceProvider } from './InterfaceProvider';
+import { useBooksState } from './useBooksState';
 
 interface ServicesProviderProps extends PropsWithChildren {
   device: DeviceServices;
 }
 
+/** Renders `children` once the books are open, or the recovery screen if they will not open. */
 export function ServicesProvider({ device, children }: ServicesProviderProps) {
-  const [services, setServices] = useState<Services | null>(null);
-  const [queryClient] = useState(createQueryClient);
+  const { state, lifecycle, openBooks } = useBooksState(device);
 
-  useEffect(() => {
-    void openServices(device).then(setServices);
-  }, [device]);
-
-  return (
-    services && (
-      <ServicesContext value={services}>
-        <QueryClientProvider client={queryClient}>
-          {children}
-        </QueryClientProvider>
-      </ServicesContext>
-    )
-  );
+  switch (state.status) {
+    case 'opening':
+      return null;
+    case 'failed':
+      return (
+        <InterfaceProvider appearance="system">
+          <RecoveryScreen
+            device={device}
+            error={state.error}
+            openBooks={openBooks}
+          />
+        </InterfaceProvider>
+      );
+    case 'open':
+      return (
+        <ServicesContext key={state.mountKey} value={state.services}>
+          <BooksLifecycleContext value={lifecycle}>
+            <BooksQueryProvider>
+              {children}
+              <BooksMaintenance />
+            </BooksQueryProvider>
+          </BooksLifecycleContext>
+        </ServicesContext>
+      );
+  }
 }

@@ -1,0 +1,24 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { useBooksLifecycle } from '../../state/booksLifecycle';
+import { createQueryClient } from '../../state/queryClient';
+
+/** The query cache. It watches for corruption, which can surface long after opening. */
+export function BooksQueryProvider({ children }: PropsWithChildren) {
+  const [queryClient] = useState(createQueryClient);
+  const { handleDatabaseError } = useBooksLifecycle();
+
+  useEffect(
+    () =>
+      queryClient.getQueryCache().subscribe(event => {
+        if (event.type === 'updated' && event.action.type === 'error') {
+          handleDatabaseError(event.action.error);
+        }
+      }),
+    [queryClient, handleDatabaseError],
+  );
+
+  return (
+    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+  );
+}

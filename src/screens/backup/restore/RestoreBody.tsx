@@ -1,0 +1,58 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../../components/layout/Column';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { Notice } from '../../../components/ui/Notice';
+import { getFormatters } from '../../../i18n/formatters';
+import { ContentsCard } from '../ContentsCard';
+import { formatInstant } from '../formatInstant';
+import { MissingFilesNotice } from '../MissingFilesNotice';
+import { SnapshotsCard } from './SnapshotsCard';
+import type { RestoreFlow } from './useRestoreFlow';
+
+interface RestoreBodyProps extends PropsWithChildren {
+  flow: RestoreFlow;
+}
+
+/** Shows `children` and the snapshots, until a checked backup takes their place. */
+export function RestoreBody({ flow, children }: RestoreBodyProps) {
+  const { t } = useTranslation();
+  const { device, target, staged, errorMessage } = flow;
+
+  // Each key resets the scroll position, which brings the new content into view.
+  if (!staged) {
+    return (
+      <ScrollBody key={errorMessage}>
+        {errorMessage !== null && (
+          <Column role="alert" aria-live="assertive">
+            <Notice
+              tone="negative"
+              message={`${errorMessage} ${t('backup.restore.unchanged')}`}
+            />
+          </Column>
+        )}
+        {children}
+        <SnapshotsCard device={device} onChoose={flow.chooseSnapshot} />
+      </ScrollBody>
+    );
+  }
+
+  const dateTime = formatInstant(
+    staged.createdAt,
+    getFormatters(device.locale.languageTag),
+  );
+  return (
+    <ScrollBody key="summary">
+      <Notice
+        tone={target === 'empty' ? 'positive' : 'warning'}
+        message={t(`backup.restore.${target}.notice`)}
+      />
+      <MissingFilesNotice fileNames={staged.missingFileNames} />
+      <ContentsCard
+        title={t('backup.restore.summary')}
+        subtitle={t('backup.restore.madeAt', { dateTime })}
+        contents={staged.contents}
+      />
+    </ScrollBody>
+  );
+}
