@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
-import { BYTES_PER_MEGABYTE } from '../../../src/domain/fileSize';
-import { saveBusiness } from '../../../src/services/commands/businesses';
-import { saveContact } from '../../../src/services/commands/contacts';
-import { saveTransaction } from '../../../src/services/commands/transactions/saveTransaction';
-import { listCategories } from '../../../src/services/storage/repositories/categories';
-import { listSourceTables } from '../../../src/services/storage/sourceTables';
-import { TODAY } from '../../standIns/nodeDevice';
+import { BYTES_PER_MEGABYTE } from '../../src/domain/fileSize';
+import { saveBusiness } from '../../src/services/commands/businesses';
+import { saveContact } from '../../src/services/commands/contacts';
+import { saveTransaction } from '../../src/services/commands/transactions/saveTransaction';
+import { listCategories } from '../../src/services/storage/repositories/categories';
+import { listSourceTables } from '../../src/services/storage/sourceTables';
+import { TODAY } from '../standIns/nodeDevice';
 
 const ATTACHMENT_BYTES = 9 * BYTES_PER_MEGABYTE;
 const HISTORY_DAY_COUNT = 3650;
@@ -35,7 +35,7 @@ async function copyFirstTransaction(db, copyCount: number) {
     FROM copies, transactions WHERE sequence = 1`.execute(db);
 }
 
-export async function seedBooks(
+export async function seedLargeBooks(
   services,
   { attachmentCount, transactionCount },
 ) {

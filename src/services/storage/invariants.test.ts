@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+import { createFilledBooks } from '../../../test/support/backupFixtures';
+import {
+  createLine,
+  createTestBooks,
+  TODAY,
+} from '../../../test/support/testBooks';
+import { i18n } from '../../i18n/i18n';
+import { issueCreditNote } from '../commands/invoices/issueCreditNote';
+import { setPragmas } from './connections';
+import { listViolatedInvariants } from './invariants';
+
+async function createBooks() {
+  const books = await createFilledBooks();
+  await issueCreditNote(books.services, {
+    invoiceId: books.invoice.id,
+    issueDate: TODAY,
+    lines: [createLine('1', '10')],
+  });
+  const otherBooks = await createTestBooks({ name: 'Shop' }, books.services);
+  await otherBooks.addItem({ name: 'Vase' });
+  return books;
+}
+
+test('books made by commands violate nothing', async () => {
+  const { db } = await createBooks();
+  expect(await listViolatedInvariants(db)).toEqual([]);
+});
+
+test.each([
+  ['linksResolve', `DELETE FROM contacts`],
+  [
+    'linksStayInBusiness',
+    `UPDATE invoiceLines SET itemId = (SELECT id FROM items WHERE name = 'Vase')`,
+  ],
+  ['currenciesAreKnown', `UPDATE invoices SET currency = 'ZZZ'`],
+  ['decimalsAreValid', `UPDATE invoiceLines SET quantity = '1e3'`],
+  ['decimalsAreValid', `UPDATE invoiceLines SET unitPrice = ''`],
+  ['decimalsAreValid', `UPDATE items SET unitCost = '1.2.3'`],
+  ['amountsAreExact', `UPDATE invoices SET discount = 9007199254740993`],
+  ['datesAreValid', `UPDATE transactions SET createdAt = 'yesterday'`],
+  ['datesAreValid', `UPDATE invoices SET dueDate = '0001-01-01'`],
+  ['partiesAreComplete', `UPDATE invoices SET parties = '{}'`],
+  [
+    'partiesAreComplete',
+    `UPDATE invoices SET parties = json_set(parties, '$.client.address', 5)`,
+  ],
+  ['baseAmountsMatch', `UPDATE transactions SET baseAmount = 1`],
+  [
+    'balancesMatchSettlements',
+    `UPDATE invoices SET status = 'paid', balance = 0, baseBalance = 0 WHERE kind = 'invoice'`,
+  ],
+  ['paymentsMatchIncome', `UPDATE transactions SET amount = 1, baseAmount = 1`],
+  [
+    'creditNotesMatchSettlements',
+    `UPDATE invoices SET status = 'void' WHERE kind = 'creditNote'`,
+  ],
+  ['stockMatchesMovements', `UPDATE items SET quantity = 99`],
+  ['dailyTotalsMatchTransactions', `UPDATE dailyTotals SET profit = 1`],
+  [
+    'searchIndexMatchesTransactions',
+    `INSERT INTO transactionSearch (transactionSearch) VALUES ('delete-all')`,
+  ],
+])('%s detects: %s', async (name, statement) => {
+  const { db } = await createBooks();
+  await setPragmas(db, ['foreign_keys = OFF']);
+
+  await sql.raw(statement).execute(db);
+
+  expect(await listViolatedInvariants(db)).toEqual([name]);
+  expect(i18n.exists(`backup.invariants.${name}`)).toBe(true);
+});
