@@ -1,6 +1,12 @@
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
-import { Decimal, toDecimalText } from '../money/decimal';
+import {
+  Decimal,
+  type DecimalText,
+  MAX_DECIMALS,
+  roundDecimal,
+  toDecimalText,
+} from '../money/decimal';
 import {
   type MinorUnits,
   sumAmounts,
@@ -10,7 +16,12 @@ import {
 import type { Invoice, InvoiceLine } from './invoice';
 import type { InvoiceDetails } from './invoiceDetails';
 import { type Settlement, sumSettlements } from './settlement';
-import { calculateExactSubtotal, type PricedLine } from './totals';
+import {
+  calculateExactSubtotal,
+  calculateTotals,
+  getLineTaxRate,
+  type PricedLine,
+} from './totals';
 
 /** The part of an invoice that no credit note covers yet. */
 export interface UncreditedContent {
@@ -58,18 +69,55 @@ function subtractLine(
     : lines.map(line => (line === match ? { ...line, quantity } : line));
 }
 
+/** A line that changes the total by `amount`, including its tax at `taxPct`. */
+function createRoundingLine(
+  amount: MinorUnits,
+  taxPct: DecimalText | null,
+  invoice: Invoice,
+) {
+  const addedTaxPct = invoice.isTaxIncluded
+    ? 0
+    : getLineTaxRate({ taxPct }, invoice);
+  const unitPrice = toMajorUnits(amount, invoice.currency)
+    .times(100)
+    .div(Decimal(addedTaxPct).plus(100));
+  return {
+    quantity: '1',
+    unitPrice: toDecimalText(roundDecimal(unitPrice, MAX_DECIMALS.unitPrice)),
+    taxPct,
+    itemId: null,
+  };
+}
+
 /** `creditedLines` are the lines of the invoice's issued credit notes. */
 export function getUncreditedContent(
-  { invoice, lines, children }: InvoiceDetails,
+  details: InvoiceDetails,
   creditedLines: InvoiceLine[],
+  roundingDescription: string,
 ): UncreditedContent {
+  const { invoice, children, settlements } = details;
   const creditedDiscounts = children
     .filter(({ status }) => status === 'issued')
-    .map(({ discount }) => discount);
-  return {
-    lines: creditedLines.reduce(subtractLine, lines),
-    discount: Math.max(0, invoice.discount - sumAmounts(creditedDiscounts)),
+    .map(creditNote => creditNote.discount);
+  const discount = Math.max(
+    0,
+    invoice.discount - sumAmounts(creditedDiscounts),
+  );
+  const lines = creditedLines.reduce(subtractLine, details.lines);
+
+  // Each earlier credit note was rounded on its own, so the rest can miss by a cent.
+  const difference =
+    getCreditableAmount(invoice, settlements) -
+    calculateTotals(lines, { ...invoice, discount }).total;
+  if (difference === 0) {
+    return { lines, discount };
+  }
+  const taxPct = (lines[0] ?? details.lines[0])?.taxPct ?? null;
+  const roundingLine = {
+    ...createRoundingLine(difference, taxPct, invoice),
+    description: roundingDescription,
   };
+  return { lines: [...lines, roundingLine], discount };
 }
 
 /** The share of the uncredited discount that belongs to `creditLines`. */

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { ScreenLoader } from '../../components/layout/ScreenLoader';
 import { toInvoiceInput } from '../../domain/invoices/copyInvoice';
 import { getUncreditedContent } from '../../domain/invoices/creditNote';
@@ -21,6 +22,7 @@ const NEW_DRAFT: EditorMode = { name: 'draft', saved: null };
 export function InvoiceEditorScreen({
   route: { params },
 }: ScreenProps<'InvoiceEditor'>) {
+  const { t } = useTranslation();
   const today = useToday();
   const getRememberedRate = useRememberedRates();
   const { activeBusiness } = useScope();
@@ -54,7 +56,11 @@ export function InvoiceEditorScreen({
       };
     }
     if (params.intent === 'credit') {
-      const uncredited = getUncreditedContent(details, creditedLines);
+      const uncredited = getUncreditedContent(
+        details,
+        creditedLines,
+        t('documents.totals.rounding'),
+      );
       return {
         mode: { name: 'credit', details, uncredited },
         initialValues: createCreditValues(invoice, uncredited, today),

@@ -28,6 +28,7 @@ import {
   storeTransaction,
   toCategoryFields,
 } from '../transactions/storeTransaction';
+import { updatePaymentFees } from './updatePaymentFees';
 
 interface Ledger {
   invoice: Invoice;
@@ -92,7 +93,12 @@ async function bookShare(
     taxAmount: isRefund ? 0 - share.tax : share.tax,
     soldItemsCost: share.cost,
   });
-  if (!existing) {
+  if (existing) {
+    await updatePaymentFees(context, baseCurrency, transactions, {
+      previous: existing,
+      current: transaction,
+    });
+  } else {
     const transactionId = transaction.id;
     await upsertSettlement(context.db, { ...settlement, transactionId });
   }

@@ -3,8 +3,9 @@ import {
   createTestBooks,
   TODAY,
 } from '../../../../test/support/testBooks';
+import { saveProject } from '../projects';
 import { deleteTransaction } from '../transactions/deleteTransaction';
-import { voidInvoice } from './invoiceStatus';
+import { returnInvoiceToDraft, voidInvoice } from './invoiceStatus';
 import { issueCreditNote } from './issueCreditNote';
 import { writeOffInvoice } from './payments';
 import {
@@ -12,6 +13,7 @@ import {
   undoSettlement,
   voidCreditNote,
 } from './undoSettlement';
+import { updateInvoiceTransaction } from './updateInvoiceTransaction';
 
 let books;
 let invoice;
@@ -105,6 +107,33 @@ describe('an invoice of 4,000 with a deposit of 2,000', () => {
     expect(await books.getFigures()).toMatchObject({ expenses: 0 });
   });
 
+  test('moves the fee to the new date of its payment', async () => {
+    const { transactionId } = await books.payInvoice(invoice.id, { fee: '15' });
+    const date = '2026-05-31';
+    await updateInvoiceTransaction(books.services, { id: transactionId, date });
+    expect(await books.getFigures({ from: date, to: date })).toMatchObject({
+      expenses: 15_00,
+    });
+  });
+
+  test('moves the fee to the project of a correction', async () => {
+    await books.payInvoice(invoice.id, { fee: '15' });
+    const { id: projectId } = await saveProject(books.services, {
+      businessId: books.businessId,
+      name: 'Website',
+    });
+    await books.editInvoice(invoice.id, { projectId });
+    expect(
+      await books.listTransactions({ projectId, type: 'expense' }),
+    ).toMatchObject([{ amount: 15_00 }]);
+  });
+
+  test('rejects a credit note at a tax rate that it did not charge', async () => {
+    await expect(
+      creditLines([createLine('1', '100')], { taxPct: '19' }),
+    ).rejects.toThrow('creditTaxRate');
+  });
+
   test('takes a credit note off its balance', async () => {
     await creditLines([createLine('1', '500')]);
     expect(await books.getOutstanding()).toMatchObject({ total: 1500_00 });
@@ -128,6 +157,17 @@ describe('an invoice of 4,000 with a deposit of 2,000', () => {
       'laterSettlement',
     );
   });
+});
+
+test('an invoice with a void credit note cannot return to draft', async () => {
+  invoice = await books.sendInvoice([createLine('1', '100')]);
+  await voidCreditNote(
+    books.services,
+    await creditLines([createLine('1', '10')]),
+  );
+  await expect(returnInvoiceToDraft(books.services, invoice)).rejects.toThrow(
+    'wrongStatus',
+  );
 });
 
 test('200 USD paid at 0.92 is 184.00 EUR', async () => {

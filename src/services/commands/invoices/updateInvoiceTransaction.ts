@@ -8,7 +8,10 @@ import {
   getSettlement,
   upsertSettlement,
 } from '../../storage/repositories/settlements';
-import { getTransaction } from '../../storage/repositories/transactions';
+import {
+  getTransaction,
+  listOwnedTransactions,
+} from '../../storage/repositories/transactions';
 import { getAssignableCategory } from '../categories';
 import { defineCommand } from '../defineCommand';
 import { rememberRate } from '../rememberRate';
@@ -18,6 +21,7 @@ import {
   toCategoryFields,
 } from '../transactions/storeTransaction';
 import { reconcileInvoice } from './reconcileInvoice';
+import { updatePaymentFees } from './updatePaymentFees';
 
 /** Edits an invoice's payment, refund or write-off, except for its amount. */
 export const updateInvoiceTransaction = defineCommand(
@@ -44,7 +48,14 @@ export const updateInvoiceTransaction = defineCommand(
     });
     await replaceAttachments(context, id, attachments);
     await upsertSettlement(db, { ...settlement, date });
-    await reconcileInvoice(context, await getInvoice(db, settlement.invoiceId));
+    const invoice = await getInvoice(db, settlement.invoiceId);
+    await updatePaymentFees(
+      context,
+      baseCurrency,
+      await listOwnedTransactions(db, 'invoiceId', invoice),
+      { previous: existing, current: transaction },
+    );
+    await reconcileInvoice(context, invoice);
     await rememberRate(context, baseCurrency, transaction, existing);
   },
 );
