@@ -80,6 +80,23 @@ test('lines are saved as they were moved and removed', async ({ page }) => {
   );
 });
 
+test('Undo restores a removed line', async ({ page }) => {
+  await fillNewInvoice(page, {
+    lines: [{ unitPrice: '5' }, { unitPrice: '10' }],
+  });
+  await getButton(page, 'Remove line').click();
+  await expect(getGroup(page, 'Total $5.00')).toBeVisible();
+  await getButton(page, 'Undo').click();
+  await expect(getGroup(page, 'Total $15.00')).toBeVisible();
+});
+
+test('a blank last line does not block saving', async ({ page }) => {
+  await fillNewInvoice(page);
+  await getButton(page, 'Add line').click();
+  await saveForm(page);
+  await expect(getInvoiceSummary(page)).toContainText('$100.00');
+});
+
 test('a failed save opens the incomplete line', async ({ page }) => {
   await fillNewInvoice(page, {
     lines: [{ description: '', unitPrice: '5' }, { unitPrice: '10' }],

@@ -1,5 +1,6 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import { MoneyField } from '../../../components/forms/MoneyField';
 import { NumberField } from '../../../components/forms/NumberField';
 import { Column } from '../../../components/layout/Column';
@@ -32,7 +33,7 @@ export function TotalsCard({ business }: TotalsCardProps) {
             isRate
           />
         </Column>
-        <Column isFlexible>
+        <DiscountSlot>
           <MoneyField
             control={control}
             name="discount"
@@ -40,9 +41,13 @@ export function TotalsCard({ business }: TotalsCardProps) {
             placeholder="0"
             currency={currency}
           />
-        </Column>
+        </DiscountSlot>
       </Row>
       <LiveTotalRows business={business} />
     </Card>
   );
 }
+
+const DiscountSlot = styled.View`
+  flex: 1.5;
+`;

@@ -1,3 +1,4 @@
+import dropRightWhile from 'lodash/dropRightWhile';
 import type { Business } from '../../../domain/business';
 import { addDays, type IsoDate } from '../../../domain/dates/isoDate';
 import { createId } from '../../../domain/ids';
@@ -107,4 +108,17 @@ export function createCreditValues(
     notes: null,
     isStockReturned: false,
   };
+}
+
+export function isBlankLine(line: LineInput | undefined): boolean {
+  return line !== undefined && !line.description && line.unitPrice === null;
+}
+
+/** Omits the blank lines at the end. Earlier ones stay, so that error paths match the form. */
+export function dropTrailingBlankLines(values: InvoiceValues): InvoiceValues {
+  const lines = dropRightWhile(
+    values.lines,
+    (line, index) => index > 0 && isBlankLine(line),
+  );
+  return { ...values, lines };
 }

@@ -6,7 +6,11 @@ import { useSubmit } from '../../../components/forms/useSubmit';
 import { showToast } from '../../../components/modals/toast';
 import { useIssueCreditNote, useSaveInvoice } from '../../../state/invoices';
 import { useAppNavigation } from '../../navigation';
-import type { EditorMode, InvoiceValues } from './editorValues';
+import {
+  dropTrailingBlankLines,
+  type EditorMode,
+  type InvoiceValues,
+} from './editorValues';
 
 export function useEditorActions(
   form: UseFormReturn<InvoiceValues>,
@@ -24,13 +28,14 @@ export function useEditorActions(
     mode.name === 'credit' || (mode.name === 'draft' && !mode.saved);
 
   const handleSave = useSubmit(form, async values => {
+    const input = dropTrailingBlankLines(values);
     const { id, number } =
       mode.name === 'credit'
         ? await issueCreditNote({
-            ...values,
+            ...input,
             invoiceId: mode.details.invoice.id,
           })
-        : await saveInvoice(values);
+        : await saveInvoice(input);
     showToast(t(`invoices.editor.saved.${mode.name}`, { number }));
     if (isNewDocument) {
       leaveEditor(() => navigation.replace('InvoiceDetail', { id }));
@@ -41,7 +46,7 @@ export function useEditorActions(
 
   // The draft is saved first, because the PDF prints its number.
   const handlePreview = useSubmit(form, async values => {
-    const draft = await saveInvoice(values);
+    const draft = await saveInvoice(dropTrailingBlankLines(values));
     setSavedDraft(draft);
     form.reset(values);
     showToast(t('invoices.editor.saved.draft', { number: draft.number }));

@@ -1,16 +1,15 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/modals/toast';
 import type { LineInput } from '../../../domain/invoices/invoiceInput';
-import type { InvoiceValues } from './editorValues';
-
-function isBlankLine(line: LineInput | undefined): boolean {
-  return line !== undefined && !line.description && line.unitPrice === null;
-}
+import { type InvoiceValues, isBlankLine } from './editorValues';
 
 /** The form's lines. Only one shows its inputs, which keeps a long document fast. */
 export function useLineList() {
+  const { t } = useTranslation();
   const { control, getValues, trigger } = useFormContext<InvoiceValues>();
-  const { fields, append, update, remove, move } = useFieldArray({
+  const { fields, append, insert, update, remove, move } = useFieldArray({
     control,
     name: 'lines',
   });
@@ -64,9 +63,24 @@ export function useLineList() {
     }
   }
 
+  function restoreLine(index: number, line: LineInput) {
+    insert(index, line, { shouldFocus: false });
+    setOpenIndex(index);
+  }
+
   function removeLine(index: number) {
+    const line = getValues(`lines.${index}`);
     remove(index);
     setOpenIndex(null);
+    if (!isBlankLine(line)) {
+      showToast(t('invoices.lines.removed'), {
+        tone: 'neutral',
+        action: {
+          label: t('common.undo'),
+          onPress: () => restoreLine(index, line),
+        },
+      });
+    }
   }
 
   function moveLine(index: number, targetIndex: number) {
