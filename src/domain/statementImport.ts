@@ -1,5 +1,6 @@
 import type { IsoDate, IsoDateTime } from './dates/isoDate';
 import type { DecimalText } from './money/decimal';
+import type { MinorUnits } from './money/money';
 
 export type StatementFormat = 'csv' | 'sumleaf' | 'ofx' | 'qif' | 'camt';
 
@@ -59,4 +60,29 @@ export interface ImportedTransfer {
   transactionId: string;
   importId: string;
   previousCategoryId: string | null;
+}
+
+/** A transaction or an unpaid invoice that a statement row may stand for. */
+export interface MatchCandidate {
+  kind: 'transaction' | 'restock' | 'pendingIncome' | 'invoice';
+  id: string;
+  date: IsoDate;
+  /** The day of the invoice or sale behind income that was marked as received later. */
+  saleDate: IsoDate | null;
+  /** Money in is positive. An invoice's amount is its balance. */
+  amount: MinorUnits;
+  /** Its linked fees, in `currency`. */
+  fee: MinorUnits;
+  currency: string;
+  baseAmount: MinorUnits;
+  contactId: string | null;
+  /** The name of its contact, or else its notes, item or category. */
+  description: string;
+  invoiceNumber: string | null;
+  isOutsideProfit: boolean;
+}
+
+/** True when matching `candidate` records money that the books do not hold yet. */
+export function isReceivable({ kind }: MatchCandidate): boolean {
+  return kind === 'invoice' || kind === 'pendingIncome';
 }

@@ -117,7 +117,9 @@ export type SkipReason =
   | 'amountTooLarge'
   | 'unknownDirection'
   | 'extraCells'
-  | 'investment';
+  | 'investment'
+  | 'dateTooFar'
+  | 'taxAboveAmount';
 
 export interface RowExcerpt {
   line: number;

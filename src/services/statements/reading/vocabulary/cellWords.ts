@@ -77,9 +77,18 @@ export const REFUND_WORD = joinPatterns(
 export const PAYOUT_SENT =
   /payout|withdraw|^transfer\b|to bank|auszahlung|abbuchung/;
 
+/** The first group is the name. */
+export const PROCESSOR_NAME =
+  /\bi?(stripe|paypal|sumup|zettle|square(?= inc)|shopify|mollie)\b/;
+
 /** How a bank's statement words a processor's payout. */
-export const PAYOUT_RECEIVED =
-  /\b(payout|stripe|paypal|sumup|i?zettle|square inc|shopify|mollie)\b/;
+export const PAYOUT_RECEIVED = joinPatterns(/\bpayout\b/, PROCESSOR_NAME);
+
+/** Too weak to mark a transfer alone, but supports an equal amount in another account. */
+export const ACCOUNT_WORD = joinPatterns(
+  /card|\bcrd\b|karte|carte|visa|amex|autopay|epay|pmt|pymt|transfer|xfer/,
+  PROCESSOR_NAME,
+);
 
 export const PROCESSOR_ID = /^(ch|py|pi|po|re|txn)_\w+$/;
 

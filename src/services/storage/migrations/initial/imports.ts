@@ -51,6 +51,12 @@ export const importStatements = [
     previousCategoryId TEXT REFERENCES categories (id) ON DELETE SET NULL
   ) STRICT`,
 
+  `CREATE TABLE importedRecords (
+    recordId TEXT PRIMARY KEY,
+    importId TEXT NOT NULL REFERENCES statementImports (id) ON DELETE CASCADE,
+    snapshot TEXT NOT NULL CHECK (json_valid(snapshot))
+  ) STRICT`,
+
   `CREATE TABLE statementLayouts (
     layoutKey TEXT PRIMARY KEY,
     settings TEXT NOT NULL CHECK (json_valid(settings))

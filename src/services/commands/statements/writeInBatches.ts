@@ -1,0 +1,20 @@
+import chunk from 'lodash/chunk';
+import { yieldToEventLoop } from '../../statements/reading/timeSlicing';
+import type { ProgressListener } from '../../statements/reading/types';
+
+/** With a fee on every row, a batch still stays under SQLite's 32,766 parameters. */
+const BATCH_SIZE = 500;
+
+/** Yields between batches, so that the screen can draw progress and take a cancel. */
+export async function writeInBatches<Row>(
+  rows: Row[],
+  writeBatch: (batch: Row[]) => Promise<void>,
+  onProgress?: ProgressListener,
+) {
+  const batches = chunk(rows, BATCH_SIZE);
+  for (const [index, batch] of batches.entries()) {
+    await writeBatch(batch);
+    await yieldToEventLoop();
+    onProgress?.((index + 1) / batches.length);
+  }
+}

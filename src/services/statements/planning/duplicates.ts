@@ -1,0 +1,169 @@
+import compact from 'lodash/compact';
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
+import uniqBy from 'lodash/uniqBy';
+import { type DateRange, isInRange } from '../../../domain/dates/isoDate';
+import type { StatementImport } from '../../../domain/statementImport';
+import {
+  countRowsInRange,
+  type EarlierRow,
+  listRowsByAmount,
+} from '../../storage/repositories/importedRows';
+import { listTransactionOwners } from '../../storage/repositories/matchCandidates';
+import { countMatches } from '../reading/counting';
+import {
+  hasSameDistinctiveId,
+  listDuplicateRules,
+  MAX_POSTING_DAYS,
+} from './duplicateRules';
+import { findPairs } from './findPairs';
+import { hasSharedName } from './payeeWords';
+import { getPaddedRange, queryInBatches } from './queryInBatches';
+import type { ImportedFile, PlannedRow, PlanningContext } from './types';
+
+type Pair = [PlannedRow, EarlierRow];
+
+// Two files of one account agree on most rows of the days that both cover.
+const SAME_ACCOUNT = { minPairCount: 3, minShare: 0.5 };
+const OTHER_ACCOUNT = { minRowCount: 8, maxShare: 0.25 };
+
+/** A processor's sale is not the bank's row, and Sumleaf's CSV is matched like typed entries. */
+function canRepeatRows(file: ImportedFile, earlier: StatementImport): boolean {
+  if (file.format === 'sumleaf') {
+    return true;
+  }
+  return (
+    earlier.format !== 'sumleaf' &&
+    (file.columnSignature === earlier.columnSignature ||
+      (file.accountKind === 'processor') ===
+        (earlier.accountKind === 'processor'))
+  );
+}
+
+function hasSameIdentifier([row, earlier]: Pair): boolean {
+  return (
+    hasSameDistinctiveId(row, earlier) ||
+    (earlier.accountId !== null && earlier.accountId === row.source.accountId)
+  );
+}
+
+function hasSimilarText([row, earlier]: Pair): boolean {
+  return (
+    row.keywords === earlier.keywords ||
+    hasSharedName(row.keywords, earlier.keywords)
+  );
+}
+
+/** Drops coincidences between two accounts, such as the same monthly fee on both. */
+async function dropCoincidences(
+  { db, rows, range }: PlanningContext,
+  earlier: StatementImport,
+  pairs: Pair[],
+) {
+  const earlierRange = { from: earlier.firstDate, to: earlier.lastDate };
+  const overlapCount = Math.min(
+    countMatches(rows, row => isInRange(row.date, earlierRange)),
+    await countRowsInRange(db, earlier.id, range),
+  );
+  const share = pairs.length / overlapCount;
+  if (
+    pairs.length >= SAME_ACCOUNT.minPairCount &&
+    share >= SAME_ACCOUNT.minShare
+  ) {
+    return pairs;
+  }
+  const isOtherAccount =
+    overlapCount >= OTHER_ACCOUNT.minRowCount &&
+    share <= OTHER_ACCOUNT.maxShare;
+  return pairs.filter(
+    pair =>
+      hasSameIdentifier(pair) || (!isOtherAccount && hasSimilarText(pair)),
+  );
+}
+
+/**
+ * Equal rows with different ids on the file's first or last day are separate
+ * payments from a day that two downloads split. Elsewhere the bank renumbered them.
+ */
+function dropSplitDayPairs(pairs: Pair[], range: DateRange): Pair[] {
+  const hasDifferentIds = ([{ source }, { bankId }]: Pair) =>
+    source.bankId !== null && bankId !== null && source.bankId !== bankId;
+  const conflicts = pairs.filter(hasDifferentIds);
+  const isSplitDay = [range.from, range.to].some(date =>
+    conflicts.every(([row]) => row.date === date),
+  );
+  return isSplitDay ? pairs.filter(pair => !hasDifferentIds(pair)) : pairs;
+}
+
+/** Sumleaf's CSV holds transaction ids. A file with none of this business's is a deliberate copy. */
+async function markExportedRows({ db, file, rows }: PlanningContext) {
+  const owners = await queryInBatches(
+    compact(rows.map(row => row.source.bankId)),
+    ids => listTransactionOwners(db, ids),
+  );
+  if (owners.some(owner => owner.businessId === file.businessId)) {
+    const existingIds = new Set<string | null>(owners.map(owner => owner.id));
+    for (const row of rows) {
+      if (existingIds.has(row.source.bankId)) {
+        row.outcome = 'duplicate';
+      }
+    }
+  }
+}
+
+/** Each row of an earlier import accounts for at most one row of this file. */
+export async function markDuplicates(context: PlanningContext) {
+  const { db, file, range } = context;
+  if (file.format === 'sumleaf') {
+    await markExportedRows(context);
+  }
+  const rows = context.rows.filter(row => row.outcome === 'new');
+  const imports = context.earlierImports.filter(earlier =>
+    canRepeatRows(file, earlier),
+  );
+  const importIds = imports.map(({ id }) => id);
+  const sameColumnIds = new Set(
+    imports
+      .filter(earlier => earlier.columnSignature === file.columnSignature)
+      .map(({ id }) => id),
+  );
+
+  const earlierRows = await queryInBatches(rows, batch =>
+    listRowsByAmount(
+      db,
+      importIds,
+      getPaddedRange(batch, MAX_POSTING_DAYS),
+      batch.map(row => row.source.amount),
+    ),
+  );
+  const allPairs = await findPairs(
+    rows,
+    // A row that was deleted and then added again must pair with the live transaction.
+    partition(
+      uniqBy(earlierRows, earlier => earlier.sequence),
+      earlier => earlier.transactionId !== null,
+    ).flat(),
+    listDuplicateRules(context, earlier => sameColumnIds.has(earlier.importId)),
+  );
+  const pairsByImport = groupBy(
+    [...allPairs],
+    ([, earlier]) => earlier.importId,
+  );
+
+  for (const earlierImport of imports) {
+    const foundPairs = pairsByImport[earlierImport.id];
+    if (!foundPairs) {
+      continue;
+    }
+    const pairs = sameColumnIds.has(earlierImport.id)
+      ? dropSplitDayPairs(foundPairs, range)
+      : foundPairs;
+    for (const [row, earlier] of await dropCoincidences(
+      context,
+      earlierImport,
+      pairs,
+    )) {
+      row.outcome = earlier.transactionId === null ? 'deleted' : 'duplicate';
+    }
+  }
+}
