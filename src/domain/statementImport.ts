@@ -47,6 +47,8 @@ export interface ImportedRow {
   accountId: string | null;
   bankId: string | null;
   hint: RowHint | null;
+  /** A bank's or card's row that names a payment processor. */
+  isViaProcessor: boolean;
   payeeKey: string;
   keywords: string;
   /** When the owner last chose the category. Null while it is only a proposal. */

@@ -11,6 +11,7 @@ import { MAX_NOTES_LENGTH } from '../../../domain/validation';
 import { getRowType } from '../../statements/planning/classification';
 import { isPendingRow } from '../../statements/planning/transactionMatches';
 import type { PlannedRow } from '../../statements/planning/types';
+import { PAYOUT_RECEIVED } from '../../statements/reading/vocabulary/cellWords';
 import { toCategoryFields } from '../transactions/storeTransaction';
 
 /** The payee is the first line, which lists show as the title and search finds. */
@@ -87,7 +88,7 @@ export type RowEffect = Pick<ImportedRow, 'effect' | 'previousRate'> & {
 
 export function toImportedRow(
   row: PlannedRow,
-  { id, createdAt }: StatementImport,
+  { id, accountKind, createdAt }: StatementImport,
   { effect, transactionId, previousRate }: RowEffect,
   feeTransactionId: string | null,
 ): ImportedRow {
@@ -106,6 +107,8 @@ export function toImportedRow(
     accountId: source.accountId,
     bankId: source.bankId,
     hint: source.hint,
+    isViaProcessor:
+      accountKind !== 'processor' && PAYOUT_RECEIVED.test(keywords),
     payeeKey,
     keywords,
     categorizedAt: isCategorized ? createdAt : null,

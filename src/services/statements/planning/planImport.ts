@@ -11,7 +11,7 @@ import { detectProcessor } from './payouts';
 import { prepareRows } from './prepareRows';
 import { matchReceivables } from './receivableMatches';
 import { matchTransactions } from './transactionMatches';
-import { findTransfers } from './transfers';
+import { findTransferRows, listEarlierTransferIds } from './transfers';
 import type { ImportedFile, ImportPlan, ImportRequest } from './types';
 
 function describeFile({
@@ -62,9 +62,10 @@ export async function planImport(
   await markDuplicates(context);
   await finishStep(0.6);
   await linkRecords(context);
-  const transfers = await findTransfers(context);
+  const transferRows = await findTransferRows(context);
+  const earlierTransferIds = await listEarlierTransferIds(context);
   await finishStep(0.7);
-  const newCategories = await classifyRows(context, transfers.rows);
+  const newCategories = await classifyRows(context, transferRows);
   await finishStep(0.85);
   // Recorded payments go first, so that one is not taken for the next invoice's.
   const transactions = await matchTransactions(context);
@@ -80,7 +81,7 @@ export async function planImport(
     skippedRows,
     candidates: [...receivables, ...transactions],
     newCategories,
-    earlierTransferIds: transfers.earlierIds,
+    earlierTransferIds,
     isConvertingEarlierTransfers: true,
     earlierImportIds: earlierImports.map(({ id }) => id),
   };

@@ -109,3 +109,36 @@ test('a card repayment is not matched to the typed purchase', async () => {
   );
   expect(listOutcomes(plan)).toEqual(['new']);
 });
+
+describe('a purchase through PayPal that was charged to a card', () => {
+  const CHARGED_CARD_FILE = [
+    ...CARD_FILE,
+    '2026-03-11,PAYPAL *FONTFOUNDRY,19.00,',
+  ];
+  const PAYPAL_FILE = [
+    'Date,Name,Type,Gross,Fee,Net',
+    '2026-03-10,Font Foundry,Express Checkout,-19.00,0.00,-19.00',
+  ];
+  const FUNDING_ROW = '2026-03-10,,General Card Deposit,19.00,0.00,19.00';
+
+  test.each([
+    ['the card first', [CHARGED_CARD_FILE, PAYPAL_FILE]],
+    ['PayPal first', [PAYPAL_FILE, CHARGED_CARD_FILE]],
+    ['a funding row', [[...PAYPAL_FILE, FUNDING_ROW], CHARGED_CARD_FILE]],
+  ])('counts once with %s', async (_, files) => {
+    for (const file of files) {
+      await books.importFile(file);
+    }
+    expect(await books.getFigures()).toMatchObject({
+      income: 0,
+      expenses: 35900,
+    });
+  });
+
+  test('counts once when it was also typed in', async () => {
+    await books.addExpense('19', { date: '2026-03-10' });
+    await books.importFile(CHARGED_CARD_FILE);
+    await books.importFile(PAYPAL_FILE);
+    expect((await books.getFigures()).expenses).toBe(35900);
+  });
+});

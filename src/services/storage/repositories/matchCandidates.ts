@@ -48,15 +48,15 @@ type FileKind = Pick<StatementImport, 'format' | 'accountKind'>;
 
 /**
  * A transaction stands for one statement row, with two exceptions. One that came
- * from Sumleaf's own CSV has yet to appear on a statement, and one that a bank's
- * payout was matched to appears in the processor's file as the sale.
+ * from Sumleaf's own CSV has yet to appear on a statement, and one that went
+ * through a processor appears both on the bank's or card's and in the processor's file.
  */
 function buildUnmatchedCondition({ format, accountKind }: FileKind) {
   return sql<SqlBool>`NOT EXISTS (
     SELECT 1 FROM importedRows CROSS JOIN statementImports ON statementImports.id = importId
     WHERE transactionId IN (transactions.id, transactions.parentId)
       AND NOT (${format !== 'sumleaf'} AND format = 'sumleaf')
-      AND NOT (${accountKind === 'processor'} AND hint IS 'payout' AND effect <> 'added')
+      AND NOT (${accountKind === 'processor'} AND isViaProcessor AND effect <> 'added')
   )`;
 }
 

@@ -28,6 +28,7 @@ export const importStatements = [
     accountId TEXT,
     bankId TEXT,
     hint TEXT CHECK (hint IN ('payout', 'transfer', 'cardRepayment', 'refund')),
+    isViaProcessor INTEGER NOT NULL CHECK (isViaProcessor IN (0, 1)),
     payeeKey TEXT NOT NULL,
     keywords TEXT NOT NULL,
     categorizedAt TEXT,

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { CardRow } from '../../../components/lists/CardRow';
+import { Sheet } from '../../../components/modals/Sheet';
+import { useDisclosure } from '../../../components/modals/useDisclosure';
+import { Badge } from '../../../components/ui/Badge';
+import { Button } from '../../../components/ui/Button';
+import type { StatementImport } from '../../../domain/statementImport';
+import { useBusiness, useScope } from '../../../state/scope';
+import { useFormatters } from '../../../state/services';
+import { UndoImportForm } from './UndoImportForm';
+
+const ACCOUNT_ICONS = {
+  bank: 'bank-outline',
+  card: 'credit-card-outline',
+  processor: 'cart-outline',
+} as const;
+
+interface PastImportRowProps {
+  statementImport: StatementImport;
+}
+
+export function PastImportRow({ statementImport }: PastImportRowProps) {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatters();
+  const { businesses } = useScope();
+  const { fileName, firstDate, lastDate, addedCount, matchedCount } =
+    statementImport;
+  const business = useBusiness(statementImport.businessId);
+  const undoSheet = useDisclosure();
+  return (
+    <>
+      <CardRow
+        icon={ACCOUNT_ICONS[statementImport.accountKind]}
+        iconColor="info"
+        title={fileName}
+        subtitle={formatDateRange({ from: firstDate, to: lastDate })}
+        badges={
+          <>
+            {addedCount > 0 && (
+              <Badge
+                tone="positive"
+                label={t('statements.history.added', { count: addedCount })}
+              />
+            )}
+            {matchedCount > 0 && (
+              <Badge
+                tone="info"
+                label={t('statements.history.matched', { count: matchedCount })}
+              />
+            )}
+            {businesses.length > 1 && <Badge label={business.name} />}
+          </>
+        }
+        actions={
+          <Button
+            variant="plain"
+            tone="negative"
+            label={t('common.undo')}
+            onPress={undoSheet.open}
+          />
+        }
+      />
+      <Sheet
+        title={t('statements.undo.title')}
+        isOpen={undoSheet.isOpen}
+        onClose={undoSheet.close}
+      >
+        <UndoImportForm
+          statementImport={statementImport}
+          onDone={undoSheet.close}
+        />
+      </Sheet>
+    </>
+  );
+}
