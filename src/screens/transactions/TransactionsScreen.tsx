@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { TabScreen } from '../../components/layout/TabScreen';
-import { Button } from '../../components/ui/Button';
+import { NoMatchesState } from '../../components/lists/NoMatchesState';
 import { ChipGroup } from '../../components/ui/ChipGroup';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { FloatingAddButton } from '../../components/ui/FloatingAddButton';
 import { SearchBox } from '../../components/ui/SearchBox';
 import { useDebouncedSearch } from '../../components/ui/useDebouncedSearch';
@@ -44,17 +43,10 @@ export function TransactionsScreen() {
   }
 
   const noMatchState = (
-    <EmptyState
-      icon="magnify"
+    <NoMatchesState
       title={t('transactions.empty.noMatchTitle')}
-      message={t('transactions.empty.noMatchMessage')}
-    >
-      <Button
-        variant="soft"
-        label={t('transactions.filters.clear')}
-        onPress={clearFilters}
-      />
-    </EmptyState>
+      onClearFilters={clearFilters}
+    />
   );
 
   return (
