@@ -22,6 +22,7 @@ import {
   getTextbox,
   openFromMore,
 } from './support/controls';
+import { addSentInvoice, markPaid } from './support/invoices';
 
 async function waitForFirstReminder(page: Page, localTime: string) {
   await expect
@@ -96,4 +97,17 @@ test.describe('pressing the weekly check-in', () => {
     await reopenApp(page);
     await expect(getHeading(page, SUBJECT_TITLE)).toBeVisible();
   });
+});
+
+test('an invoice reminder opens its invoice, and paying it ends the reminders', async ({
+  page,
+}) => {
+  await addSentInvoice(page);
+  await waitForFirstReminder(page, '2026-06-30T09:00');
+  await reopenApp(page);
+
+  await setClock(page, '2026-06-30T09:00');
+  await getNotificationBanner(page, 'INV-0001 is 1 day overdue').click();
+  await markPaid(page);
+  await expect.poll(() => listPendingNotifications(page)).toEqual([]);
 });

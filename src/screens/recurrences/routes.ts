@@ -1,9 +1,17 @@
+import type { RecurrenceSourceIds } from '../../state/recurrences';
 import type { ScreenRegistry } from '../screenRegistry';
+import { RecurrenceEditorScreen } from './RecurrenceEditorScreen';
+import { RecurrencesScreen } from './RecurrencesScreen';
 
 export type RecurrenceRoutes = {
   Recurrences: undefined;
-  /** Edits `id`, or starts a schedule that repeats a transaction or an invoice. */
-  RecurrenceEditor: { id?: string; transactionId?: string; invoiceId?: string };
+  RecurrenceEditor: RecurrenceSourceIds;
 };
 
-export const recurrenceScreens: ScreenRegistry<RecurrenceRoutes> = {};
+export const recurrenceScreens: ScreenRegistry<RecurrenceRoutes> = {
+  Recurrences: { getComponent: () => RecurrencesScreen },
+  RecurrenceEditor: {
+    getComponent: () => RecurrenceEditorScreen,
+    isForm: true,
+  },
+};

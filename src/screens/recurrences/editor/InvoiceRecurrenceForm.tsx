@@ -1,0 +1,78 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ContactField } from '../../../components/forms/ContactField';
+import { FoldedCard } from '../../../components/forms/FoldedCard';
+import { ProjectField } from '../../../components/forms/ProjectField';
+import { SwitchField } from '../../../components/forms/SwitchField';
+import { TextField } from '../../../components/forms/TextField';
+import { Card } from '../../../components/ui/Card';
+import type { RecurrenceDetails } from '../../../domain/recurrences/recurrence';
+import { useSaveInvoiceRecurrence } from '../../../state/recurrences';
+import { useBusiness } from '../../../state/scope';
+import { LinesCard } from '../../invoices/editor/LinesCard';
+import { TotalsCard } from '../../invoices/editor/TotalsCard';
+import type { InvoiceRecurrenceValues } from './initialValues';
+import { RecurrenceFormFrame } from './RecurrenceFormFrame';
+
+interface InvoiceRecurrenceFormProps {
+  initialValues: InvoiceRecurrenceValues;
+  saved?: RecurrenceDetails;
+}
+
+export function InvoiceRecurrenceForm({
+  initialValues,
+  saved,
+}: InvoiceRecurrenceFormProps) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: initialValues });
+  const { control } = form;
+  const business = useBusiness(initialValues.businessId);
+  const saveRecurrence = useSaveInvoiceRecurrence();
+  return (
+    <RecurrenceFormFrame
+      form={form}
+      kind="invoice"
+      businessName={business.name}
+      saved={saved}
+      saveValues={saveRecurrence}
+    >
+      <Card>
+        <ContactField
+          control={control}
+          name="contactId"
+          businessId={business.id}
+          kind="client"
+        />
+        <ProjectField
+          control={control}
+          name="projectId"
+          businessId={business.id}
+        />
+      </Card>
+      <LinesCard business={business} mode={{ name: 'draft', saved: null }} />
+      <TotalsCard business={business} />
+      <FoldedCard
+        title={t('common.moreDetails')}
+        summary={t('recurrences.editor.detailsSummary.invoice')}
+        control={control}
+        fieldNames={['notes']}
+        isInitiallyOpen={
+          Boolean(initialValues.notes) || initialValues.isTaxIncluded
+        }
+      >
+        <TextField
+          control={control}
+          name="notes"
+          kind="multiline"
+          label={t('common.notes')}
+          hint={t('invoices.editor.notesHint')}
+        />
+        <SwitchField
+          control={control}
+          name="isTaxIncluded"
+          label={t('invoices.editor.taxIncluded')}
+        />
+      </FoldedCard>
+    </RecurrenceFormFrame>
+  );
+}

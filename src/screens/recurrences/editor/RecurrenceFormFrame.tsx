@@ -1,0 +1,87 @@
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import {
+  type FieldValues,
+  FormProvider,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { useLeaveGuard } from '../../../components/forms/useLeaveGuard';
+import { useSubmit } from '../../../components/forms/useSubmit';
+import { showToast } from '../../../components/modals/toast';
+import { Notice } from '../../../components/ui/Notice';
+import {
+  findProblem,
+  type RecurrenceDetails,
+  type RecurrenceKind,
+} from '../../../domain/recurrences/recurrence';
+import { SavedRecurrenceActions } from './SavedRecurrenceActions';
+import { ScheduleCard } from './ScheduleCard';
+
+interface RecurrenceFormFrameProps<
+  Values extends FieldValues,
+> extends PropsWithChildren {
+  form: UseFormReturn<Values>;
+  kind: RecurrenceKind;
+  businessName: string;
+  saved?: RecurrenceDetails;
+  /** Shown before the schedule. The children follow it. */
+  leadingFields?: ReactNode;
+  saveValues: (values: Values) => Promise<unknown>;
+}
+
+/** What the transaction and invoice forms share: notices, the schedule and the actions. */
+export function RecurrenceFormFrame<Values extends FieldValues>({
+  form,
+  kind,
+  businessName,
+  saved,
+  leadingFields,
+  saveValues,
+  children,
+}: RecurrenceFormFrameProps<Values>) {
+  const { t } = useTranslation();
+  const [recurrence, setRecurrence] = useState(saved);
+  const leaveEditor = useLeaveGuard(form.control);
+  const problem = recurrence && findProblem(recurrence);
+
+  const handleSave = useSubmit(form, async values => {
+    await saveValues(values);
+    showToast(t('recurrences.editor.saved'));
+    leaveEditor();
+  });
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={t(`recurrences.editor.title.${kind}`)}
+        subtitle={businessName}
+        onSave={handleSave}
+      >
+        {problem && (
+          <Notice
+            tone="negative"
+            message={t(`recurrences.problem.${problem}.remedy`)}
+          />
+        )}
+        {recurrence?.isPaused && (
+          <Notice
+            tone="neutral"
+            icon="pause"
+            message={t('recurrences.editor.pausedNotice')}
+          />
+        )}
+        {recurrence && (
+          <SavedRecurrenceActions
+            recurrence={recurrence}
+            onChange={setRecurrence}
+            onDeleted={leaveEditor}
+          />
+        )}
+        {leadingFields}
+        <ScheduleCard kind={kind} saved={recurrence} />
+        {children}
+      </FormScreen>
+    </FormProvider>
+  );
+}
