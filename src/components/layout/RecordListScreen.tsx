@@ -14,20 +14,27 @@ interface RecordListScreenProps extends PropsWithChildren {
   toolbar?: ReactNode;
   addLabel: string;
   onAdd: () => void;
+  /** For rows with buttons of their own, which a floating button would cover. */
+  isAddInHeader?: boolean;
 }
 
-/** A pushed list of the selected businesses' records, with a floating add button. */
+/** A pushed list of the selected businesses' records, with an add button. */
 export function RecordListScreen({
   title,
   toolbar,
   addLabel,
   onAdd,
+  isAddInHeader = false,
   children,
 }: RecordListScreenProps) {
   const hasSeveralBusinesses = useBusinesses().length > 1;
+  const addAction = { label: addLabel, onPress: onAdd };
 
   return (
-    <StackScreen title={title}>
+    <StackScreen
+      title={title}
+      action={isAddInHeader ? { ...addAction, icon: 'plus' } : undefined}
+    >
       {hasSeveralBusinesses && (
         <SwitcherRow>
           <BusinessSwitcher />
@@ -35,7 +42,7 @@ export function RecordListScreen({
       )}
       {toolbar && <Toolbar>{toolbar}</Toolbar>}
       {children}
-      <FloatingAddButton label={addLabel} onPress={onAdd} />
+      {!isAddInHeader && <FloatingAddButton {...addAction} />}
     </StackScreen>
   );
 }

@@ -63,6 +63,7 @@ export function InventoryScreen() {
       }
       addLabel={t('inventory.add')}
       onAdd={handleAdd}
+      isAddInHeader
     >
       <QueryContent query={query}>
         {() => (
@@ -73,7 +74,6 @@ export function InventoryScreen() {
             renderItem={({ item }) => <ItemRow item={item} />}
             ListHeaderComponent={<StockValueCard items={filter.matches} />}
             ListEmptyComponent={emptyState}
-            hasFloatingButton
           />
         )}
       </QueryContent>

@@ -2,15 +2,13 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Row } from '../../components/layout/Row';
 import { showToast, withErrorToast } from '../../components/modals/toast';
+import { FigureText } from '../../components/ui/FigureText';
 import { IconButton } from '../../components/ui/IconButton';
-import { Text } from '../../components/ui/Text';
 import type { Item } from '../../domain/stock/item';
 import { useAdjustStock } from '../../state/items';
 import { useBusiness } from '../../state/scope';
 import { useFormatters } from '../../state/services';
-import { spacing } from '../../theme/scales';
-
-const MAX_COUNT_WIDTH = 64;
+import { sizes } from '../../theme/scales';
 
 interface StockStepperProps {
   item: Item;
@@ -58,18 +56,20 @@ export function StockStepper({ item }: StockStepperProps) {
         label={t('inventory.adjust.decrease', { name })}
         onPress={() => handleAdjust(-1)}
       />
-      <Count
-        variant="heading"
-        align="center"
-        role="status"
-        aria-live="polite"
-        aria-label={t('inventory.adjust.count', {
-          name,
-          quantity: quantityText,
-        })}
-      >
-        {quantityText}
-      </Count>
+      <CountSlot>
+        <FigureText
+          variant="heading"
+          align="center"
+          role="status"
+          aria-live="polite"
+          aria-label={t('inventory.adjust.count', {
+            name,
+            quantity: quantityText,
+          })}
+        >
+          {quantityText}
+        </FigureText>
+      </CountSlot>
       <IconButton
         icon="plus"
         isFilled
@@ -80,7 +80,7 @@ export function StockStepper({ item }: StockStepperProps) {
   );
 }
 
-const Count = styled(Text)`
-  min-width: ${spacing.xxxl}px;
-  max-width: ${MAX_COUNT_WIDTH}px;
+// A fixed width keeps the buttons in place when the count gains a digit.
+const CountSlot = styled.View`
+  width: ${sizes.control}px;
 `;

@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
+import { openNewTransaction } from './books';
 import {
   chooseOption,
   getButton,
+  getDialog,
   getRadio,
   getTextbox,
   matchStart,
@@ -107,5 +109,30 @@ export async function addItem(page: Page, item: ItemFields) {
     Quantity: item.quantity,
     'Low-stock threshold': item.threshold,
   });
+  await saveForm(page);
+}
+
+/** Starts and ends on the screen of a contact or a project. */
+export async function addLinkedTransaction(
+  page: Page,
+  type: 'income' | 'expense',
+  amount: string,
+) {
+  await getButton(page, `Add ${type}`).click();
+  await getTextbox(page, 'Amount').fill(amount);
+  await saveForm(page);
+}
+
+/** Adds a sold item in the open income editor. */
+export async function addSoldItem(page: Page, name: string, quantity: string) {
+  await getButton(page, 'Add item').click();
+  await getRadio(getDialog(page, 'Choose an item'), matchStart(name)).click();
+  await getTextbox(page, `Quantity of ${name}`).fill(quantity);
+}
+
+/** Records income at the item's sale price. Ends on the transaction list. */
+export async function sellItem(page: Page, name: string, quantity: string) {
+  await openNewTransaction(page, 'Income');
+  await addSoldItem(page, name, quantity);
   await saveForm(page);
 }

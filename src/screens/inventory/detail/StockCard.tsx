@@ -5,6 +5,7 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import { ValueRow } from '../../../components/ui/ValueRow';
+import { toDecimalText } from '../../../domain/money/decimal';
 import type { ItemDetails } from '../../../domain/stock/item';
 import {
   calculateItemValue,
@@ -15,6 +16,7 @@ import { useFormatters } from '../../../state/services';
 import { useAppNavigation } from '../../navigation';
 import { StockBadge } from '../StockBadge';
 import { StockStepper } from '../StockStepper';
+import { StockValueRow } from '../StockValueRow';
 
 interface StockCardProps {
   item: ItemDetails;
@@ -22,7 +24,7 @@ interface StockCardProps {
 
 export function StockCard({ item }: StockCardProps) {
   const { t } = useTranslation();
-  const { formatNumber, formatUnitPrice } = useFormatters();
+  const { formatNumber } = useFormatters();
   const navigation = useAppNavigation();
   const { baseCurrency } = useBusiness(item.businessId);
   const canCount = isCountable(item);
@@ -47,12 +49,9 @@ export function StockCard({ item }: StockCardProps) {
           value={formatNumber(item.quantity)}
         />
       )}
-      <ValueRow
-        label={t('inventory.stockValue')}
-        value={formatUnitPrice(
-          calculateItemValue(item, baseCurrency).toFixed(),
-          baseCurrency,
-        )}
+      <StockValueRow
+        value={toDecimalText(calculateItemValue(item, baseCurrency))}
+        currency={baseCurrency}
       />
       <ValueRow
         label={t('inventory.threshold')}
