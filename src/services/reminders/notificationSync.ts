@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 import max from 'lodash/max';
@@ -14,11 +15,7 @@ import {
 } from '../storage/repositories/reminders';
 import { buildLowStockMessages } from './messages';
 import { type Message, toNotificationId } from './notification';
-import { planReminders, type Reminder } from './planReminders';
-
-// Android delivers an inexact alarm up to an hour late. A reminder stays in
-// the plan for that long, so that it is not cancelled before it shows.
-const MAX_DELIVERY_DELAY_MS = 60 * 60 * 1000;
+import { type PlanInput, planReminders, type Reminder } from './planReminders';
 
 /** Resolves `undetermined` when no prompt can be shown. */
 export type PermissionRequest = () => Promise<PermissionState>;
@@ -30,11 +27,18 @@ export async function displayMessage(
   await notifier.schedule(toNotificationId(subject), clock.now(), title, body);
 }
 
-async function readPlan({ db, clock, locale, settings: store }: Services) {
+async function readPlanInput({
+  db,
+  clock,
+  locale,
+  settings: store,
+}: Services): Promise<PlanInput> {
   const settings = store.getSettings();
-  const since = new Date(clock.now().getTime() - MAX_DELIVERY_DELAY_MS);
+  // Android delivers an inexact alarm up to an hour late. A reminder stays in
+  // the plan at least that long, so that it is not cancelled before it shows.
+  const since = dayjs(clock.now()).subtract(1, 'hour').startOf('hour').toDate();
   const maxOverdueDayCount = max(settings.invoiceReminderDays) ?? 0;
-  return planReminders({
+  return {
     since,
     settings,
     unpaidInvoices: await listUnpaidInvoicesDueFrom(
@@ -43,7 +47,19 @@ async function readPlan({ db, clock, locale, settings: store }: Services) {
     ),
     additions: await listUnannouncedAdditions(db),
     formatters: getFormatters(locale.languageTag),
-  });
+  };
+}
+
+/** Most commands change no reminder, so the last plan is reused while its input holds. */
+function createCachedPlanner() {
+  let cached = { key: '', plan: [] as Reminder[] };
+  return (input: PlanInput) => {
+    const key = JSON.stringify([input, input.since.getTimezoneOffset()]);
+    if (key !== cached.key) {
+      cached = { key, plan: planReminders(input) };
+    }
+    return cached.plan;
+  };
 }
 
 /** The flag is set last, so that an alert that failed to show is tried again. */
@@ -70,6 +86,7 @@ export function createNotificationSync(
   requestPermission: PermissionRequest,
 ) {
   const { db, notifier, clock } = services;
+  const getPlan = createCachedPlanner();
   let appliedPlan = new Map<string, Reminder>();
 
   async function applyPlan(plan: Reminder[]) {
@@ -91,7 +108,7 @@ export function createNotificationSync(
 
   return async function syncNotifications() {
     let permission = await notifier.permissionState();
-    const plan = await readPlan(services);
+    const plan = getPlan(await readPlanInput(services));
     const lowStockItems = await listItemsAwaitingAlert(db);
     const isPermissionNeeded = plan.length > 0 || lowStockItems.length > 0;
     if (permission === 'undetermined' && isPermissionNeeded) {

@@ -38,7 +38,7 @@ export interface Reminder {
   body: string;
 }
 
-interface PlanInput {
+export interface PlanInput {
   /** Only reminders that fire after this instant are planned. */
   since: Date;
   settings: Pick<
