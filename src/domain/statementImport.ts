@@ -55,6 +55,8 @@ export interface ImportedRow {
   categorizedAt: IsoDateTime | null;
   /** The exchange rate that pending income had before it was received. */
   previousRate: DecimalText | null;
+  /** The currency that `previousRate` converts. */
+  previousCurrency: string | null;
 }
 
 /** An earlier transaction that an import turned into a transfer. */

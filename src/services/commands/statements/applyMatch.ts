@@ -50,6 +50,7 @@ async function payInvoice(
     transactionId,
     isFeeBooked,
     previousRate: null,
+    previousCurrency: null,
   };
 }
 
@@ -58,7 +59,7 @@ async function receiveIncome(
   row: PlannedRow,
   income: MatchCandidate,
 ): Promise<RowEffect> {
-  const { id, fxRateToBase: previousRate } = await getTransaction(
+  const { id, fxRateToBase, currency } = await getTransaction(
     context.db,
     income.id,
   );
@@ -71,7 +72,8 @@ async function receiveIncome(
     effect: 'receivedIncome',
     transactionId: id,
     isFeeBooked: false,
-    previousRate,
+    previousRate: fxRateToBase,
+    previousCurrency: currency,
   };
 }
 
@@ -91,6 +93,7 @@ export async function applyMatch(
         transactionId: match.id,
         isFeeBooked: match.fee !== 0 || match.amount === row.amount - row.fee,
         previousRate: null,
+        previousCurrency: null,
       };
   }
 }

@@ -80,7 +80,10 @@ export function toFeeFields(
   };
 }
 
-export type RowEffect = Pick<ImportedRow, 'effect' | 'previousRate'> & {
+export type RowEffect = Pick<
+  ImportedRow,
+  'effect' | 'previousRate' | 'previousCurrency'
+> & {
   transactionId: string;
   /** True when the transaction accounts for the row's fee already. */
   isFeeBooked: boolean;
@@ -89,7 +92,7 @@ export type RowEffect = Pick<ImportedRow, 'effect' | 'previousRate'> & {
 export function toImportedRow(
   row: PlannedRow,
   { id, accountKind, createdAt }: StatementImport,
-  { effect, transactionId, previousRate }: RowEffect,
+  { effect, transactionId, previousRate, previousCurrency }: RowEffect,
   feeTransactionId: string | null,
 ): ImportedRow {
   const { source, date, payeeKey, keywords } = row;
@@ -113,5 +116,6 @@ export function toImportedRow(
     keywords,
     categorizedAt: isCategorized ? createdAt : null,
     previousRate,
+    previousCurrency,
   };
 }

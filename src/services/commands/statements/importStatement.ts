@@ -84,6 +84,7 @@ async function importBatch(
           transactionId: addTransaction(toTransactionFields(row, businessId)),
           isFeeBooked: false,
           previousRate: null,
+          previousCurrency: null,
         };
     const feeTransactionId =
       feeCategory && row.fee !== 0 && !rowEffect.isFeeBooked

@@ -35,7 +35,7 @@ export interface UndoImportInput {
 async function returnToPending(
   context: CommandContext,
   id: string,
-  previousRate: string | null,
+  { previousRate, previousCurrency }: RowToUndo,
 ) {
   const income = await getTransaction(context.db, id);
   if (income.status !== 'received' || income.saleDate === null) {
@@ -47,16 +47,18 @@ async function returnToPending(
     status: 'pending',
     date: income.saleDate,
     saleDate: null,
-    fxRateToBase: previousRate,
+    fxRateToBase:
+      income.currency === previousCurrency ? previousRate : income.fxRateToBase,
   });
 }
 
 async function undoBatch(context: CommandContext, rows: RowToUndo[]) {
-  for (const { effect, transactionId, previousRate } of rows) {
+  for (const row of rows) {
+    const { effect, transactionId } = row;
     if (transactionId && effect === 'paidInvoice') {
       await deleteTransaction(context, { id: transactionId });
     } else if (transactionId && effect === 'receivedIncome') {
-      await returnToPending(context, transactionId, previousRate);
+      await returnToPending(context, transactionId, row);
     }
   }
   const createdIds = rows.flatMap(row => [

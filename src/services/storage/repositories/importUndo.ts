@@ -43,7 +43,7 @@ export function listRowsToUndo(
 ) {
   return db
     .selectFrom('importedRows')
-    .select(['sequence', 'effect', 'previousRate'])
+    .select(['sequence', 'effect', 'previousRate', 'previousCurrency'])
     .select(['transactionId', 'feeTransactionId'])
     .where('importId', '=', statementImport.id)
     .$if(isKeepingEdited, query =>

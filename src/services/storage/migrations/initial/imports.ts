@@ -32,7 +32,8 @@ export const importStatements = [
     payeeKey TEXT NOT NULL,
     keywords TEXT NOT NULL,
     categorizedAt TEXT,
-    previousRate TEXT
+    previousRate TEXT,
+    previousCurrency TEXT
   ) STRICT`,
   `CREATE INDEX importedRowsByDate ON importedRows (importId, date, statedAmount)`,
   `CREATE INDEX importedRowsByPayee ON importedRows (payeeKey, isMoneyIn, categorizedAt)`,
