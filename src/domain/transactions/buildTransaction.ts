@@ -14,23 +14,6 @@ export type TransactionFields = Pick<
     fxRateToBase?: DecimalText | null;
   };
 
-const DEFAULT_FIELDS = {
-  isRefund: false,
-  soldItemsCost: 0,
-  saleDate: null,
-  categoryId: null,
-  treatment: 'standard',
-  contactId: null,
-  projectId: null,
-  dueDate: null,
-  isDeductible: false,
-  notes: null,
-  source: 'manual',
-  invoiceId: null,
-  itemId: null,
-  parentId: null,
-} satisfies Partial<Transaction>;
-
 /** Completes a new or edited record. Base amounts are rounded here and nowhere else. */
 export function buildTransaction(
   fields: TransactionFields,
@@ -54,7 +37,20 @@ export function buildTransaction(
     });
   }
   return {
-    ...DEFAULT_FIELDS,
+    isRefund: false,
+    soldItemsCost: 0,
+    saleDate: null,
+    categoryId: null,
+    treatment: 'standard',
+    contactId: null,
+    projectId: null,
+    dueDate: null,
+    isDeductible: false,
+    notes: null,
+    source: 'manual',
+    invoiceId: null,
+    itemId: null,
+    parentId: null,
     ...fields,
     id: fields.id ?? createId(),
     status: fields.type === 'income' ? (fields.status ?? 'received') : null,

@@ -16,7 +16,6 @@ import {
 } from '../../storage/repositories/invoices';
 import { listSettlements } from '../../storage/repositories/settlements';
 import { removeUnusedLogos } from '../../storage/repositories/storedFiles';
-import { reassignInvoiceFees } from '../../storage/repositories/transactions';
 import { type CommandContext, defineCommand } from '../defineCommand';
 import { rememberRate } from '../rememberRate';
 import { DRAFT_FIELDS, recordEvent, takeDocumentNumber } from './documentSteps';
@@ -77,7 +76,6 @@ export const saveInvoice = defineCommand(
       await assertValidCorrection(context, existing, invoice);
       await replaceInvoiceLines(db, id, input.lines);
       invoice = await issueDocument(context, invoice);
-      await reassignInvoiceFees(db, existing, invoice.projectId);
       await removeUnusedLogos(db);
       await recordEvent(context, id, 'corrected');
     } else {

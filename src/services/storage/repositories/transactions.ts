@@ -43,7 +43,7 @@ export function listOwnedTransactions(
 }
 
 export function toTransactionRow(transaction: Transaction) {
-  return { ...transaction, searchText: foldText(transaction.notes ?? '') };
+  return { searchText: foldText(transaction.notes ?? ''), ...transaction };
 }
 
 export async function upsertTransaction(
@@ -77,20 +77,4 @@ export async function recategorizeTransactions(
 /** Foreign keys cascade to its attachments, stock movements and fee. */
 export async function removeTransaction(db: Database, id: string) {
   await db.deleteFrom('transactions').where('id', '=', id).execute();
-}
-
-/** A fee that the owner moved to a project of its own stays there. */
-export async function reassignInvoiceFees(
-  db: Database,
-  invoice: { id: string; businessId: string; projectId: string | null },
-  projectId: string | null,
-) {
-  await db
-    .updateTable('transactions')
-    .set({ projectId })
-    .where('businessId', '=', invoice.businessId)
-    .where('invoiceId', '=', invoice.id)
-    .where('parentId', 'is not', null)
-    .where('projectId', 'is', invoice.projectId)
-    .execute();
 }
