@@ -185,6 +185,17 @@ describe("Sumleaf's own CSV", () => {
     ).toEqual(['matched']);
   });
 
+  test('reads an expense without a minus sign as money out', async () => {
+    await books.importFile([
+      'id,date,type,is_refund,amount,outside_profit',
+      't1,2026-01-05,expense,false,9.00,false',
+    ]);
+    expect(await books.getFigures()).toMatchObject({
+      income: 0,
+      expenses: 900,
+    });
+  });
+
   test('keeps a tax payment out of the tax owed', async () => {
     await books.importFile([
       'id,date,type,is_refund,amount,outside_profit,tax_amount,category',

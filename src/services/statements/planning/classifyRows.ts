@@ -14,12 +14,13 @@ import {
 } from './classification';
 import { createFileCategories } from './fileCategories';
 import { createRefundDetector } from './refunds';
+import type { TransferRows } from './transfers';
 import type { Classification, PlannedRow, PlanningContext } from './types';
 
 /** Proposes each row's category and refund flag. Returns the categories that the file adds. */
 export async function classifyRows(
   context: PlanningContext,
-  transferRows: Set<PlannedRow>,
+  transferRows: TransferRows,
 ): Promise<Category[]> {
   const { businessId, accountKind } = context.file;
   const categories = await listCategories(context.db, [businessId]);
@@ -97,13 +98,14 @@ export async function classifyRows(
   }
 
   function classifyRow(row: PlannedRow): Classification {
-    const { sumleaf, hint } = row.source;
+    const { sumleaf } = row.source;
     if (sumleaf) {
       return classifyExportedRow(row, sumleaf);
     }
     if (transferRows.has(row)) {
-      // Payouts were rightly income before their sales were imported, so habit does not count.
-      const ownerChoice = hint === 'payout' ? null : findOwnerChoice(row);
+      // A choice made before the other account was imported would now count the money twice.
+      const ownerChoice =
+        transferRows.get(row) === 'wording' ? findOwnerChoice(row) : null;
       return ownerChoice ?? classifyAsTransfer(row, categories);
     }
     const isRefund = isRefundRow(row);

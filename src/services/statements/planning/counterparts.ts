@@ -6,12 +6,13 @@ import type {
   RowHint,
 } from '../../../domain/statementImport';
 import {
+  type AmountSearch,
   type EarlierRow,
   listRowsByAmount,
 } from '../../storage/repositories/importedRows';
 import { ACCOUNT_WORD, PROCESSOR_NAME } from '../reading/vocabulary/cellWords';
 import { findPairs, type PairingRule } from './findPairs';
-import { getPaddedRange, queryInBatches } from './queryInBatches';
+import { queryInBatches } from './queryInBatches';
 import type { PlannedRow, PlanningContext } from './types';
 
 const MAX_TRANSFER_DAYS = 5;
@@ -82,11 +83,11 @@ export async function findCounterparts(
     listRowsByAmount(
       db,
       imports.map(({ id }) => id),
-      getPaddedRange(batch, MAX_TRANSFER_DAYS),
-      batch.flatMap(({ source }) => [
-        source.amount,
-        negateAmount(source.amount),
+      batch.flatMap(({ source: { amount, date } }): AmountSearch[] => [
+        [amount, date],
+        [negateAmount(amount), date],
       ]),
+      MAX_TRANSFER_DAYS,
     ),
   );
 

@@ -18,7 +18,7 @@ import {
 } from './duplicateRules';
 import { findPairs } from './findPairs';
 import { hasSharedName } from './payeeWords';
-import { getPaddedRange, queryInBatches } from './queryInBatches';
+import { queryInBatches } from './queryInBatches';
 import type { ImportedFile, PlannedRow, PlanningContext } from './types';
 
 type Pair = [PlannedRow, EarlierRow];
@@ -61,20 +61,24 @@ async function dropCoincidences(
   pairs: Pair[],
 ) {
   const earlierRange = { from: earlier.firstDate, to: earlier.lastDate };
+  const isSameAccount = (rowCount: number) =>
+    pairs.length >=
+    Math.max(SAME_ACCOUNT.minPairCount, rowCount * SAME_ACCOUNT.minShare);
+  const ownCount = countMatches(rows, row => isInRange(row.date, earlierRange));
+  if (isSameAccount(ownCount)) {
+    return pairs;
+  }
+  // Either file may hold only a part of the account's rows.
   const overlapCount = Math.min(
-    countMatches(rows, row => isInRange(row.date, earlierRange)),
+    ownCount,
     await countRowsInRange(db, earlier.id, range),
   );
-  const share = pairs.length / overlapCount;
-  if (
-    pairs.length >= SAME_ACCOUNT.minPairCount &&
-    share >= SAME_ACCOUNT.minShare
-  ) {
+  if (isSameAccount(overlapCount)) {
     return pairs;
   }
   const isOtherAccount =
     overlapCount >= OTHER_ACCOUNT.minRowCount &&
-    share <= OTHER_ACCOUNT.maxShare;
+    pairs.length <= overlapCount * OTHER_ACCOUNT.maxShare;
   return pairs.filter(
     pair =>
       hasSameIdentifier(pair) || (!isOtherAccount && hasSimilarText(pair)),
@@ -132,8 +136,8 @@ export async function markDuplicates(context: PlanningContext) {
     listRowsByAmount(
       db,
       importIds,
-      getPaddedRange(batch, MAX_POSTING_DAYS),
-      batch.map(row => row.source.amount),
+      batch.map(({ source }) => [source.amount, source.date]),
+      MAX_POSTING_DAYS,
     ),
   );
   const allPairs = await findPairs(

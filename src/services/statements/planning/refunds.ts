@@ -2,12 +2,13 @@ import uniq from 'lodash/uniq';
 import { listPayeeSpending } from '../../storage/repositories/payeeHistory';
 import type { CategoryHistory } from './categoryHistory';
 import { queryInBatches } from './queryInBatches';
+import type { TransferRows } from './transfers';
 import type { PlannedRow, PlanningContext } from './types';
 
 /** Returns a test of whether a row that is no transfer reverses a purchase or a sale. */
 export async function createRefundDetector(
   { db, file, rows }: PlanningContext,
-  transferRows: Set<PlannedRow>,
+  transferRows: TransferRows,
   history: CategoryHistory,
 ) {
   function canBeFromVendor(row: PlannedRow): boolean {

@@ -142,3 +142,22 @@ describe('a purchase through PayPal that was charged to a card', () => {
     expect((await books.getFigures()).expenses).toBe(35900);
   });
 });
+
+test('a repayment stops being an expense once the card is imported too', async () => {
+  await books.importFile(
+    createBankFile('2026-02-24,NORTHBANK CREDIT CARD PAYMENT,-90.00'),
+  );
+  await books.editImportedTransaction('credit', {
+    categoryId: await books.getCategoryId('General'),
+  });
+  const nextFile = createBankFile(
+    '2026-03-24,NORTHBANK CREDIT CARD PAYMENT,-340.00',
+  );
+  expect(listCategoryNames(await books.planFile(nextFile))).toEqual([
+    'General',
+  ]);
+  await books.importFile(CARD_FILE);
+  expect(listCategoryNames(await books.planFile(nextFile))).toEqual([
+    'Transfer out',
+  ]);
+});

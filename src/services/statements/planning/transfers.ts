@@ -13,10 +13,12 @@ import { listCoveredPayouts, MAX_PAYOUT_DAYS } from './payouts';
 import { getPaddedRange } from './queryInBatches';
 import type { PlannedRow, PlanningContext } from './types';
 
-/** The rows that move money between the owner's accounts. */
+/** The rows that move money between the owner's accounts, with what shows it. */
+export type TransferRows = Map<PlannedRow, 'wording' | 'otherAccount'>;
+
 export async function findTransferRows(
   context: PlanningContext,
-): Promise<Set<PlannedRow>> {
+): Promise<TransferRows> {
   const { file, rows, earlierImports } = context;
   // A payout that reaches the bank is income, unless its sales are in the books.
   const isReceivedPayout = (row: PlannedRow) =>
@@ -31,7 +33,13 @@ export async function findTransferRows(
     row => isTransferHint(row.source.hint) && !isReceivedPayout(row),
   );
   const counterparts = await findCounterparts(context, 'funding');
-  return new Set([...wordedRows, ...coveredPayouts, ...counterparts.keys()]);
+  const transferRows: TransferRows = new Map(
+    wordedRows.map(row => [row, 'wording']),
+  );
+  for (const row of [...coveredPayouts, ...counterparts.keys()]) {
+    transferRows.set(row, 'otherAccount');
+  }
+  return transferRows;
 }
 
 async function listEarlierPayouts(

@@ -1,5 +1,5 @@
 import { sql, type SqlBool } from 'kysely';
-import type { DateRange } from '../../../domain/dates/isoDate';
+import type { DateRange, IsoDate } from '../../../domain/dates/isoDate';
 import type { DecimalText } from '../../../domain/money/decimal';
 import type { ImportedRow } from '../../../domain/statementImport';
 import type { Transaction } from '../../../domain/transactions/transaction';
@@ -8,18 +8,12 @@ import type { Database } from '../schema';
 import { toTransactionRow } from './transactions';
 
 /** A match whose transaction was deleted is forgotten, so its row can be imported again. */
-function selectEarlierRows(
-  db: Database,
-  importIds: string[],
-  range: DateRange,
-) {
+function selectEarlierRows(db: Database) {
   return db
     .selectFrom('importedRows')
     .select(['sequence', 'importId', 'effect', 'transactionId', 'date'])
     .select(['statedAmount', 'statedCurrency', 'accountId', 'bankId'])
-    .select(['hint', 'keywords', 'categorizedAt'])
-    .where('importId', 'in', selectJsonList(importIds))
-    .where(build => build.between('date', range.from, range.to))
+    .select(['hint', 'keywords'])
     .where(sql<SqlBool>`(effect = 'added' OR transactionId NOT NULL)`);
 }
 
@@ -37,16 +31,30 @@ export async function countRowsInRange(
   return count;
 }
 
+export type AmountSearch = [amount: DecimalText, date: IsoDate];
+
+/** Includes every row with a searched amount within `paddingDays` of its date. */
 export function listRowsByAmount(
   db: Database,
   importIds: string[],
-  range: DateRange,
-  amounts: DecimalText[],
+  searches: AmountSearch[],
+  paddingDays: number,
 ) {
-  // The unary plus keeps this one index scan, instead of a search for each amount.
-  return selectEarlierRows(db, importIds, range)
-    .where(sql`+statedAmount`, 'in', selectJsonList(amounts))
-    .execute();
+  const sequences = sql<number>`(
+    WITH searches AS MATERIALIZED (
+      SELECT value ->> 0 AS amount,
+        date(min(value ->> 1), ${`-${paddingDays} days`}) AS fromDate,
+        date(max(value ->> 1), ${`+${paddingDays} days`}) AS toDate
+      FROM json_each(${JSON.stringify(searches)}) GROUP BY 1
+    )
+    SELECT sequence FROM statementImports CROSS JOIN searches CROSS JOIN importedRows
+    WHERE statementImports.id IN ${selectJsonList(importIds)}
+      AND lastDate >= (SELECT min(fromDate) FROM searches)
+      AND firstDate <= (SELECT max(toDate) FROM searches)
+      AND importId = statementImports.id AND statedAmount = amount
+      AND date BETWEEN fromDate AND toDate
+  )`;
+  return selectEarlierRows(db).where('sequence', 'in', sequences).execute();
 }
 
 export type EarlierRow = Awaited<ReturnType<typeof listRowsByAmount>>[number];
@@ -56,7 +64,9 @@ export function listPayoutRows(
   importIds: string[],
   range: DateRange,
 ): Promise<EarlierRow[]> {
-  return selectEarlierRows(db, importIds, range)
+  return selectEarlierRows(db)
+    .where('importId', 'in', selectJsonList(importIds))
+    .where(build => build.between('date', range.from, range.to))
     .where('hint', '=', 'payout')
     .execute();
 }

@@ -3,6 +3,7 @@ import {
   toDecimalText,
 } from '../../../../domain/money/decimal';
 import { parseNumber } from '../../../../domain/money/parseNumber';
+import { TRANSACTION_TYPES } from '../../../../domain/transactions/transaction';
 import { parseAmountCell } from '../cells/amountCell';
 import { parseCurrencyCell } from '../cells/currencyCell';
 import { type DateOrder, parseDateCell } from '../cells/dateCell';
@@ -60,13 +61,20 @@ function parseUnsignedDecimal(cell: string): DecimalText | null {
 export function createSumleafFieldReader(header: string[]) {
   const names = listColumnNames(header);
 
-  return (cells: string[], dateOrder: DateOrder): SumleafFields => {
+  return (
+    cells: string[],
+    dateOrder: DateOrder,
+    isPositive: boolean,
+  ): SumleafFields => {
     const getCell = (name: string) => cells[names.indexOf(name)] ?? '';
     const hasValue = (name: string, value: string) =>
       getCell(name).toLowerCase() === value;
+    const isRefund = hasValue('is_refund', 'true');
+    const signedType = isPositive === isRefund ? 'expense' : 'income';
     return {
-      type: hasValue('type', 'income') ? 'income' : 'expense',
-      isRefund: hasValue('is_refund', 'true'),
+      type:
+        TRANSACTION_TYPES.find(type => hasValue('type', type)) ?? signedType,
+      isRefund,
       exchangeRate: parseUnsignedDecimal(getCell('exchange_rate')),
       baseCurrency: parseCurrencyCell(getCell('base_currency')),
       taxAmount: parseUnsignedDecimal(getCell('tax_amount')),

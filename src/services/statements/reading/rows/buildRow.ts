@@ -1,6 +1,7 @@
 import { toDecimalText } from '../../../../domain/money/decimal';
 import { MAX_AMOUNT } from '../../../../domain/money/money';
 import type { DecimalMark } from '../../../../domain/money/parseNumber';
+import { isMoneyIn } from '../../../../domain/transactions/transaction';
 import { toSignedDecimal } from '../cells/amountCell';
 import type { DateOrder } from '../cells/dateCell';
 import type { Sign } from '../cells/flagCell';
@@ -72,7 +73,7 @@ export function createRowBuilder(
     if (amount.abs().gt(MAX_AMOUNT) || fee?.abs().gt(MAX_AMOUNT)) {
       return 'amountTooLarge';
     }
-    const isMoneyIn = amount.gt(0);
+    const isPositive = amount.gt(0);
     const statementRow: StatementRow = {
       line: tableRow.line,
       date,
@@ -80,16 +81,21 @@ export function createRowBuilder(
       fee: fee && toDecimalText(fee),
       currency: row.currency,
       payee:
-        (isMoneyIn && columns.getText(tableRow, 'payer')) ||
+        (isPositive && columns.getText(tableRow, 'payer')) ||
         columns.getText(tableRow, 'payee'),
       notes: columns.getText(tableRow, 'notes'),
       categoryName: columns.getText(tableRow, 'category') || null,
       bankId: columns.getText(tableRow, 'bankId') || null,
       accountId: columns.getText(tableRow, 'account') || null,
-      hint: readSumleafFields ? null : detectHint(row, isMoneyIn),
+      hint: readSumleafFields ? null : detectHint(row, isPositive),
     };
     if (readSumleafFields) {
-      statementRow.sumleaf = readSumleafFields(tableRow.cells, dateOrder);
+      const fields = readSumleafFields(tableRow.cells, dateOrder, isPositive);
+      statementRow.sumleaf = fields;
+      // The type decides, since a row added in a spreadsheet often lacks its minus sign.
+      statementRow.amount = toDecimalText(
+        amount.abs().times(isMoneyIn(fields) ? 1 : -1),
+      );
     }
     return statementRow;
   };

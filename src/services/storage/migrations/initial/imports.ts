@@ -35,7 +35,7 @@ export const importStatements = [
     previousRate TEXT,
     previousCurrency TEXT
   ) STRICT`,
-  `CREATE INDEX importedRowsByDate ON importedRows (importId, date, statedAmount)`,
+  `CREATE INDEX importedRowsByAmount ON importedRows (importId, statedAmount, date)`,
   `CREATE INDEX importedRowsByPayee ON importedRows (payeeKey, isMoneyIn, categorizedAt)`,
   `CREATE INDEX importedRowsByTransaction ON importedRows (transactionId)`,
   `CREATE INDEX importedRowsByFee ON importedRows (feeTransactionId)
