@@ -65,14 +65,15 @@ function listRecurringPayments(
   timings: PaymentTimings,
   lastDate: IsoDate,
 ): ExpectedPayment[] {
-  const { baseAmount, paymentTermsDays } = recurrence;
+  const { kind, notes, categoryName, baseAmount, paymentTermsDays } =
+    recurrence;
   const delayDays = getDelayDays(recurrence, timings);
   return listOccurrenceDates(recurrence, lastDate).map(occurrenceDate => ({
-    kind: recurrence.kind,
+    kind,
     isRecurring: true,
     recordId: recurrence.id,
     contactName: recurrence.contactName,
-    reference: recurrence.categoryName,
+    reference: kind === 'invoice' ? null : (notes ?? categoryName),
     date: addDays(occurrenceDate, (paymentTermsDays ?? 0) + delayDays),
     amount: isRecurringMoneyIn(recurrence) ? baseAmount : -baseAmount,
     delayDays,
