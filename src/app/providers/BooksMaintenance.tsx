@@ -5,6 +5,8 @@ import { showToast } from '../../components/modals/toast';
 import { i18n } from '../../i18n/i18n';
 import { recordChange } from '../../services/backup/recordChange';
 import { runMaintenance } from '../../services/backup/runMaintenance';
+import { createDiagnostics } from '../../services/diagnostics/diagnostics';
+import type { Services } from '../../services/services';
 import { isCorruptionError } from '../../services/storage/sqlErrors';
 import { useServices } from '../../state/services';
 import { useAfterCommand } from '../../state/useAfterCommand';
@@ -13,10 +15,15 @@ import { useForegroundEffect } from '../../state/useForegroundEffect';
 // Leaves the first seconds after a launch to the screen.
 const MAINTENANCE_DELAY_MS = 5000;
 
-/** Other failures need nothing from the owner: the next run repeats the work. */
-function warnOfCorruption(error: unknown) {
-  if (isCorruptionError(error)) {
-    showToast(i18n.t('backup.snapshots.damaged'), { tone: 'negative' });
+/** Only corruption needs the owner. After any other failure, the next run repeats the work. */
+async function runAndReportMaintenance(services: Services) {
+  try {
+    await runMaintenance(services);
+  } catch (error) {
+    if (isCorruptionError(error)) {
+      showToast(i18n.t('backup.snapshots.damaged'), { tone: 'negative' });
+    }
+    await createDiagnostics(services).reportError(error, 'command');
   }
 }
 
@@ -25,10 +32,7 @@ export function BooksMaintenance() {
   const services = useServices();
   const scheduleMaintenance = useMemo(
     () =>
-      debounce(
-        () => runMaintenance(services).catch(warnOfCorruption),
-        MAINTENANCE_DELAY_MS,
-      ),
+      debounce(() => runAndReportMaintenance(services), MAINTENANCE_DELAY_MS),
     [services],
   );
 

@@ -72,7 +72,6 @@ export function RecoveryScreen({
           />
           <ButtonRow>
             <Button
-              variant="soft"
               label={t('common.retry')}
               isBusy={isOpening}
               onPress={handleRetry}

@@ -1,4 +1,6 @@
 import { settingsSchema } from '../../domain/settings';
+import type { KeyValueStore } from '../device/deviceServices';
+import { EVENT_QUEUE_KEY } from '../diagnostics/diagnostics';
 import {
   listCopies,
   removeCopies,
@@ -19,10 +21,12 @@ import {
 
 interface ReplacementServices extends CleanupServices {
   settings: SettingsStore;
+  keyValues: KeyValueStore;
 }
 
 async function removeDeletedData(services: ReplacementServices) {
-  const { databases, db } = services;
+  const { databases, db, keyValues } = services;
+  await keyValues.removeItem(EVENT_QUEUE_KEY);
   await removeCopies(databases, await listCopies(databases, RETAINED_KINDS));
   await removeTemporaryData(services);
   // Not the whole directory: on a repeat, new books may have files in it.

@@ -7,6 +7,7 @@ import {
   restoreBackupText,
   stageBackupText,
 } from '../../../test/support/backupFixtures';
+import { seedLargeBooks } from '../../../test/support/largeBooks';
 import { createLine, createTestBooks } from '../../../test/support/testBooks';
 import { openTestServices } from '../../../test/support/testServices';
 import { runInTransaction } from '../commands/defineCommand';
@@ -167,3 +168,29 @@ test('no id, name or path in a backup decides where a file is written', async ()
   expect(path).toMatch(/^data\/files\/[0-9a-f-]{36}\.db$/);
   expect(await services.files.readBase64(path)).toBe('AAAA');
 });
+
+test('books of several pages and batches come back whole', async () => {
+  const services = await openTestServices();
+  await seedLargeBooks(services, {
+    attachmentCount: 0,
+    transactionCount: 10_001,
+  });
+  const text = await createBackupText(services);
+
+  await restoreBackupText(services, text);
+
+  expect(JSON.parse(text).tables.transactions).toHaveLength(10_001);
+  expect((await createBackupText(services)) === text).toBe(true);
+});
+
+test.each(['a\uFEFFb', 'a\u0000b', 'a\\u0041 "b"\t\u2028c', '007', '{"a": 1}'])(
+  'the note %j comes back unchanged',
+  async notes => {
+    const { services, addExpense, listTransactions } = await createTestBooks();
+    await addExpense('1', { notes });
+
+    await restoreBackupText(services, await createBackupText(services));
+
+    expect(await listTransactions()).toMatchObject([{ notes }]);
+  },
+);

@@ -26,8 +26,12 @@ export async function insertJsonRows(
   rows: JsonRow[],
 ) {
   const tuples = rows.map(row => columns.map(column => row[column] ?? null));
+  // Materializing parses each tuple once, instead of once for each column.
   await sql`
+    WITH tuples AS MATERIALIZED (
+      SELECT jsonb(value) AS tuple FROM json_each(${JSON.stringify(tuples)})
+    )
     INSERT INTO ${sql.table(name)} (${sql.join(columns.map(column => sql.id(column)))})
-    SELECT ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
-    FROM json_each(${JSON.stringify(tuples)})`.execute(db);
+    SELECT ${sql.join(columns.map((_, index) => sql`tuple ->> ${sql.lit(index)}`))}
+    FROM tuples`.execute(db);
 }

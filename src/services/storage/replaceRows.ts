@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import noop from 'lodash/noop';
 import uniqueId from 'lodash/uniqueId';
+import { copySourceRows, deleteSourceRows } from './bulkRows';
 import { setPragmas } from './connections';
 import { rebuildDerivedData } from './derivedData';
 import {
@@ -12,7 +13,6 @@ import {
   type PendingReplacement,
 } from './repositories/pendingReplacements';
 import type { Database } from './schema';
-import { listSourceTables } from './sourceTables';
 
 /**
  * Runs `writeRows` with every trigger dropped, then rebuilds the derived data.
@@ -48,25 +48,12 @@ function replaceAllRows(
     await setPragmas(transaction, ['defer_foreign_keys = ON']);
     const counters = await listDocumentCounters(transaction);
     await writeWithoutTriggers(transaction, async () => {
-      for (const { name } of await listSourceTables(transaction)) {
-        await sql`DELETE FROM ${sql.id('main', name)}`.execute(transaction);
-      }
+      await deleteSourceRows(transaction);
       await insertRows?.(transaction);
     });
     await raiseDocumentCounters(transaction, counters);
     await insertPendingReplacement(transaction, replacement);
   });
-}
-
-async function copyAllRows(transaction: Database, sourceSchema: string) {
-  for (const table of await listSourceTables(transaction)) {
-    const columns = sql.join(table.columns.map(column => sql.id(column)));
-    const key = sql.join(table.keyColumns.map(column => sql.id(column)));
-    await sql`INSERT INTO ${sql.id('main', table.name)} (${columns})
-      SELECT ${columns} FROM ${sql.id(sourceSchema, table.name)} ORDER BY ${key}`.execute(
-      transaction,
-    );
-  }
 }
 
 /** The closed database at `sourcePath` must have the same schema version as `db`. */
@@ -79,7 +66,7 @@ export async function replaceRowsFrom(
   await sql`ATTACH ${sourcePath} AS ${sql.id(sourceSchema)}`.execute(db);
   try {
     await replaceAllRows(db, replacement, transaction =>
-      copyAllRows(transaction, sourceSchema),
+      copySourceRows(transaction, sourceSchema),
     );
   } finally {
     // A failure here must not report committed rows as not replaced.

@@ -1,8 +1,8 @@
-import { type Expression, sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { SqlValue } from '../device/sql';
 import type { Database } from './schema';
 
-const PAGE_ROW_COUNT = 1000;
+const PAGE_ROW_COUNT = 2000;
 
 export interface TextPageQuery {
   table: string;
@@ -12,8 +12,8 @@ export interface TextPageQuery {
   condition?: Expression<unknown>;
   /** Indexed columns of `table` that together are unique. They order the rows. */
   keyColumns: string[];
-  /** The text of one row. */
-  line: Expression<unknown>;
+  /** The text of one row. It must bind no parameters. */
+  line: RawBuilder<unknown>;
   separator: string;
 }
 
@@ -41,12 +41,14 @@ export async function visitTextPages(
 ) {
   const key = sql.join(keyColumns.map(column => sql.id(table, column)));
   const joinedTables = sql.join([sql.table(table), ...joins], sql` `);
+  // The expression is large, so it is compiled once for all pages.
+  const compiledLine = sql.raw(line.compile(db).sql);
   let isAfterCursor = sql`1`;
   for (;;) {
     const remainingRows = sql`WHERE ${condition} AND ${isAfterCursor} ORDER BY ${key}`;
     const pageResult = await sql<TextPage>`
       SELECT group_concat(line, ${separator}) AS text, count(*) AS rowCount FROM (
-        SELECT ${line} AS line FROM ${joinedTables}
+        SELECT ${compiledLine} AS line FROM ${joinedTables}
         ${remainingRows} LIMIT ${sql.lit(PAGE_ROW_COUNT)}
       )`.execute(db);
     const [page] = pageResult.rows;

@@ -24,6 +24,7 @@ export function RestoreFooter({ flow }: RestoreFooterProps) {
   if (!staged) {
     return (
       <Button
+        variant={target === 'unreadable' ? 'soft' : 'filled'}
         icon="folder-open-outline"
         label={t('backup.restore.chooseFile')}
         onPress={flow.chooseFile}

@@ -13,6 +13,9 @@ import { listByteRanges } from '../byteRanges';
 // The parser holds one value in memory. This fits a whole attachment as one string.
 const MAX_VALUE_BYTES = 32 * BYTES_PER_MEGABYTE;
 
+// Holds the longest note. Unbuffered, the parser drops any U+FEFF inside a string.
+const STRING_BUFFER_BYTES = BYTES_PER_MEGABYTE;
+
 const SELECTED_PATHS = [
   ...Object.keys(backupHeaderSchema.shape).map(key => `$.${key}`),
   '$.tables.*.*',
@@ -41,7 +44,11 @@ export async function readJsonValues(
   }
   const addProgress = createProgressCounter(sizeBytes, onProgress);
   const values: BackupValue[] = [];
-  const parser = new JSONParser({ paths: SELECTED_PATHS, keepStack: false });
+  const parser = new JSONParser({
+    paths: SELECTED_PATHS,
+    keepStack: false,
+    stringBufferSize: STRING_BUFFER_BYTES,
+  });
   parser.onValue = ({ value, key, stack }) => {
     const section = String(stack[1]?.key ?? key);
     values.push({ section, owner: String(stack[2]?.key ?? ''), value });

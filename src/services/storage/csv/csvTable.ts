@@ -42,7 +42,7 @@ export async function visitCsvPages(
   await visitPage({ text: BYTE_ORDER_MARK + header + LINE_BREAK, rowCount: 0 });
 
   const cells = Object.values(columns);
-  const linePattern = cells.map(() => '%s').join(',') + LINE_BREAK;
+  const linePattern = cells.map(cell => cell.pattern).join(',') + LINE_BREAK;
   const joinClauses = Object.entries(joins).map(
     ([name, idColumn]) =>
       sql`LEFT JOIN ${sql.table(name)} ON ${sql.id(name, 'id')} = ${sql.ref(idColumn)}`,
@@ -52,7 +52,7 @@ export async function visitCsvPages(
     condition,
     keyColumns,
     joins: joinClauses,
-    line: sql`format(${linePattern}, ${sql.join(cells)})`,
+    line: sql`format(${sql.lit(linePattern)}, ${sql.join(cells.flatMap(cell => cell.values))})`,
     separator: '',
   };
   await visitTextPages(db, query, visitPage);

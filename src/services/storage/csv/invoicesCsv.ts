@@ -19,9 +19,9 @@ function formatDocumentNumber(idColumn: string) {
 
 /** The SQL form of `getInvoiceStatus`. */
 function formatStatus(today: IsoDate) {
-  return sql`iif(
-    invoices.status = 'sent' AND invoices.dueDate <= ${getOverdueCutoff(today)},
-    iif(invoices.kind = 'quote', 'expired', 'overdue'), invoices.status)`;
+  return formatPlain(sql`iif(
+    invoices.status = 'sent' AND invoices.dueDate <= ${sql.lit(getOverdueCutoff(today))},
+    iif(invoices.kind = 'quote', 'expired', 'overdue'), invoices.status)`);
 }
 
 /** Invoices, quotes and credit notes each get a file, so that a column's sum means something. */
@@ -88,12 +88,14 @@ export const LINE_ITEMS_CSV: CsvTable = {
     ...createLinkColumns('business', 'businesses'),
     ...createLinkColumns('document', 'invoices', 'number'),
     document_kind: formatPlain('invoices.kind'),
-    line: sql`invoiceLines.position + 1`,
+    line: formatPlain(sql`invoiceLines.position + 1`),
     description: formatText('invoiceLines.description'),
     quantity: formatPlain('invoiceLines.quantity'),
     unit_price: formatPlain('invoiceLines.unitPrice'),
     currency: formatPlain('invoices.currency'),
-    tax_percent: sql`coalesce(invoiceLines.taxPct, invoices.taxPct)`,
+    tax_percent: formatPlain(
+      sql`coalesce(invoiceLines.taxPct, invoices.taxPct)`,
+    ),
     ...createLinkColumns('item', 'items'),
   },
 };

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import { getOverdueCutoff } from '../../../domain/dates/overdue';
 import {
+  type Cell,
   formatBaseMoney,
   formatBoolean,
   formatMoney,
@@ -10,10 +11,12 @@ import {
 } from './cells';
 import { createLinkColumns, type CsvTable } from './csvTable';
 
-/** Positive for money in, and negative for money out. */
-function signByDirection(column: string) {
-  const amount = sql.ref(column);
-  return sql`iif((transactions.type = 'income') <> transactions.isRefund, ${amount}, -${amount})`;
+/** Positive for money in, and negative for money out. `column` is never negative. */
+function formatCashFlow(column: string, currencyColumn: string): Cell {
+  const { pattern, values } = formatMoney(column, currencyColumn);
+  const isMoneyOut = sql`(transactions.type = 'income') = transactions.isRefund`;
+  const sign = sql`iif(${isMoneyOut} AND ${sql.ref(column)} > 0, '-', NULL)`;
+  return { pattern: `%s${pattern}`, values: [sign, ...values] };
 }
 
 export function createTransactionsCsv(today: IsoDate): CsvTable {
@@ -34,13 +37,13 @@ export function createTransactionsCsv(today: IsoDate): CsvTable {
       date: formatPlain('transactions.date'),
       type: formatPlain('transactions.type'),
       is_refund: formatBoolean('transactions.isRefund'),
-      amount: formatMoney(
-        signByDirection('transactions.amount'),
-        'transactions.currency',
-      ),
+      amount: formatCashFlow('transactions.amount', 'transactions.currency'),
       currency: formatPlain('transactions.currency'),
       exchange_rate: formatPlain('transactions.fxRateToBase'),
-      base_amount: formatBaseMoney(signByDirection('transactions.baseAmount')),
+      base_amount: formatCashFlow(
+        'transactions.baseAmount',
+        'businesses.baseCurrency',
+      ),
       base_currency: formatPlain('businesses.baseCurrency'),
       tax_amount: formatMoney(
         'transactions.taxAmount',
@@ -54,9 +57,9 @@ export function createTransactionsCsv(today: IsoDate): CsvTable {
       ),
       ...createLinkColumns('contact', 'contacts'),
       ...createLinkColumns('project', 'projects'),
-      status: sql`iif(
-        transactions.status = 'pending' AND transactions.dueDate <= ${getOverdueCutoff(today)},
-        'overdue', transactions.status)`,
+      status: formatPlain(sql`iif(
+        transactions.status = 'pending' AND transactions.dueDate <= ${sql.lit(getOverdueCutoff(today))},
+        'overdue', transactions.status)`),
       due_date: formatPlain('transactions.dueDate'),
       sale_date: formatPlain('transactions.saleDate'),
       deductible: formatBoolean('transactions.isDeductible'),
