@@ -5,6 +5,7 @@ import {
   getButton,
   getHeading,
   getRadio,
+  getSelect,
   getTextbox,
   saveForm,
 } from './support/controls';
@@ -36,6 +37,12 @@ test('pending income counts as owed by the client', async ({ page }) => {
   await expect(
     page.getByRole('group', { name: 'Owes you $200.00' }),
   ).toBeVisible();
+});
+
+test('a new invoice starts with the client', async ({ page }) => {
+  await getButton(page, /^Café Noir/).click();
+  await getButton(page, 'New invoice').click();
+  await expect(getSelect(page, 'Client')).toContainText('Café Noir');
 });
 
 test('deleting a contact returns to the list', async ({ page }) => {

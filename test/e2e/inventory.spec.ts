@@ -9,6 +9,7 @@ import {
   answerDialog,
   getAlert,
   getButton,
+  getHeading,
   getRadio,
   getSelect,
   getTextbox,
@@ -140,6 +141,14 @@ test('an archived item leaves the main list', async ({ page }) => {
   await expect(getButton(page, /^Mug/)).toBeHidden();
   await getRadio(page, 'Archived').click();
   await expect(getButton(page, /^Mug/)).toBeVisible();
+});
+
+test('deleting an unsold item returns to the list', async ({ page }) => {
+  await getButton(page, /^Mug/).click();
+  await getButton(page, 'Edit item').click();
+  await getButton(page, 'Delete').click();
+  await answerDialog(page, 'Delete');
+  await expect(getHeading(page, 'No items yet')).toBeVisible();
 });
 
 test.describe('in the income editor', () => {

@@ -4,6 +4,7 @@ import { createLine, createTestBooks } from '../../../test/support/testBooks';
 import { addBusiness, deleteBusiness, saveBusiness } from './businesses';
 import { issueCreditNote } from './invoices/issueCreditNote';
 import { saveMilestone, saveProject } from './projects';
+import { saveTransactionRecurrence } from './recurrences/saveRecurrence';
 import { adjustStock } from './stock/items';
 
 let books;
@@ -144,6 +145,16 @@ describe('deleting a business that holds every kind of record', () => {
       issueDate: TODAY,
       lines: [createLine('1', '20', { itemId })],
       isStockReturned: true,
+    });
+    await saveTransactionRecurrence(services, {
+      businessId,
+      contactId,
+      projectId,
+      type: 'expense',
+      amount: '50',
+      categoryId: await shop.getCategoryId('Software'),
+      frequency: 'monthly',
+      nextDate: '2026-07-01',
     });
     return shop.business;
   }

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast, withErrorToast } from '../../../components/modals/toast';
 import { useConfirm } from '../../../components/modals/useConfirm';
+import { Button } from '../../../components/ui/Button';
 import { DeleteButton } from '../../../components/ui/DeleteButton';
 import {
   type BusinessDetails,
@@ -22,6 +24,7 @@ export function DeleteBusinessButton({
   const confirm = useConfirm();
   const deleteBusiness = useDeleteBusiness();
   const isOnlyBusiness = useBusinesses().length === 1;
+  const [isDeleting, setIsDeleting] = useState(false);
 
   function describeDeletion() {
     const countLines = COUNTED_RECORDS.filter(
@@ -51,12 +54,27 @@ export function DeleteBusinessButton({
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteBusiness({ id: business.id });
+      setIsDeleting(true);
+      await deleteBusiness({ id: business.id }).finally(() =>
+        setIsDeleting(false),
+      );
       showToast(t('businesses.delete.done'));
       onDeleted();
     }
   });
 
+  // Deleting hundreds of thousands of transactions takes several seconds.
+  if (isDeleting) {
+    return (
+      <Button
+        variant="soft"
+        tone="negative"
+        label={t('businesses.delete.inProgress')}
+        onPress={handleDelete}
+        isBusy
+      />
+    );
+  }
   return (
     <DeleteButton
       label={t('businesses.delete.action')}

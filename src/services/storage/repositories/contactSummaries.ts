@@ -1,10 +1,11 @@
+import { sql } from 'kysely';
 import type { ContactSummary } from '../../../domain/contact';
 import type { IsoDate } from '../../../domain/dates/isoDate';
-import { assertExact, sumAmounts } from '../../../domain/money/money';
+import { sumAmounts } from '../../../domain/money/money';
 import type { Database } from '../schema';
+import { assertExactRow, sumColumn } from '../sqlHelpers';
 import { getContact } from './contacts';
 import { listInvoiceTotals } from './invoicePages';
-import { listFilterTotals } from './transactionTotals';
 
 export async function getContactSummary(
   db: Database,
@@ -12,28 +13,33 @@ export async function getContactSummary(
   today: IsoDate,
 ): Promise<ContactSummary> {
   const contact = await getContact(db, id);
-  const filter = { businessIds: [contact.businessId], contactId: id };
-  // One business has one base currency, so each list has at most one total.
-  const [income] = await listFilterTotals(
+  const { businessId } = contact;
+  const totals = await db
+    .selectFrom('transactions')
+    .select([
+      sql<number>`coalesce(sum(netAmount) FILTER (WHERE type = 'income'), 0)`.as(
+        'received',
+      ),
+      sql<number>`coalesce(sum(-netAmount) FILTER (WHERE type = 'expense'), 0)`.as(
+        'paid',
+      ),
+      sumColumn('pendingIncome').as('pendingIncome'),
+    ])
+    .where('businessId', '=', businessId)
+    .where('contactId', '=', id)
+    .executeTakeFirstOrThrow();
+  // One business has one base currency, so there is at most one total.
+  const [invoiceTotal] = await listInvoiceTotals(
     db,
-    { ...filter, type: 'income' },
+    { businessIds: [businessId], contactId: id },
     today,
   );
-  const [expenses] = await listFilterTotals(
-    db,
-    { ...filter, type: 'expense' },
-    today,
-  );
-  const [invoices] = await listInvoiceTotals(db, filter, today);
-  const pendingIncome = income?.pendingIncome ?? 0;
-  const unpaidInvoices = invoices?.unpaid ?? 0;
+  const unpaidInvoices = invoiceTotal?.unpaid ?? 0;
 
   return {
     ...contact,
-    received: income?.amount ?? 0,
-    paid: assertExact(-(expenses?.amount ?? 0)),
-    pendingIncome,
+    ...assertExactRow(totals),
     unpaidInvoices,
-    outstanding: sumAmounts([pendingIncome, unpaidInvoices]),
+    outstanding: sumAmounts([totals.pendingIncome, unpaidInvoices]),
   };
 }
