@@ -19,8 +19,8 @@ export function useComparison(businesses: Business[], range: DateRange) {
   );
 }
 
-export function useShareReport() {
+export function useShareReport(request: ReportRequest) {
   const services = useServices();
-  return async (request: ReportRequest) =>
+  return async () =>
     shareDocument(services, await renderReport(services, request));
 }

@@ -4,6 +4,7 @@ import type { CategoryIcon } from '../category';
 import type { DateRange } from '../dates/isoDate';
 import type { FigureName } from '../figures';
 import type { MinorUnits } from '../money/money';
+import type { Treatment } from '../transactions/transaction';
 
 /** A category, client or project. `id` and `name` are null for unassigned transactions. */
 export interface RankedRecord {
@@ -12,6 +13,7 @@ export interface RankedRecord {
   name: string | null;
   color?: string | null;
   icon?: CategoryIcon | null;
+treatment?: Treatment | null;
 }
 
 export interface RankingRow extends RankedRecord {
@@ -37,10 +39,10 @@ export function rankRecords<Name extends FigureName>(
   const rows = records
     .filter(record => record[figure] !== 0)
     .map(record => {
-      const { id, businessId, name, color, icon } = record;
+      const { id, businessId, name, color, icon, treatment } = record;
       const amount: MinorUnits = record[figure];
       const share = amount > 0 ? amount / positiveTotal : null;
-      return { id, businessId, name, color, icon, amount, share };
+      return { id, businessId, name, color, icon, treatment, amount, share };
     });
   return {
     link,

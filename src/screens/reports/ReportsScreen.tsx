@@ -11,11 +11,12 @@ import { useDisclosure } from '../../components/modals/useDisclosure';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import type { ReportSection } from '../../services/reports/readReport';
 import { describeRange } from '../../services/reports/reportLabels';
-import { useReport } from '../../state/reports';
+import { useReport, useShareReport } from '../../state/reports';
 import { useScope } from '../../state/scope';
 import { useFormatters } from '../../state/services';
 import { useToday } from '../../state/today';
-import { ExportButton } from './ExportButton';
+import { Button } from '../../components/ui/Button';
+import { useShareAction } from './shared/useShareAction';
 import { PeriodSelector } from './period/PeriodSelector';
 import { RangeForm } from './period/RangeForm';
 import { usePeriodSelection } from './period/usePeriodSelection';
@@ -33,6 +34,7 @@ export function ReportsScreen() {
   const { period } = selection;
   const request = { groups, period, yearStart, today: useToday() };
   const query = useReport(request);
+const { isSharing, share } = useShareAction(useShareReport(request));
 
   function renderSections(sections: ReportSection[]) {
     const section =
@@ -66,7 +68,7 @@ export function ReportsScreen() {
       <ScrollBody>
         <Controls gap="md">
           <BusinessSwitcher />
-          <ExportButton request={request} />
+          <Button variant="soft" icon="export-variant" label={t('reports.exportPdf')} isBusy={isSharing} onPress={share} />
         </Controls>
         <PeriodSelector
           selection={selection}

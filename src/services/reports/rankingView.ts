@@ -1,6 +1,7 @@
 import type { Business, CurrencyGroup } from '../../domain/business';
 import { sumAmounts } from '../../domain/money/money';
 import type { Ranking, RankingRow } from '../../domain/reports/ranking';
+import { SWATCHES } from '../../domain/swatches';
 import type { Formatters } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import type { Palette, Tone } from '../../theme/colors';
@@ -23,6 +24,23 @@ function getDefaultTone({ id, amount }: RankingRow): Tone {
   return amount < 0 ? 'negative' : 'positive';
 }
 
+function getLabel({ name, treatment }: RankingRow): string {
+  // Only the tax on a restock is an expense.
+  return treatment === 'restock'
+    ? i18n.t('reports.rankings.taxOnly', { name })
+    : (name ?? i18n.t('common.uncategorized'));
+}
+
+/** The bars are the doughnut's legend, so a repeated color gives way to an unused one. */
+function assignDistinctColors(rows: RankingRow[]): RankingRow[] {
+  const colors = rows.slice(0, NAMED_SLICE_COUNT).map(({ color }) => color);
+  const unusedColors = Object.values(SWATCHES).filter(color => !colors.includes(color));
+  return rows.map((row, index) => {
+    const isRepeated = Boolean(colors[index]) && colors.indexOf(row.color) < index;
+    return isRepeated ? { ...row, color: unusedColors.pop() } : row;
+  });
+}
+
 function formatShare(share: number | null, { formatPercent }: Formatters) {
   if (share === null) {
     return '';
@@ -41,9 +59,9 @@ export function listRankingViews(
   const maxMagnitude = Math.max(...rows.map(({ amount }) => Math.abs(amount)));
   // Several businesses may each have a record of the same name.
   const namedBusinesses = group.businessIds.length > 1 ? businesses : [];
-  return rows.slice(0, rowCount).map(row => ({
+  return assignDistinctColors(rows).slice(0, rowCount).map(row => ({
     row,
-    label: row.name ?? i18n.t('common.uncategorized'),
+    label: getLabel(row),
     detail: namedBusinesses.find(({ id }) => id === row.businessId)?.name,
     value: formatters.formatMoney(row.amount, group.currency),
     isNegative: row.amount < 0,

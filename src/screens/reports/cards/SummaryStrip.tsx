@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FigureStrip } from '../../../components/ui/FigureStrip';
+import { Text } from '../../../components/ui/Text';
 import { useLabeledFigure } from '../shared/useLabeledFigure';
 import type { ReportCardProps } from './cardProps';
 
@@ -19,6 +20,7 @@ export function SummaryStrip({ section }: ReportCardProps) {
           },
         ]}
       />
-    </View>
+    {section.figures.costOfGoods !== 0 && (<Text variant="caption" color="textSecondary" align="center">
+{t('reports.afterCostOfGoods', { amount: getLabeledFigure('costOfGoods').value })}</Text>)}</View>
   );
 }

@@ -34,7 +34,11 @@ export function RankingList({
 }: RankingListProps) {
   const { t } = useTranslation();
   const openFigure = useOpenFigure();
-  const [rowCount, setRowCount] = useState(fixedRowCount ?? DEFAULT_ROW_COUNT);
+  const [rowLimit, setRowLimit] = useState(DEFAULT_ROW_COUNT);
+const hiddenCount = ranking.rows.length - rowLimit;
+// The button would take as much room as one last row.
+const canExpand = fixedRowCount === undefined && hiddenCount > 1;
+const rowCount = fixedRowCount ?? (canExpand ? rowLimit : ranking.rows.length);
   const { group, period } = overview;
   const views = listRankingViews(ranking, rowCount, useRankingContext(group));
   return (
@@ -49,17 +53,17 @@ export function RankingList({
           }
         />
       ))}
-      {fixedRowCount === undefined && ranking.rows.length > rowCount && (
+      {canExpand && (
         <Button
           variant="soft"
           tone="neutral"
           label={t('reports.rankings.showMore', {
             count: Math.min(
               EXPANSION_ROW_COUNT,
-              ranking.rows.length - rowCount,
+              hiddenCount,
             ),
           })}
-          onPress={() => setRowCount(rowCount + EXPANSION_ROW_COUNT)}
+          onPress={() => setRowLimit(rowLimit + EXPANSION_ROW_COUNT)}
         />
       )}
     </Column>

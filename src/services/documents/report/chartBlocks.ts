@@ -1,5 +1,5 @@
 import { i18n } from '../../../i18n/i18n';
-import type { ChartData } from '../../charts/chartData';
+import { type ChartData, hasChartValues } from '../../charts/chartData';
 import {
   listRankingSlices,
   listRankingViews,
@@ -16,18 +16,15 @@ export function buildChartBlock(
   title: string,
   chart: ChartData,
   { formatters }: RankingContext,
-): ReportBlock {
-  return {
-    title,
-    chart: buildChartView(chart, formatters),
-    headings: chart.series.map(({ label }) => label),
-    rows: chart.points.map((point, index) => ({
-      label: point.title,
-      cells: chart.series.map(({ values }) =>
-        formatters.formatMoney(values[index] ?? 0, chart.currency),
-      ),
-    })),
-  };
+): ReportBlock | null {
+  if (!hasChartValues(chart)) {
+    return null;
+  }
+  const rows = chart.points
+    .map((point, index) => ({ label: point.title, amounts: chart.series.map(({ values }) => values[index] ?? 0) }))
+    .filter(({ amounts }) => amounts.some(amount => amount !== 0))
+    .map(({ label, amounts }) => ({ label, cells: amounts.map(amount => formatters.formatMoney(amount, chart.currency)) }));
+  return { title, chart: buildChartView(chart, formatters), headings: chart.series.map(({ label }) => label), rows };
 }
 
 /** Categories are printed in full with their total. Clients and projects stop after the leaders. */
@@ -76,7 +73,7 @@ export function buildRankingBlock(
     doughnut: hasDoughnut
       ? buildDoughnutView(listRankingSlices(ranking, context))
       : null,
-    headings: ['', i18n.t(`money.figures.${ranking.figure}`)],
+    headings: ['', i18n.t('money.amount')],
     rows,
   };
 }

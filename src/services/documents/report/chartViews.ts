@@ -5,7 +5,7 @@ import { lightPalette } from '../../../theme/colors';
 import {
   type ChartData,
   type ChartSeries,
-  hasChartValues,
+  
 } from '../../charts/chartData';
 import {
   AXIS_CHARACTER_WIDTH,
@@ -50,11 +50,9 @@ function getSeriesColor({ kind, tone }: ChartSeries): string {
   return lightPalette.tones[tone][kind === 'bar' ? 'vivid' : 'text'];
 }
 
-/** The same layout as the chart on screen. Null when every value is zero. */
+/** The same layout as the chart on screen. */
 export function buildChartView(chart: ChartData, formatters: Formatters) {
-  if (!hasChartValues(chart)) {
-    return null;
-  }
+  
   const layout = getChartLayout(chart, WIDTH, HEIGHT);
   const { barWidth, getX, getY } = layout;
   const barSeries = chart.series.filter(({ kind }) => kind === 'bar');

@@ -26,7 +26,8 @@ export interface ReportBlock {
 export const REPORT_STYLES = `
 .page-break { page-break-before: always; }
 .insights { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 8pt 16pt; margin-top: 8pt; }
-h3 { color: var(--brand-text); font-size: 12pt; page-break-after: avoid; }
+h3 { color: var(--brand-text); font-size: 12pt; letter-spacing: 0; text-transform: none; }
+th { padding-top: 0; vertical-align: baseline; }
 td { padding-top: 4pt; padding-bottom: 4pt; }
 tr { page-break-inside: avoid; }
 .block-body { display: flex; align-items: flex-start; gap: 24pt; }
@@ -43,14 +44,15 @@ tr { page-break-inside: avoid; }
 td.number, th.number { min-width: 72pt; }`;
 
 const BLOCK_TEMPLATE = `
+{{#chart}}<section class="unbroken"><h3>{{title}}</h3>${CHART_TEMPLATE}</section>{{/chart}}
 <section class="unbroken">
-  <h3>{{title}}</h3>
-  {{#note}}<p class="muted">{{.}}</p>{{/note}}
-  {{#chart}}${CHART_TEMPLATE}{{/chart}}
   <div class="block-body">
     {{#doughnut}}${DOUGHNUT_TEMPLATE}{{/doughnut}}
     <table>
-      <thead><tr><th class="wide"></th>{{#headings}}<th class="number">{{.}}</th>{{/headings}}</tr></thead>
+      <thead><tr>
+        <th class="wide">{{#chart}}{{title}}{{/chart}}{{^chart}}<h3>{{title}}</h3>{{/chart}}</th>
+        {{#headings}}<th class="number">{{.}}</th>{{/headings}}
+      </tr></thead>
       {{#rows}}
       <tr {{#isTotal}}class="total"{{/isTotal}}>
         <td><div class="row-label">
@@ -62,6 +64,7 @@ const BLOCK_TEMPLATE = `
       {{/rows}}
     </table>
   </div>
+  {{#note}}<p class="muted">{{.}}</p>{{/note}}
 </section>`;
 
 export const REPORT_TEMPLATE = `

@@ -27,13 +27,13 @@ export async function listCategoryTotals(
 ): Promise<CategoryTotal[]> {
   const sums = sql.join(sumColumns(CATEGORY_FIGURE_NAMES));
   const { rows } = await sql<CategoryTotal>`
-    SELECT categories.id, categories.businessId, name, color, icon, ${sums}
+    SELECT categories.id, categories.businessId, name, color, icon, categories.treatment, ${sums}
     FROM categories CROSS JOIN transactions
       ON transactions.businessId = categories.businessId AND categoryId = categories.id
     WHERE categories.businessId IN (${sql.join(businessIds)}) AND date BETWEEN ${from} AND ${to}
     GROUP BY categories.businessId, categories.id
     UNION ALL
-    SELECT NULL, businessId, NULL, NULL, NULL, ${sums} FROM transactions
+    SELECT NULL, businessId, NULL, NULL, NULL, NULL, ${sums} FROM transactions
     WHERE businessId IN (${sql.join(businessIds)}) AND categoryId ISNULL
       AND date BETWEEN ${from} AND ${to}
     GROUP BY businessId`.execute(db);
