@@ -1,7 +1,6 @@
 import type { CurrencyGroup } from '../domain/business';
 import type { Period } from '../domain/dates/period';
 import { readDashboard } from '../services/reports/readDashboard';
-import { getOutstanding } from '../services/storage/repositories/figures';
 import { useToday } from './today';
 import { useBooksQuery } from './useBooksQuery';
 
@@ -9,11 +8,5 @@ export function useDashboard(groups: CurrencyGroup[], period: Period) {
   const today = useToday();
   return useBooksQuery(['dashboard', groups, period, today], ({ db }) =>
     readDashboard(db, groups, period, today),
-  );
-}
-
-export function useOutstanding(group: CurrencyGroup) {
-  return useBooksQuery(['outstanding', group], ({ db }) =>
-    getOutstanding(db, group),
   );
 }

@@ -2,11 +2,8 @@ import type { CurrencyGroup } from '../../domain/business';
 import type { IsoDate } from '../../domain/dates/isoDate';
 import { getPeriod, type Period } from '../../domain/dates/period';
 import { getBreakdownSpan } from '../../domain/reports/trend';
-import {
-  getFigures,
-  getTrend,
-  hasTransactions,
-} from '../storage/repositories/figures';
+import { getFigures, getTrend } from '../storage/repositories/figures';
+import { getFeatureUsage } from '../storage/repositories/usage';
 import type { Database } from '../storage/schema';
 import { readOverview } from './readOverview';
 
@@ -16,14 +13,20 @@ async function readSection(
   period: Period,
   today: IsoDate,
 ) {
-  const [overview, todayFigures, trend, hasAnyTransaction] = await Promise.all([
+  const [overview, todayFigures, trend, usage] = await Promise.all([
     readOverview(db, group, period),
     getFigures(db, group, getPeriod('day', today)),
     getTrend(db, group, getBreakdownSpan(period)),
-    hasTransactions(db, group.businessIds),
+    getFeatureUsage(db, group.businessIds),
   ]);
-  const isEmpty = !hasAnyTransaction && overview.outstanding.total === 0;
-  return { ...overview, todayFigures, trend, isEmpty };
+  const isEmpty = !usage.hasTransactions && overview.outstanding.total === 0;
+  return {
+    ...overview,
+    todayFigures,
+    trend,
+    isEmpty,
+    hasProjects: usage.hasProjects,
+  };
 }
 
 export type DashboardSection = Awaited<ReturnType<typeof readSection>>;

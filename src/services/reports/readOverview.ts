@@ -2,8 +2,7 @@ import type { CurrencyGroup } from '../../domain/business';
 import type { Period } from '../../domain/dates/period';
 import { rankRecords } from '../../domain/reports/ranking';
 import { getFigures, getOutstanding } from '../storage/repositories/figures';
-import { listProjectSummaries } from '../storage/repositories/projectSummaries';
-import { listCategoryTotals } from '../storage/repositories/rankings';
+import { listTotalsByLink } from '../storage/repositories/rankings';
 import type { Database } from '../storage/schema';
 
 /** What the Dashboard and the reports both show for one base currency. */
@@ -15,8 +14,8 @@ export async function readOverview(
   const [figures, outstanding, categories, projects] = await Promise.all([
     getFigures(db, group, period),
     getOutstanding(db, group),
-    listCategoryTotals(db, group, period),
-    listProjectSummaries(db, group.businessIds, period),
+    listTotalsByLink(db, 'categoryId', group, period),
+    listTotalsByLink(db, 'projectId', group, period),
   ]);
   return {
     group,
@@ -31,7 +30,6 @@ export async function readOverview(
       categories,
     ),
     projects: rankRecords('projectId', 'profit', projects),
-    hasProjects: projects.length > 0,
   };
 }
 

@@ -16,7 +16,7 @@ import {
   listDailyFigures,
 } from '../storage/repositories/figures';
 import { getInvoicedTax } from '../storage/repositories/invoicedTax';
-import { listContactTotals } from '../storage/repositories/rankings';
+import { listTotalsByLink } from '../storage/repositories/rankings';
 import type { Database } from '../storage/schema';
 import { readOverview } from './readOverview';
 
@@ -51,7 +51,7 @@ async function readClientRanking(
   const ranking = rankRecords(
     'contactId',
     'income',
-    await listContactTotals(db, group, range),
+    await listTotalsByLink(db, 'contactId', group, range),
   );
   // Income with no client counts towards the shares, but is not a client to rank.
   return { ...ranking, rows: ranking.rows.filter(({ id }) => id !== null) };

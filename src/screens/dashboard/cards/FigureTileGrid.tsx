@@ -10,10 +10,10 @@ import type { Overview } from '../../../services/reports/readOverview';
 import { useFormatters } from '../../../state/services';
 import { radii, shadows, spacing } from '../../../theme/scales';
 import { getColor } from '../../../theme/theme';
-import { useAppNavigation } from '../../navigation';
 import { FigureTile } from '../../reports/shared/FigureTile';
 import { OutstandingParts } from '../../reports/shared/OutstandingParts';
 import { useLabeledFigure } from '../../reports/shared/useLabeledFigure';
+import { useOpenOutstanding } from '../../reports/shared/useOpenOutstanding';
 
 interface FigureTileGridProps {
   overview: Overview;
@@ -23,7 +23,7 @@ interface FigureTileGridProps {
 export function FigureTileGrid({ overview }: FigureTileGridProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const navigation = useAppNavigation();
+  const openOutstanding = useOpenOutstanding(overview.group);
   const getLabeledFigure = useLabeledFigure(overview);
   const { group, figures, outstanding } = overview;
   const isLoss = figures.profit < 0;
@@ -59,7 +59,7 @@ export function FigureTileGrid({ overview }: FigureTileGridProps) {
           value={formatMoney(outstanding.total, group.currency)}
           icon="clock-outline"
           tone={hasOutstanding ? 'warning' : 'neutral'}
-          onPress={() => navigation.navigate('Outstanding', { group })}
+          onPress={openOutstanding}
         />
       </Row>
       {(rowNames.length > 0 || hasOutstanding) && (

@@ -7,16 +7,16 @@ import { ValueRow } from '../../../components/ui/ValueRow';
 import { listProfitAndLossNames } from '../../../domain/figures';
 import { useFormatters } from '../../../state/services';
 import { getAmountTone } from '../../../theme/theme';
-import { useAppNavigation } from '../../navigation';
 import { OutstandingParts } from '../shared/OutstandingParts';
 import { useLabeledFigure } from '../shared/useLabeledFigure';
+import { useOpenOutstanding } from '../shared/useOpenOutstanding';
 import type { ReportCardProps } from './cardProps';
 import { InsetPanel } from './InsetPanel';
 
 export function ProfitAndLossCard({ section }: ReportCardProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const navigation = useAppNavigation();
+  const openOutstanding = useOpenOutstanding(section.group);
   const getLabeledFigure = useLabeledFigure(section);
   const { group, figures, outstanding } = section;
   return (
@@ -43,7 +43,7 @@ export function ProfitAndLossCard({ section }: ReportCardProps) {
             isTotal
             label={t('reports.outstanding.now')}
             value={formatMoney(outstanding.total, group.currency)}
-            onPress={() => navigation.navigate('Outstanding', { group })}
+            onPress={openOutstanding}
           />
           <OutstandingParts group={group} outstanding={outstanding} />
         </InsetPanel>

@@ -72,10 +72,10 @@ function listBlocks(
   );
   return compact([
     buildProfitAndLossBlock(section, context),
+    buildChartBlock(getTrendTitle(trend), trendChart, context),
     outstanding.total !== 0 && buildOutstandingBlock(section, context),
     tax && buildTaxBlock(tax, context),
     ...growths.map(growth => buildGrowthBlock(growth, context)),
-    buildChartBlock(getTrendTitle(trend), trendChart, context),
     buildRankingBlock(section, 'incomeCategories', context),
     buildRankingBlock(section, 'clients', context),
     buildRankingBlock(section, 'expenseCategories', context),

@@ -72,19 +72,6 @@ export async function listDailyFigures(
   return days.map(assertExactRow);
 }
 
-export async function hasTransactions(
-  db: Database,
-  businessIds: string[],
-): Promise<boolean> {
-  const day = await db
-    .selectFrom('dailyTotals')
-    .select('date')
-    .where('businessId', 'in', businessIds)
-    .limit(1)
-    .executeTakeFirst();
-  return day !== undefined;
-}
-
 export interface Outstanding {
   pendingIncome: MinorUnits;
   unpaidInvoices: MinorUnits;

@@ -6,56 +6,57 @@ import type { RankedRecord } from '../../../domain/reports/ranking';
 import type { Database } from '../schema';
 import { assertExactRow, sumColumns } from '../sqlHelpers';
 
-// CROSS JOIN fixes the join order: each record reads one range of a covering index.
+/** The `figures` of each link are columns of its index, so no transaction row is read. */
+const RANKED_LINKS = {
+  categoryId: {
+    table: 'categories',
+    columns: ['id', 'name', 'color', 'icon', 'treatment'],
+    figures: ['income', 'expenses', 'deductibleExpenses'],
+    hasUnassignedRow: true,
+  },
+  contactId: {
+    table: 'contacts',
+    columns: ['id', 'name'],
+    figures: ['income'],
+    hasUnassignedRow: true,
+  },
+  projectId: {
+    table: 'projects',
+    columns: ['id', 'name'],
+    figures: ['profit'],
+    hasUnassignedRow: false,
+  },
+} as const;
 
-const CATEGORY_FIGURE_NAMES = [
-  'income',
-  'expenses',
-  'deductibleExpenses',
-] as const;
+type RankedLinks = typeof RANKED_LINKS;
 
-type CategoryTotal = RankedRecord &
-  Pick<Figures, (typeof CATEGORY_FIGURE_NAMES)[number]>;
+type RecordTotal<Link extends keyof RankedLinks> = RankedRecord &
+  Pick<Figures, RankedLinks[Link]['figures'][number]>;
 
-type ContactTotal = RankedRecord & Pick<Figures, 'income'>;
-
-/** Includes a row for each business's uncategorized transactions. */
-export async function listCategoryTotals(
+/** The figures of each category, contact or project that has transactions in the range. */
+export async function listTotalsByLink<Link extends keyof RankedLinks>(
   db: Database,
+  link: Link,
   { businessIds }: CurrencyGroup,
   { from, to }: DateRange,
-): Promise<CategoryTotal[]> {
-  const sums = sql.join(sumColumns(CATEGORY_FIGURE_NAMES));
-  const { rows } = await sql<CategoryTotal>`
-    SELECT categories.id, categories.businessId, name, color, icon, categories.treatment, ${sums}
-    FROM categories CROSS JOIN transactions
-      ON transactions.businessId = categories.businessId AND categoryId = categories.id
-    WHERE categories.businessId IN (${sql.join(businessIds)}) AND date BETWEEN ${from} AND ${to}
-    GROUP BY categories.businessId, categories.id
-    UNION ALL
-    SELECT NULL, businessId, NULL, NULL, NULL, NULL, ${sums} FROM transactions
-    WHERE businessId IN (${sql.join(businessIds)}) AND categoryId ISNULL
+): Promise<RecordTotal<Link>[]> {
+  const { table, columns, figures, hasUnassignedRow } = RANKED_LINKS[link];
+  const sums = sql.join(sumColumns(figures));
+  // CROSS JOIN fixes the join order: each record reads one range of the index.
+  const assignedTotals = sql`
+    SELECT records.businessId, ${sql.join(columns.map(name => sql.id('records', name)))}, ${sums}
+    FROM ${sql.id(table)} AS records CROSS JOIN transactions
+      ON transactions.businessId = records.businessId AND ${sql.id('transactions', link)} = records.id
+    WHERE records.businessId IN (${sql.join(businessIds)}) AND date BETWEEN ${from} AND ${to}
+    GROUP BY records.businessId, records.id`;
+  const unassignedTotals = sql`
+    SELECT businessId, ${sql.join(columns.map(() => sql.lit(null)))}, ${sums} FROM transactions
+    WHERE businessId IN (${sql.join(businessIds)}) AND ${sql.id(link)} ISNULL
       AND date BETWEEN ${from} AND ${to}
-    GROUP BY businessId`.execute(db);
-  return rows.map(assertExactRow);
-}
-
-/** Includes a row for each business's transactions that have no contact. */
-export async function listContactTotals(
-  db: Database,
-  { businessIds }: CurrencyGroup,
-  { from, to }: DateRange,
-): Promise<ContactTotal[]> {
-  const { rows } = await sql<ContactTotal>`
-    SELECT contacts.id, contacts.businessId, name, sum(income) AS income
-    FROM contacts CROSS JOIN transactions
-      ON transactions.businessId = contacts.businessId AND contactId = contacts.id
-    WHERE contacts.businessId IN (${sql.join(businessIds)}) AND date BETWEEN ${from} AND ${to}
-    GROUP BY contacts.businessId, contacts.id HAVING sum(income) <> 0
-    UNION ALL
-    SELECT NULL, businessId, NULL, sum(income) FROM transactions
-    WHERE businessId IN (${sql.join(businessIds)}) AND contactId ISNULL
-      AND date BETWEEN ${from} AND ${to}
-    GROUP BY businessId`.execute(db);
+    GROUP BY businessId`;
+  const query = hasUnassignedRow
+    ? sql`${assignedTotals} UNION ALL ${unassignedTotals}`
+    : assignedTotals;
+  const { rows } = await query.$castTo<RecordTotal<Link>>().execute(db);
   return rows.map(assertExactRow);
 }
