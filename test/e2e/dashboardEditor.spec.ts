@@ -1,8 +1,33 @@
+import type { Page } from '@playwright/test';
 import { expect, reopenApp, test } from './support';
 import { addTransaction, completeOnboarding } from './support/books';
 import { getButton, openTab } from './support/controls';
 import { getCard } from './support/dashboard';
 import { addProject } from './support/records';
+
+function getHandle(page: Page, cardName: string) {
+  return page.getByRole('img', { name: `Drag handle for ${cardName}` });
+}
+
+async function dragCardAbove(page: Page, cardName: string, targetName: string) {
+  const handle = getHandle(page, cardName);
+  const target = getHandle(page, targetName);
+  const { x, y, width } = await target.boundingBox();
+  // The list ignores a press until it has measured its rows. A lifted row grows.
+  await expect(async () => {
+    await page.mouse.up();
+    await handle.hover();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await handle.boundingBox()).width, { timeout: 2000 })
+      .toBeGreaterThan(width);
+  }).toPass({ timeout: 15_000 });
+  await page.mouse.move(x + width / 2, y, { steps: 20 });
+  await expect
+    .poll(async () => (await target.boundingBox()).y)
+    .toBeGreaterThan(y);
+  await page.mouse.up();
+}
 
 test.beforeEach(async ({ page }) => {
   await completeOnboarding(page);
@@ -29,16 +54,7 @@ test('a card dragged to the top stays there after a restart', async ({
 }) => {
   await openTab(page, 'Dashboard');
   await getButton(page, 'Edit dashboard').click();
-  const firstHandle = getButton(page, "Reorder Today's profit");
-  await getButton(page, 'Reorder Top categories').hover();
-  const { x, y, width } = await firstHandle.boundingBox();
-
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2, y - 20, { steps: 30 });
-  await expect
-    .poll(async () => (await firstHandle.boundingBox()).y)
-    .toBeGreaterThan(y);
-  await page.mouse.up();
+  await dragCardAbove(page, 'Top categories', "Today's profit");
   await expect(page.getByRole('switch').first()).toHaveAccessibleName(
     'Top categories',
   );
@@ -50,4 +66,14 @@ test('a card dragged to the top stays there after a restart', async ({
     "Today's profit",
     'Income versus expenses',
   ]);
+});
+
+test('a card moves down without dragging', async ({ page }) => {
+  await openTab(page, 'Dashboard');
+  await getButton(page, 'Edit dashboard').click();
+  await getButton(page, "Move Today's profit").click();
+  await getButton(page, 'Move down').click();
+  await expect(page.getByRole('switch').nth(1)).toHaveAccessibleName(
+    "Today's profit",
+  );
 });

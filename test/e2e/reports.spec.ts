@@ -87,7 +87,7 @@ test.describe('with two months of entries', () => {
   test('Export PDF shares the figures with their charts', async ({ page }) => {
     await getButton(page, 'Export PDF').click();
     const [{ name, buffer }] = (await finishShare(page, 'completed')).files;
-    expect(name).toBe('Report Oak Studio 2026-06-01 to 2026-06-30.pdf');
+    expect(name).toBe('Report 2026-06-01 to 2026-06-30 Oak Studio.pdf');
     const text = await extractPdfText(buffer);
     expect(text).toMatch(/Profit\s+\$380\.00/);
     expect(text).toMatch(/Travel\s+75%\s+\$90\.00/);

@@ -54,7 +54,7 @@ export const DoughnutChart = memo(function DoughnutChart({
       description={`${label}: ${descriptions.join(', ')}`}
       onTap={handleTap}
     >
-      <Ring>
+      <Ring aria-hidden>
         <Svg width={SIZE} height={SIZE}>
           <VictoryPie
             standalone={false}

@@ -88,7 +88,7 @@ export function SeriesChart({ label, chart, onOpenValue }: SeriesChartProps) {
           />
         )}
         {width > 0 && (
-          <Drawing>
+          <Drawing aria-hidden>
             <SeriesPlot chart={chart} layout={layout} />
             <AxisLabels layout={layout} currency={chart.currency} />
           </Drawing>

@@ -43,6 +43,10 @@ async function readGrowth(
 
 export type Growth = Awaited<ReturnType<typeof readGrowth>>;
 
+function hasAmounts({ changes }: Growth): boolean {
+  return changes.some(({ current, earlier }) => current !== 0 || earlier !== 0);
+}
+
 async function readClientRanking(
   db: Database,
   group: CurrencyGroup,
@@ -81,7 +85,7 @@ async function readSection(
     trend,
     days,
     clients,
-    growths,
+    growths: growths.filter(hasAmounts),
     tax,
     insights: calculateInsights(overview.figures, days, period, today),
     isEmpty: days.length === 0,

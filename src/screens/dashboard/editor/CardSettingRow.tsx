@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import Sortable from 'react-native-sortables';
 import styled from 'styled-components/native';
 import { Column } from '../../../components/layout/Column';
+import {
+  ActionSheet,
+  type SheetAction,
+} from '../../../components/modals/ActionSheet';
+import { useDisclosure } from '../../../components/modals/useDisclosure';
 import { Icon } from '../../../components/ui/Icon';
+import { IconButton } from '../../../components/ui/IconButton';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import type { DashboardCard } from '../../../domain/dashboardCards';
 import { radii, shadows, sizes, spacing } from '../../../theme/scales';
@@ -25,28 +31,15 @@ export function CardSettingRow({
   onToggle,
 }: CardSettingRowProps) {
   const { t } = useTranslation();
+  const menu = useDisclosure();
   const name = t(`dashboard.cards.${card.key}.title`);
   return (
     <Container style={shadows.card}>
       <Sortable.Handle>
         <Handle
           accessible
-          role="button"
-          aria-label={t('dashboard.editor.reorder', { name })}
-          // A screen reader cannot drag, so it offers these instead.
-          accessibilityActions={compact([
-            canMoveUp && {
-              name: 'moveUp',
-              label: t('dashboard.editor.moveUp'),
-            },
-            canMoveDown && {
-              name: 'moveDown',
-              label: t('dashboard.editor.moveDown'),
-            },
-          ])}
-          onAccessibilityAction={({ nativeEvent }) =>
-            onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
-          }
+          role="img"
+          aria-label={t('dashboard.editor.dragHandle', { name })}
         >
           <Icon name="drag" size={24} color="textMuted" />
         </Handle>
@@ -59,6 +52,29 @@ export function CardSettingRow({
           onChange={onToggle}
         />
       </Column>
+      {/* For a screen reader, and anyone else who cannot drag. */}
+      <IconButton
+        icon="dots-vertical"
+        label={t('dashboard.editor.move', { name })}
+        onPress={menu.open}
+      />
+      <ActionSheet
+        title={name}
+        isOpen={menu.isOpen}
+        onClose={menu.close}
+        actions={compact<SheetAction>([
+          canMoveUp && {
+            label: t('dashboard.editor.moveUp'),
+            icon: 'arrow-up',
+            onPress: () => onMove(-1),
+          },
+          canMoveDown && {
+            label: t('dashboard.editor.moveDown'),
+            icon: 'arrow-down',
+            onPress: () => onMove(1),
+          },
+        ])}
+      />
     </Container>
   );
 }
@@ -66,7 +82,7 @@ export function CardSettingRow({
 const Container = styled.View`
   flex-direction: row;
   align-items: center;
-  padding: ${spacing.sm}px ${spacing.lg}px ${spacing.sm}px 0;
+  padding: ${spacing.sm}px 0;
   border-radius: ${radii.control}px;
   background-color: ${getColor('card')};
 `;

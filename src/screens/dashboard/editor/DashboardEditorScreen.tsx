@@ -54,6 +54,7 @@ export function DashboardEditorScreen() {
           rowGap={spacing.sm}
           overDrag="vertical"
           dragActivationDelay={0}
+          dragActivationFailOffset={sizes.control}
           activeItemScale={ACTIVE_ROW_SCALE}
           inactiveItemOpacity={1}
           enableActiveItemSnap={false}

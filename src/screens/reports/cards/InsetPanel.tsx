@@ -4,7 +4,7 @@ import { getColor } from '../../../theme/theme';
 
 /** Sets pressable rows apart from the rest of their card. */
 export const InsetPanel = styled.View`
-  padding: 0 ${spacing.sm}px 0 ${spacing.md}px;
+  padding: ${spacing.xs}px ${spacing.sm}px ${spacing.xs}px ${spacing.md}px;
   border-radius: ${radii.control}px;
   background-color: ${getColor('inset')};
 `;

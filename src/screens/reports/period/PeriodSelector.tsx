@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { Row } from '../../../components/layout/Row';
 import { Chip } from '../../../components/ui/Chip';
 import { OptionalTouchable } from '../../../components/ui/OptionalTouchable';
 import { Stepper } from '../../../components/ui/Stepper';
@@ -46,20 +47,25 @@ export function PeriodSelector({
   const caption = getCaption();
   return (
     <Container style={shadows.card}>
-      <Units role="radiogroup" aria-label={t('reports.period.label')}>
+      <Row
+        gap="xs"
+        canWrap
+        role="radiogroup"
+        aria-label={t('reports.period.label')}
+      >
         {units.map(unit => (
-          <UnitSlot key={unit}>
-            <Chip
-              role="radio"
-              label={t(`reports.period.units.${unit}`)}
-              isSelected={unit === period.unit}
-              onPress={() =>
-                unit === 'custom' ? onEditRange?.() : selection.selectUnit(unit)
-              }
-            />
-          </UnitSlot>
+          <Chip
+            key={unit}
+            isStretched
+            role="radio"
+            label={t(`reports.period.units.${unit}`)}
+            isSelected={unit === period.unit}
+            onPress={() =>
+              unit === 'custom' ? onEditRange?.() : selection.selectUnit(unit)
+            }
+          />
         ))}
-      </Units>
+      </Row>
       <Stepper
         previousLabel={t('reports.period.previous')}
         nextLabel={t('reports.period.next')}
@@ -88,16 +94,6 @@ const Container = styled.View`
   padding: ${spacing.sm}px;
   border-radius: ${radii.card}px;
   background-color: ${getColor('card')};
-`;
-
-const Units = styled.View`
-  flex-direction: row;
-  flex-wrap: wrap;
-  column-gap: ${spacing.xs}px;
-`;
-
-const UnitSlot = styled.View`
-  flex-grow: 1;
 `;
 
 const Title = styled(OptionalTouchable)`

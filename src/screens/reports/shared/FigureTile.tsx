@@ -46,7 +46,7 @@ export function FigureTile({
       onPress={onPress}
     >
       <Heading>
-        <IconCircle icon={icon} color={tone} size={28} />
+        <IconCircle icon={icon} color={tone} size={24} />
         <Text variant={isRaised ? 'label' : 'small'} color="textSecondary">
           {label}
         </Text>

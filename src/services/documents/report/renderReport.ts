@@ -49,11 +49,11 @@ export async function renderReport(
     subtitle: describeRange(period, formatters),
     seller,
     logoUri: await readLogoUri(services, seller.logoFileId),
-    footer: i18n.t('reports.pdf.footer', {
-      date: formatters.formatDate(today),
-    }),
   };
   const view = {
+    basisNote: i18n.t('reports.pdf.basisNote', {
+      date: formatters.formatDate(today),
+    }),
     sections: sections.map((section, index) => ({
       ...buildSectionView(section, source),
       isOnNewPage: index > 0,

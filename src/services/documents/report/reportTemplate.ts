@@ -35,6 +35,7 @@ tr { page-break-inside: avoid; }
 .chart line { stroke: var(--border); stroke-width: 0.5; }
 .chart text { fill: var(--muted); font-size: 10px; }
 .doughnut { flex: none; width: 96pt; height: 96pt; margin-top: 12pt; }
+.basis { margin-top: 6pt; font-size: 8pt; }
 .legend { font-size: 8pt; text-align: center; }
 .key { display: inline-block; width: 6pt; height: 6pt; margin: 0 3pt 0 10pt; border-radius: 3pt; }
 .row-label { display: flex; align-items: center; gap: 12pt; }
@@ -76,6 +77,7 @@ export const REPORT_TEMPLATE = `
     <div><h2>{{label}}</h2><p class="party-name">{{value}}</p><p class="muted">{{detail}}</p></div>
     {{/insights}}
   </section>
+  <p class="basis muted">{{basisNote}}</p>
   {{#blocks}}${BLOCK_TEMPLATE}{{/blocks}}
 </div>
 {{/sections}}`;
