@@ -21,8 +21,10 @@ import {
   getRadio,
   getTextbox,
   openFromMore,
+  saveForm,
 } from './support/controls';
 import { addSentInvoice, markPaid } from './support/invoices';
+import { addItem } from './support/records';
 
 async function waitForFirstReminder(page: Page, localTime: string) {
   await expect
@@ -110,4 +112,21 @@ test('an invoice reminder opens its invoice, and paying it ends the reminders', 
   await getNotificationBanner(page, 'INV-0001 is 1 day overdue').click();
   await markPaid(page);
   await expect.poll(() => listPendingNotifications(page)).toEqual([]);
+});
+
+test('a low-stock notification opens its item', async ({ page }) => {
+  await addItem(page, {
+    name: 'Mug',
+    salePrice: '20',
+    quantity: '4',
+    threshold: '3',
+  });
+  await openNewTransaction(page, 'Income');
+  await getButton(page, 'Add item').click();
+  await getDialog(page, 'Choose an item').getByText('Mug').click();
+  await expect(getTextbox(page, 'Amount')).toHaveValue(/^20/);
+  await saveForm(page);
+
+  await getNotificationBanner(page, 'Low stock: Mug').click();
+  await expect(getHeading(page, 'Mug')).toBeVisible();
 });
