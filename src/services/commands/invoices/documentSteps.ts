@@ -19,7 +19,9 @@ import {
   insertInvoiceEvent,
   isNumberTaken,
 } from '../../storage/repositories/invoices';
+import { listItemsById } from '../../storage/repositories/items';
 import type { Database } from '../../storage/schema';
+import { createNotFoundError } from '../../storage/sqlHelpers';
 import type { CommandContext } from '../defineCommand';
 import type { SoldLine } from '../stock/sales';
 
@@ -111,4 +113,17 @@ export function toSoldLines(lines: InvoiceLine[]): SoldLine[] {
   return lines.flatMap(({ itemId, quantity }) =>
     itemId === null ? [] : [{ itemId, quantity: Number(quantity) }],
   );
+}
+
+/** A line's `itemId` is the one link whose foreign key lacks the business. */
+export async function assertItemsInBusiness(
+  { db }: CommandContext,
+  businessId: string,
+  lines: InvoiceLine[],
+) {
+  const itemIds = toSoldLines(lines).map(line => line.itemId);
+  const items = await listItemsById(db, itemIds);
+  if (items.some(item => item.businessId !== businessId)) {
+    throw createNotFoundError();
+  }
 }

@@ -22,6 +22,7 @@ import { listInvoiceMovements } from '../../storage/repositories/stockMovements'
 import { type CommandContext, defineCommand } from '../defineCommand';
 import { planSale, type SoldLine, storeSale } from '../stock/sales';
 import {
+  assertItemsInBusiness,
   DRAFT_FIELDS,
   getDocumentInStatus,
   recordEvent,
@@ -102,6 +103,7 @@ export const issueCreditNote = defineCommand(
       invoice: ['sent', 'paid'],
     });
     const business = await getBusiness(db, invoice.businessId);
+    await assertItemsInBusiness(context, business.id, lines);
     const pricing = priceDocument(
       input,
       invoice.currency,

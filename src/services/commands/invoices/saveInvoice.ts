@@ -18,7 +18,12 @@ import { listSettlements } from '../../storage/repositories/settlements';
 import { removeUnusedLogos } from '../../storage/repositories/storedFiles';
 import { type CommandContext, defineCommand } from '../defineCommand';
 import { rememberRate } from '../rememberRate';
-import { DRAFT_FIELDS, recordEvent, takeDocumentNumber } from './documentSteps';
+import {
+  assertItemsInBusiness,
+  DRAFT_FIELDS,
+  recordEvent,
+  takeDocumentNumber,
+} from './documentSteps';
 import { issueDocument } from './issueDocument';
 
 async function assertValidCorrection(
@@ -53,6 +58,7 @@ export const saveInvoice = defineCommand(
     const existing = await findInvoice(db, id);
     const business = await getBusiness(db, (existing ?? input).businessId);
     const { baseCurrency } = business;
+    await assertItemsInBusiness(context, business.id, input.lines);
     const identity = existing ?? {
       ...DRAFT_FIELDS,
       id,
