@@ -2,6 +2,7 @@ import { expect, test } from './support';
 import { completeOnboarding, getTransactionRows } from './support/books';
 import {
   answerDialog,
+  getAlert,
   getButton,
   getHeading,
   getTextbox,
@@ -56,6 +57,16 @@ test.describe('an invoice of 4,000 with 1,500 paid less a fee of 15', () => {
     await getButton(page, 'Remove the payment of $1,500.00').click();
     await answerDialog(page, 'Remove');
     await expect(getInvoiceSummary(page)).toHaveText(/Sent\$4,000\.00/);
+  });
+
+  test('says why it cannot be corrected below the payment', async ({
+    page,
+  }) => {
+    await chooseInvoiceAction(page, 'Correct');
+    await answerDialog(page, 'Correct');
+    await getTextbox(page, 'Unit price').fill('1000');
+    await getButton(page, 'Save').click();
+    await expect(getAlert(page, 'less than what was paid')).toBeInViewport();
   });
 
   test('writes off only its balance', async ({ page }) => {

@@ -56,14 +56,17 @@ test('the shared PDF holds the client and the total', async ({ page }) => {
   expect(text).toMatch(/Total\s+\$19\.64/);
 });
 
-for (const outcome of ['dismissed', 'noTarget'] as const) {
+for (const [outcome, expectedMessage] of [
+  ['dismissed', 'Sending was not confirmed'],
+  ['noTarget', 'No app on this phone'],
+] as const) {
   test(`a share with the outcome ${outcome} leaves a draft that can be marked as sent`, async ({
     page,
   }) => {
     await addDraft(page);
     await getButton(page, 'Send').click();
     await finishShare(page, outcome);
-    await expect(getAlert(page, 'still a draft')).toBeVisible();
+    await expect(getAlert(page, expectedMessage)).toBeVisible();
     await expect(getInvoiceSummary(page)).toContainText('Draft');
     await getButton(page, 'Mark as sent').click();
     await expect(getInvoiceSummary(page)).toContainText('Sent');

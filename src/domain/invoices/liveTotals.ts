@@ -1,6 +1,6 @@
 import { UserError } from '../errors';
 import { toMinorUnits } from '../money/money';
-import type { InvoiceInput } from './invoiceInput';
+import type { InvoiceInput, LineInput } from './invoiceInput';
 import {
   calculateTotals,
   getLineTaxRate,
@@ -9,13 +9,15 @@ import {
   type PricingTerms,
 } from './totals';
 
+type TypedLine = Pick<LineInput, keyof PricedLine>;
+
 type TypedContent = Pick<
   InvoiceInput,
-  'lines' | 'taxPct' | 'isTaxIncluded' | 'discount'
-> & { currency: string };
+  'taxPct' | 'isTaxIncluded' | 'discount'
+> & { currency: string; lines: TypedLine[] };
 
 /** An empty quantity or price counts as zero. */
-export function toPricedLines(lines: InvoiceInput['lines']): PricedLine[] {
+export function toPricedLines(lines: TypedLine[]): PricedLine[] {
   return lines.map(line => ({
     quantity: line.quantity ?? '0',
     unitPrice: line.unitPrice ?? '0',

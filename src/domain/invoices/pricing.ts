@@ -1,24 +1,16 @@
-import { ValidationError } from '../errors';
+import { UserError, ValidationError } from '../errors';
 import { readAmount, readExchangeRate } from '../money/amountInput';
 import { convertToBase, isWithinAmountLimit, MAX_AMOUNT } from '../money/money';
 import type { DocumentContent } from './invoiceInput';
 import { calculateExactSubtotal, calculateTotals } from './totals';
 
-const TOTAL_TOO_LARGE = {
-  field: 'lines',
-  key: 'money.errors.amountTooLarge',
-} as const;
-
 function assertValidSubtotal({ lines, discount }: DocumentContent) {
   const subtotal = calculateExactSubtotal(lines);
   if (subtotal.lt(0)) {
-    throw new ValidationError({
-      field: 'lines',
-      key: 'invoices.errors.negativeSubtotal',
-    });
+    throw new UserError('invoices.errors.negativeSubtotal');
   }
   if (subtotal.gt(MAX_AMOUNT)) {
-    throw new ValidationError(TOTAL_TOO_LARGE);
+    throw new UserError('invoices.errors.totalTooLarge');
   }
   if (subtotal.lt(discount ?? 0)) {
     throw new ValidationError({
@@ -44,10 +36,7 @@ export function priceDocument(
   const { total, taxTotal } = calculateTotals(content.lines, terms);
   // A negative line at a higher tax rate can outweigh a positive subtotal.
   if (total < 0) {
-    throw new ValidationError({
-      field: 'lines',
-      key: 'invoices.errors.negativeSubtotal',
-    });
+    throw new UserError('invoices.errors.negativeSubtotal');
   }
 
   const fxRateToBase = readExchangeRate(
@@ -62,7 +51,7 @@ export function priceDocument(
     !isWithinAmountLimit({ amount: total, currency }) ||
     !isWithinAmountLimit({ amount: baseTotal, currency: baseCurrency })
   ) {
-    throw new ValidationError(TOTAL_TOO_LARGE);
+    throw new UserError('invoices.errors.totalTooLarge');
   }
   const baseTaxTotal = toBase(taxTotal);
   return { ...terms, fxRateToBase, total, taxTotal, baseTotal, baseTaxTotal };

@@ -8,7 +8,8 @@ import { type InvoiceValues, isBlankLine } from './editorValues';
 /** The form's lines. Only one shows its inputs, which keeps a long document fast. */
 export function useLineList() {
   const { t } = useTranslation();
-  const { control, getValues, trigger } = useFormContext<InvoiceValues>();
+  const { control, clearErrors, getValues, trigger } =
+    useFormContext<InvoiceValues>();
   const { fields, append, insert, update, remove, move } = useFieldArray({
     control,
     name: 'lines',
@@ -54,6 +55,9 @@ export function useLineList() {
       return;
     }
     const lines = getValues('lines');
+    if (lines.length === 0) {
+      clearErrors('lines');
+    }
     if (line.itemId && isBlankLine(lines.at(-1))) {
       update(lines.length - 1, line);
       setOpenIndex(lines.length - 1);

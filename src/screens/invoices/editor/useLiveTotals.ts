@@ -1,12 +1,20 @@
+import { useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { calculateLiveTotals } from '../../../domain/invoices/liveTotals';
+import {
+  calculateLiveTotals,
+  toPricedLines,
+} from '../../../domain/invoices/liveTotals';
 import type { InvoiceValues } from './editorValues';
 
-/** Re-renders its component only when a figure changes. */
+function pickPricedContent(values: InvoiceValues) {
+  const { currency, taxPct, isTaxIncluded, discount } = values;
+  const lines = toPricedLines(values.lines);
+  return { currency, taxPct, isTaxIncluded, discount, lines };
+}
+
+/** Recalculates and re-renders only when a value that affects the totals changes. */
 export function useLiveTotals() {
   const { control } = useFormContext<InvoiceValues>();
-  return useWatch({
-    control,
-    compute: (values: InvoiceValues) => calculateLiveTotals(values),
-  });
+  const content = useWatch({ control, compute: pickPricedContent });
+  return useMemo(() => calculateLiveTotals(content), [content]);
 }

@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy';
-import { UserError, ValidationError } from '../../../domain/errors';
+import { UserError } from '../../../domain/errors';
 import { createId } from '../../../domain/ids';
 import { getCreditableAmount } from '../../../domain/invoices/creditNote';
 import type { Invoice, InvoiceLine } from '../../../domain/invoices/invoice';
@@ -43,10 +43,7 @@ async function resolveReturnedLines(
     const isSameItem = ({ itemId }: SoldLine) => itemId === line.itemId;
     const changes = [...movements, ...returnedLines].filter(isSameItem);
     if (sumBy(changes, change => change.quantity) > 0) {
-      throw new ValidationError({
-        field: 'lines',
-        key: 'invoices.errors.returnAboveSold',
-      });
+      throw new UserError('invoices.errors.returnAboveSold');
     }
     const sale = movements.find(isSameItem);
     return {
@@ -64,10 +61,7 @@ async function assertCreditableAmount(
 ) {
   const settlements = await listSettlements(db, invoice.id);
   if (amount === 0 || amount > getCreditableAmount(invoice, settlements)) {
-    throw new ValidationError({
-      field: 'lines',
-      key: 'invoices.errors.creditOutOfRange',
-    });
+    throw new UserError('invoices.errors.creditOutOfRange');
   }
 }
 
@@ -82,10 +76,7 @@ async function assertInvoiceTaxRates(
   if (
     credit.lines.some(line => !rates.includes(getLineTaxRate(line, credit)))
   ) {
-    throw new ValidationError({
-      field: 'lines',
-      key: 'invoices.errors.creditTaxRate',
-    });
+    throw new UserError('invoices.errors.creditTaxRate');
   }
 }
 

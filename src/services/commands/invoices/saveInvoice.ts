@@ -42,10 +42,7 @@ async function assertValidCorrection(
     });
   }
   if (corrected.total < sumSettlements(settlements, 'payment')) {
-    throw new ValidationError({
-      field: 'lines',
-      key: 'invoices.errors.totalBelowPaid',
-    });
+    throw new UserError('invoices.errors.totalBelowPaid');
   }
 }
 
