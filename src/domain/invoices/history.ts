@@ -13,7 +13,7 @@ export interface SettlementEntry extends Settlement {
   canUndo: boolean;
 }
 
-export type HistoryEntry = InvoiceEvent | SettlementEntry;
+type HistoryEntry = InvoiceEvent | SettlementEntry;
 
 export function isSettlementEntry(
   entry: HistoryEntry,

@@ -88,8 +88,6 @@ export const creditNoteInputSchema = documentContentSchema.extend({
   isStockReturned: z.boolean().default(false),
 });
 
-export type CreditNoteInput = z.input<typeof creditNoteInputSchema>;
-
 export const paymentInputSchema = z.object({
   invoiceId: idSchema,
   /** Omit it to pay the whole balance. */

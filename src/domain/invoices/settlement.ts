@@ -26,7 +26,7 @@ export interface Share {
 }
 
 /** Only a credit note states its own `tax` and `cost`. */
-export type SettlementStep = Share & { kind: SettlementKind };
+type SettlementStep = Share & { kind: SettlementKind };
 
 const ZERO_SHARE: Share = { amount: 0, tax: 0, cost: 0 };
 

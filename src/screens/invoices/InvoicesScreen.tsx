@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/layout/Column';
 import { TabScreen } from '../../components/layout/TabScreen';
-import { Button } from '../../components/ui/Button';
+import { NoMatchesState } from '../../components/lists/NoMatchesState';
 import { ChipGroup } from '../../components/ui/ChipGroup';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { FloatingAddButton } from '../../components/ui/FloatingAddButton';
 import { SearchBox } from '../../components/ui/SearchBox';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
@@ -91,17 +90,10 @@ export function InvoicesScreen() {
   );
 
   const noMatchState = (
-    <EmptyState
-      icon="magnify"
+    <NoMatchesState
       title={t(`invoices.empty.noMatch.${kind}`)}
-      message={t('invoices.empty.noMatchMessage')}
-    >
-      <Button
-        variant="soft"
-        label={t('transactions.filters.clear')}
-        onPress={clearFilters}
-      />
-    </EmptyState>
+      onClearFilters={clearFilters}
+    />
   );
 
   return (

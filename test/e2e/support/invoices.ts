@@ -34,7 +34,7 @@ interface InvoiceFields {
 }
 
 /** Fills the line that is open in the editor. */
-export async function fillLine(
+async function fillLine(
   page: Page,
   { description = 'Design work', quantity, unitPrice, taxPct }: LineFields,
 ) {
