@@ -1,11 +1,10 @@
 import styled from 'styled-components/native';
-import { radii, sizes, spacing } from '../../theme/scales';
+import { radii, spacing } from '../../theme/scales';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
+import { IconRow } from '../lists/IconRow';
 import type { IconName } from '../ui/Icon';
-import { IconCircle } from '../ui/IconCircle';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 const BAR_HEIGHT = 6;
 // Below this width for the label, a long value moves to its own line.
@@ -39,8 +38,7 @@ export function RankedBar({
   onPress,
 }: RankedBarProps) {
   return (
-    <Container onPress={onPress}>
-      <IconCircle icon={icon} color={color} size={36} />
+    <IconRow icon={icon} color={color} onPress={onPress}>
       <Column gap="xs" isFlexible>
         <Texts>
           <Labels>
@@ -71,16 +69,9 @@ export function RankedBar({
           )}
         </Row>
       </Column>
-    </Container>
+    </IconRow>
   );
 }
-
-const Container = styled(Touchable)`
-  min-height: ${sizes.touchTarget}px;
-  flex-direction: row;
-  align-items: center;
-  gap: ${spacing.md}px;
-`;
 
 const Texts = styled.View`
   flex-direction: row;

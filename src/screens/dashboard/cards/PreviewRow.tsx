@@ -1,12 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import styled from 'styled-components/native';
 import { Column } from '../../../components/layout/Column';
+import { IconRow } from '../../../components/lists/IconRow';
 import type { IconName } from '../../../components/ui/Icon';
-import { IconCircle } from '../../../components/ui/IconCircle';
 import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
 import type { Tone } from '../../../theme/colors';
-import { sizes, spacing } from '../../../theme/scales';
 
 interface PreviewRowProps extends PropsWithChildren {
   title: string;
@@ -26,8 +23,7 @@ export function PreviewRow({
   children,
 }: PreviewRowProps) {
   return (
-    <Container onPress={onPress}>
-      <IconCircle icon={icon} color={tone} size={36} />
+    <IconRow icon={icon} color={tone} onPress={onPress}>
       <Column gap="none" isFlexible>
         <Text variant="bodyStrong" numberOfLines={1}>
           {title}
@@ -37,13 +33,6 @@ export function PreviewRow({
         </Text>
       </Column>
       {children}
-    </Container>
+    </IconRow>
   );
 }
-
-const Container = styled(Touchable)`
-  min-height: ${sizes.touchTarget}px;
-  flex-direction: row;
-  align-items: center;
-  gap: ${spacing.md}px;
-`;

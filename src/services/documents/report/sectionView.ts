@@ -72,9 +72,9 @@ function listBlocks(
   );
   return compact([
     buildProfitAndLossBlock(section, context),
-    buildChartBlock(getTrendTitle(trend), trendChart, context),
     outstanding.total !== 0 && buildOutstandingBlock(section, context),
     tax && buildTaxBlock(tax, context),
+    buildChartBlock(getTrendTitle(trend), trendChart, context),
     ...growths.map(growth => buildGrowthBlock(growth, context)),
     buildRankingBlock(section, 'incomeCategories', context),
     buildRankingBlock(section, 'clients', context),
