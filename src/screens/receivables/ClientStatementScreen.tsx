@@ -9,7 +9,7 @@ import { addMonths } from '../../domain/dates/isoDate';
 import { useClientStatement } from '../../state/receivables';
 import { useToday } from '../../state/today';
 import type { ScreenProps } from '../navigation';
-import { SectionList } from './SectionList';
+import { GroupedCardList } from './GroupedCardList';
 import { StatementActions } from './statement/StatementActions';
 import { StatementLineRow } from './statement/StatementLineRow';
 import { StatementSummaryCard } from './statement/StatementSummaryCard';
@@ -60,7 +60,7 @@ export function ClientStatementScreen({
       </Toolbar>
       <QueryContent query={query}>
         {({ accounts, timing }) => (
-          <SectionList
+          <GroupedCardList
             sections={accounts.map(({ currency, lines }) => ({
               title: t('documents.statement.account', { currency }),
               items: [...lines].reverse(),

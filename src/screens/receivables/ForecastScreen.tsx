@@ -8,8 +8,8 @@ import { useFormatters } from '../../state/services';
 import { useAppNavigation } from '../navigation';
 import { ExpectedPaymentRow } from './forecast/ExpectedPaymentRow';
 import { ForecastCard } from './forecast/ForecastCard';
+import { GroupedCardList } from './GroupedCardList';
 import { ScopeToolbar } from './ScopeToolbar';
-import { SectionList } from './SectionList';
 import { useCurrencyGroup } from './useCurrencyGroup';
 
 export function ForecastScreen() {
@@ -28,7 +28,7 @@ export function ForecastScreen() {
       />
       <QueryContent query={query}>
         {forecast => (
-          <SectionList
+          <GroupedCardList
             sections={forecast.weeks.map(week => ({
               title: formatDateRange(week),
               value: formatSignedMoney(week.net, forecast.currency),

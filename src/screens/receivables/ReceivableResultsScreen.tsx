@@ -9,7 +9,7 @@ import { useFormatters } from '../../state/services';
 import { type ScreenProps, useAppNavigation } from '../navigation';
 import { AgingCard } from './aging/AgingCard';
 import { ReceivableRow } from './aging/ReceivableRow';
-import { SectionList } from './SectionList';
+import { GroupedCardList } from './GroupedCardList';
 
 export function ReceivableResultsScreen({
   route,
@@ -26,7 +26,7 @@ export function ReceivableResultsScreen({
     <StackScreen title={title} subtitle={subtitle}>
       <QueryContent query={query}>
         {({ report, receivables }) => (
-          <SectionList
+          <GroupedCardList
             sections={[
               {
                 title: t('receivables.count', { count: receivables.length }),

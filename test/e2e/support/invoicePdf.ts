@@ -1,45 +1,25 @@
 import { test } from '@playwright/test';
 import jsQR from 'jsqr';
 import { printPdf } from '../../../dev/server/printPdf.mts';
-import { saveBusiness } from '../../../src/services/commands/businesses';
 import { saveContact } from '../../../src/services/commands/contacts';
-import { markInvoiceSent } from '../../../src/services/commands/invoices/invoiceStatus';
-import { recordPayment } from '../../../src/services/commands/invoices/payments';
-import { saveInvoice } from '../../../src/services/commands/invoices/saveInvoice';
 import { PAGE_MARGIN_POINTS } from '../../../src/services/device/pdfPrinter';
 import { renderDocument } from '../../../src/services/documents/renderDocument';
 import { openServices } from '../../../src/services/services';
-import { createNodeDevice, TODAY } from '../../standIns/nodeDevice';
+import { createNodeDevice } from '../../standIns/nodeDevice';
+import { createTestBusiness } from '../../support/testBusiness';
 import { renderPdfPage } from './pdf';
 
 async function addSentInvoice(
   services,
   { business, clientName = 'Acme', lines, paidAmount },
 ) {
-  const { id: businessId } = await saveBusiness(services, {
-    name: 'Studio',
-    baseCurrency: 'USD',
-    ...business,
-  });
-  const client = await saveContact(services, {
-    businessId,
-    kind: 'client',
-    name: clientName,
-  });
-  const { id } = await saveInvoice(services, {
-    businessId,
-    contactId: client.id,
-    issueDate: TODAY,
-    dueDate: TODAY,
-    lines: lines.map(line => ({ quantity: '1', ...line })),
-  });
-  await markInvoiceSent(services, { id });
+  const books = await createTestBusiness(services, business);
+  await saveContact(services, { ...books.client, name: clientName });
+  const { id } = await books.sendInvoice(
+    lines.map(line => ({ quantity: '1', ...line })),
+  );
   if (paidAmount) {
-    await recordPayment(services, {
-      invoiceId: id,
-      amount: paidAmount,
-      date: TODAY,
-    });
+    await books.payInvoice(id, { amount: paidAmount });
   }
   return id;
 }

@@ -6,7 +6,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { matchesSearch } from '../../../domain/text';
 import type { AgingReport } from '../../../services/storage/repositories/receivables';
 import { useAppNavigation } from '../../navigation';
-import { SectionList } from '../SectionList';
+import { GroupedCardList } from '../GroupedCardList';
 import { AgingCard } from './AgingCard';
 import { ClientBalanceRow } from './ClientBalanceRow';
 
@@ -55,7 +55,7 @@ export function ClientBalanceList({ report, search }: ClientBalanceListProps) {
   );
 
   return (
-    <SectionList
+    <GroupedCardList
       sections={sections}
       scrollResetKey={JSON.stringify([filter, search])}
       header={search ? null : summary}

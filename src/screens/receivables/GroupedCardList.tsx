@@ -11,7 +11,7 @@ export interface Section<Item> {
   items: Item[];
 }
 
-interface SectionListProps<Item> {
+interface GroupedCardListProps<Item> {
   /** A section without items is omitted. */
   sections: Section<Item>[];
   renderItem: (item: Item) => ReactElement;
@@ -33,13 +33,13 @@ function flattenSections<Item>(sections: Section<Item>[]): ListRow<Item>[] {
 }
 
 /** A virtualized list of card rows under headings. */
-export function SectionList<Item>({
+export function GroupedCardList<Item>({
   sections,
   renderItem,
   header,
   emptyState,
   scrollResetKey,
-}: SectionListProps<Item>) {
+}: GroupedCardListProps<Item>) {
   const rows = useMemo(() => flattenSections(sections), [sections]);
   return (
     <CardList
