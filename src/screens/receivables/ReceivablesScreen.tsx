@@ -5,16 +5,15 @@ import { Toolbar } from '../../components/layout/Toolbar';
 import { SearchBox } from '../../components/ui/SearchBox';
 import { useDebouncedSearch } from '../../components/ui/useDebouncedSearch';
 import { useAgingReport } from '../../state/receivables';
-import type { ScreenProps } from '../navigation';
 import { ClientBalanceList } from './aging/ClientBalanceList';
 import { ScopeToolbar } from './ScopeToolbar';
 import { useCurrencyGroup } from './useCurrencyGroup';
 
 const MIN_SEARCHABLE_CLIENT_COUNT = 10;
 
-export function ReceivablesScreen({ route }: ScreenProps<'Receivables'>) {
+export function ReceivablesScreen() {
   const { t } = useTranslation();
-  const { group, selectCurrency } = useCurrencyGroup(route.params?.currency);
+  const { group, selectCurrency } = useCurrencyGroup();
   const { text, search, changeText } = useDebouncedSearch();
   const query = useAgingReport(group);
   const clientCount = query.data?.clients.length ?? 0;

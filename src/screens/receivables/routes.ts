@@ -6,8 +6,7 @@ import { ReceivableResultsScreen } from './ReceivableResultsScreen';
 import { ReceivablesScreen } from './ReceivablesScreen';
 
 export type ReceivableRoutes = {
-  /** `currency` preselects a base currency when all businesses are shown. */
-  Receivables: { currency: string } | undefined;
+  Receivables: undefined;
   /** The unpaid invoices and pending income behind a figure. */
   ReceivableResults: {
     title: string;

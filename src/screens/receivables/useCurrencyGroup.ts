@@ -3,11 +3,9 @@ import type { CurrencyGroup } from '../../domain/business';
 import { useScope } from '../../state/scope';
 
 /** One base currency of the current scope, because currencies are never added up. */
-export function useCurrencyGroup(initialCurrency?: string) {
+export function useCurrencyGroup() {
   const { activeBusiness, currencyGroups } = useScope();
-  const [currency, selectCurrency] = useState(
-    initialCurrency ?? activeBusiness.baseCurrency,
-  );
+  const [currency, selectCurrency] = useState(activeBusiness.baseCurrency);
   const group: CurrencyGroup = currencyGroups.find(
     candidate => candidate.currency === currency,
   ) ?? {

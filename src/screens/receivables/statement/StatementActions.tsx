@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast, withErrorToast } from '../../../components/modals/toast';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import type { StatementRequest } from '../../../services/documents/statement/renderStatement';
 import { useShareDocument } from '../../../state/documents';
 import { useAppNavigation } from '../../navigation';
+import { useShareAction } from '../../reports/shared/useShareAction';
 
 interface StatementActionsProps {
   request: StatementRequest;
@@ -15,17 +14,7 @@ export function StatementActions({ request }: StatementActionsProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const shareDocument = useShareDocument();
-  const [isSending, setIsSending] = useState(false);
-
-  const sendStatement = withErrorToast(async () => {
-    setIsSending(true);
-    const outcome = await shareDocument(request).finally(() =>
-      setIsSending(false),
-    );
-    if (outcome === 'noTarget') {
-      showToast(t('documents.errors.noShareTarget'), { tone: 'negative' });
-    }
-  });
+  const { isSharing, share } = useShareAction(() => shareDocument(request));
 
   return (
     <ButtonRow>
@@ -38,8 +27,8 @@ export function StatementActions({ request }: StatementActionsProps) {
       <Button
         icon="send-outline"
         label={t('receivables.statement.send')}
-        isBusy={isSending}
-        onPress={sendStatement}
+        isBusy={isSharing}
+        onPress={share}
       />
     </ButtonRow>
   );
