@@ -7,6 +7,7 @@ import type {
 } from '../../../domain/statementImport';
 import { foldText } from '../../../domain/text';
 import type { TransactionFields } from '../../../domain/transactions/buildTransaction';
+import type { Treatment } from '../../../domain/transactions/transaction';
 import { MAX_NOTES_LENGTH } from '../../../domain/validation';
 import { getRowType } from '../../statements/planning/classification';
 import { isPendingRow } from '../../statements/planning/transactionMatches';
@@ -24,6 +25,14 @@ function buildNotes({
     (contact !== null && foldText(contact.name) === foldText(payee));
   const lines = compact([!isPayeeRedundant && payee, notes]);
   return lines.join('\n').slice(0, MAX_NOTES_LENGTH) || null;
+}
+
+/** For a row without a category. The tax on a restock counts, unlike that on a transfer. */
+function getStatedTreatment({ source: { sumleaf } }: PlannedRow): Treatment {
+  if (!sumleaf?.isOutsideProfit) {
+    return 'standard';
+  }
+  return sumleaf.isRestock ? 'restock' : 'outsideProfit';
 }
 
 export function toTransactionFields(
@@ -47,9 +56,7 @@ export function toTransactionFields(
       ? toMinorUnits(sumleaf.taxAmount, currency)
       : 0,
     categoryId: category?.id ?? null,
-    treatment:
-      category?.treatment ??
-      (sumleaf?.isOutsideProfit ? 'outsideProfit' : 'standard'),
+    treatment: category?.treatment ?? getStatedTreatment(row),
     contactId: row.contact?.id ?? null,
     projectId: row.project?.id ?? null,
     status: isSale && isPendingRow(row) ? 'pending' : null,

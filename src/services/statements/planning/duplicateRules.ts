@@ -99,8 +99,7 @@ export function listDuplicateRules(
   const sameNameInOtherFormat: PairingRule<EarlierRow> = {
     ...sameAmountInOtherFormat,
     isCompatible: (row, earlier) =>
-      canBeSameAccount(row, earlier) &&
-      hasSharedName(row.keywords, earlier.keywords),
+      canBeSameAccount(row, earlier) && hasSharedName(row, earlier),
   };
 
   return [

@@ -48,10 +48,7 @@ function hasSameIdentifier([row, earlier]: Pair): boolean {
 }
 
 function hasSimilarText([row, earlier]: Pair): boolean {
-  return (
-    row.keywords === earlier.keywords ||
-    hasSharedName(row.keywords, earlier.keywords)
-  );
+  return row.keywords === earlier.keywords || hasSharedName(row, earlier);
 }
 
 /** Drops coincidences between two accounts, such as the same monthly fee on both. */

@@ -44,7 +44,12 @@ export function createFileCategories(
     { source }: PlannedRow,
     type: TransactionType,
   ): Category | undefined {
-    if (!source.categoryName || !hasCategoryColumn) {
+    // Only the stock commands create the restock category.
+    if (
+      !source.categoryName ||
+      !hasCategoryColumn ||
+      source.sumleaf?.isRestock
+    ) {
       return undefined;
     }
     return lookups[type](source.categoryName, name => {

@@ -1,3 +1,4 @@
+import type { Money } from '../../../domain/money/money';
 import type { MatchCandidate } from '../../../domain/statementImport';
 import { toKeywords } from '../reading/cells/textCell';
 import { hasSharedName, listWordRuns } from './payeeWords';
@@ -7,6 +8,10 @@ import type { PlannedRow } from './types';
 const RATE_TOLERANCE = 0.08;
 
 const MAX_NUMBER_WORD_COUNT = 4;
+
+export function toAmountKey({ amount, currency }: Money): string {
+  return `${currency}${amount}`;
+}
 
 /** Equal for `INV-0007`, `inv 0007` and `INV0007`. */
 export function toNumberKey(invoiceNumber: string): string {
@@ -27,7 +32,7 @@ export function hasSameName(
   if (row.contact && candidate.contactId) {
     return row.contact.id === candidate.contactId;
   }
-  return hasSharedName(row.keywords, toKeywords(candidate.description));
+  return hasSharedName(row, candidate);
 }
 
 export function hasSameNameOrNumber(

@@ -28,15 +28,28 @@ export function toPayeeKey(name: string): string {
     .join(' ');
 }
 
-/** Both arguments must be the output of `toKeywords`. */
-export function hasSharedName(
-  keywords: string,
-  otherKeywords: string,
-): boolean {
-  const otherWords = otherKeywords.split(' ');
-  return listNameWords(keywords).some(
-    word => word.length >= MIN_SHARED_WORD_LENGTH && otherWords.includes(word),
-  );
+/** A row with its `toKeywords` text, or a match candidate. */
+type Named = { keywords: string } | { description: string };
+
+// One record is compared with many, so its words are extracted once.
+const wordsByRecord = new WeakMap<Named, string[]>();
+
+function listComparableWords(record: Named): string[] {
+  let words = wordsByRecord.get(record);
+  if (!words) {
+    const keywords =
+      'keywords' in record ? record.keywords : toKeywords(record.description);
+    words = listNameWords(keywords).filter(
+      word => word.length >= MIN_SHARED_WORD_LENGTH,
+    );
+    wordsByRecord.set(record, words);
+  }
+  return words;
+}
+
+export function hasSharedName(record: Named, otherRecord: Named): boolean {
+  const otherWords = listComparableWords(otherRecord);
+  return listComparableWords(record).some(word => otherWords.includes(word));
 }
 
 /** Every run of consecutive words, up to `maxWordCount` long. Longest first. */

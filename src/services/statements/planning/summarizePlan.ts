@@ -2,12 +2,8 @@ import groupBy from 'lodash/groupBy';
 import { type MinorUnits, sumAmounts } from '../../../domain/money/money';
 import { isReceivable } from '../../../domain/statementImport';
 import type { SkippedRow, SkipReason } from '../reading/types';
-import { hasOtherContact } from './matchEvidence';
-import {
-  canBePayment,
-  isDatedAfterSale,
-  toAmountKey,
-} from './receivableMatches';
+import { createReceivableLedger } from './receivableLedger';
+import { canBePayment } from './receivableMatches';
 import type { ImportPlan, PlannedRow, RowOutcome } from './types';
 
 export const SECTION_NAMES = [
@@ -55,23 +51,23 @@ export function isImportedRow({ outcome }: PlannedRow): boolean {
 }
 
 /** New rows that equal an unmatched receivable, where planning could not tell which pays which. */
-function listPossibleMatches({ rows, candidates }: ImportPlan): PlannedRow[] {
+function listPossibleMatches({
+  rows,
+  candidates,
+  baseCurrency,
+}: ImportPlan): PlannedRow[] {
   const matchedIds = new Set(rows.map(row => row.match?.id));
-  const receivablesByAmount = groupBy(
+  const ledger = createReceivableLedger(
     candidates.filter(
       candidate => isReceivable(candidate) && !matchedIds.has(candidate.id),
     ),
-    toAmountKey,
+    baseCurrency,
   );
   return rows.filter(
     row =>
       canBePayment(row) &&
       !row.isCategorizedByOwner &&
-      receivablesByAmount[toAmountKey(row)]?.some(
-        receivable =>
-          isDatedAfterSale(row, receivable) &&
-          !hasOtherContact(row, receivable),
-      ),
+      ledger.findByAmount(row),
   );
 }
 

@@ -7,6 +7,7 @@ import {
   hasOtherContact,
   hasSameNameOrNumber,
   isConvertedAmount,
+  toAmountKey,
 } from './matchEvidence';
 import { getPaddedRange, queryInBatches } from './queryInBatches';
 import type { PlannedRow, PlanningContext } from './types';
@@ -22,16 +23,24 @@ const RESTOCK_WINDOW = { daysBefore: 21, daysAfter: 21 };
 
 type Rule = PairingRule<MatchCandidate>;
 
+function toNetAmountKey({
+  amount,
+  fee,
+  currency,
+}: PlannedRow | MatchCandidate) {
+  return toAmountKey({ amount: amount - fee, currency });
+}
+
 const SAME_AMOUNT: Rule = {
   ...ENTRY_WINDOW,
-  getRowKey: ({ currency, amount }) => `${currency}${amount}`,
-  getCandidateKey: ({ currency, amount }) => `${currency}${amount}`,
+  getRowKey: toAmountKey,
+  getCandidateKey: toAmountKey,
 };
 
 const SAME_AMOUNT_AFTER_FEES: Rule = {
   ...ENTRY_WINDOW,
-  getRowKey: ({ currency, amount, fee }) => `${currency}${amount - fee}`,
-  getCandidateKey: ({ currency, amount, fee }) => `${currency}${amount - fee}`,
+  getRowKey: toNetAmountKey,
+  getCandidateKey: toNetAmountKey,
 };
 
 /** An equal amount is enough, unless something speaks against the match. */
@@ -60,7 +69,8 @@ function listRules(baseCurrency: string): Rule[] {
     ...amountRules.map(rule => ({ ...rule, isCompatible: isPlausible })),
     {
       ...SAME_AMOUNT,
-      getCandidateKey: ({ baseAmount }) => `${baseCurrency}${baseAmount}`,
+      getCandidateKey: ({ baseAmount }) =>
+        toAmountKey({ amount: baseAmount, currency: baseCurrency }),
       isCompatible: isPlausible,
     },
     { ...foreignCurrency, isCompatible: isNamedConversion },
@@ -85,9 +95,7 @@ function listRules(baseCurrency: string): Rule[] {
       ...SAME_AMOUNT,
       ...RESTOCK_WINDOW,
       getCandidateKey: candidate =>
-        candidate.kind === 'restock'
-          ? SAME_AMOUNT.getCandidateKey(candidate)
-          : null,
+        candidate.kind === 'restock' ? toAmountKey(candidate) : null,
       isCompatible: isPlausible,
     },
   ];

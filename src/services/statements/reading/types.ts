@@ -75,6 +75,7 @@ export interface SumleafFields {
   /** Unsigned, in the row's currency. */
   taxAmount: DecimalText | null;
   isOutsideProfit: boolean;
+  isRestock: boolean;
   projectName: string | null;
   status: 'received' | 'pending' | 'overdue' | null;
   dueDate: IsoDate | null;

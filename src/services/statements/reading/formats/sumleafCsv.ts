@@ -79,6 +79,7 @@ export function createSumleafFieldReader(header: string[]) {
       baseCurrency: parseCurrencyCell(getCell('base_currency')),
       taxAmount: parseUnsignedDecimal(getCell('tax_amount')),
       isOutsideProfit: hasValue('outside_profit', 'true'),
+      isRestock: hasValue('source', 'restock'),
       projectName: getCell('project') || null,
       status: STATUSES.find(status => hasValue('status', status)) ?? null,
       dueDate: parseDateCell(getCell('due_date'))?.[dateOrder] ?? null,
