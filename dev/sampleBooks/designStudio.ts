@@ -1,4 +1,4 @@
-import { addDays } from '../../src/domain/dates/isoDate';
+import { addDays, addMonths } from '../../src/domain/dates/isoDate';
 import { saveContact } from '../../src/services/commands/contacts';
 import type { CommandContext } from '../../src/services/commands/defineCommand';
 import { recordPayment } from '../../src/services/commands/invoices/payments';
@@ -6,6 +6,7 @@ import {
   saveMilestone,
   saveProject,
 } from '../../src/services/commands/projects';
+import { saveTransactionRecurrence } from '../../src/services/commands/recurrences/saveRecurrence';
 import type { Random } from './random';
 import { createSampleBusiness, type Simulation } from './sampleBusiness';
 import {
@@ -136,7 +137,24 @@ export async function createDesignStudio(
   async function addExpenses(context: CommandContext, daysAgo: number) {
     for (const { day, category, ...bill } of MONTHLY_BILLS) {
       if (day === Number(context.today.slice(8))) {
-        await studio.addTransaction(context, category, bill);
+        const { categoryId, contactId } = await studio.addTransaction(
+          context,
+          category,
+          bill,
+        );
+        const nextDate = addMonths(context.today, 1);
+        if (nextDate > setupContext.today) {
+          await saveTransactionRecurrence(context, {
+            ...bill,
+            businessId: studio.businessId,
+            type: 'expense',
+            frequency: 'monthly',
+            isDeductible: true,
+            categoryId,
+            contactId,
+            nextDate,
+          });
+        }
       }
     }
     if (random.pickBoolean(0.25) || daysAgo === 0) {

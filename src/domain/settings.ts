@@ -36,6 +36,10 @@ export const settingsSchema = z.object({
   /** In display order. */
   dashboardCards: z
     .array(dashboardCardSchema)
+    .length(DASHBOARD_CARD_KEYS.length)
+    .refine(cards =>
+      DASHBOARD_CARD_KEYS.every(key => cards.some(card => card.key === key)),
+    )
     .catch(DASHBOARD_CARD_KEYS.map(key => ({ key, isVisible: true }))),
   isAnalyticsEnabled: z.boolean().catch(true),
   lastBackupAt: z.iso.datetime().nullable().catch(null),

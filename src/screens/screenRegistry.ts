@@ -9,5 +9,5 @@ export interface ScreenDefinition<Params> {
 
 /** An area's screens, by route name. Every tab's stack can push every screen. */
 export type ScreenRegistry<Routes> = {
-  [Name in keyof Routes]?: ScreenDefinition<Routes[Name]>;
+  [Name in keyof Routes]: ScreenDefinition<Routes[Name]>;
 };

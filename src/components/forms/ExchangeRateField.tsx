@@ -7,6 +7,7 @@ import {
   MAX_DECIMALS,
   roundDecimal,
 } from '../../domain/money/decimal';
+import { MAX_AMOUNT } from '../../domain/money/money';
 import { useFormatters } from '../../state/services';
 import type { FieldProps } from './fieldProps';
 import { NumberField } from './NumberField';
@@ -45,6 +46,9 @@ export function ExchangeRateField<Values extends FieldValues>({
       Decimal(foreignAmount).times(rateToBase),
       decimals,
     );
+    if (baseAmount.abs().gt(MAX_AMOUNT)) {
+      return t('money.errors.amountTooLarge');
+    }
     return t('money.conversion', {
       foreign: formatUnitPrice(foreignAmount, currency),
       base: formatUnitPrice(baseAmount.toFixed(), baseCurrency),

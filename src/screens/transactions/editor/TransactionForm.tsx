@@ -54,9 +54,12 @@ export function TransactionForm({
   async function saveValues(values: TransactionValues) {
     const { amount, currency } = await saveTransaction(values);
     showToast(
-      t(`transactions.editor.saved.${values.type}`, {
-        amount: formatMoney(amount, currency),
-      }),
+      t(
+        `transactions.editor.saved.${values.isRefund ? 'refund' : values.type}`,
+        {
+          amount: formatMoney(amount, currency),
+        },
+      ),
     );
   }
 
