@@ -1,5 +1,11 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, useEffect, useId, useRef } from 'react';
+import {
+  type PropsWithChildren,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +14,7 @@ import { useRequiredContext } from '../../state/useRequiredContext';
 import { spacing } from '../../theme/scales';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetBackground } from './SheetBackground';
-import { IsInSheetContext, SheetStackContext } from './sheetContexts';
+import { SheetStateContext, SheetStackContext } from './sheetContexts';
 import { useBackButton } from './useBackButton';
 
 export const SHEET_ANIMATION = { duration: 220 };
@@ -35,6 +41,7 @@ export function SheetSurface({
   const id = useId();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const [hasOpened, setHasOpened] = useState(false);
   const animatedIndex = useSharedValue(-1);
   const { topSheetId, registerSheet } = useRequiredContext(
     SheetStackContext,
@@ -72,10 +79,13 @@ export function SheetSurface({
         keyboardBlurBehavior="restore"
         backgroundComponent={SheetBackground}
         handleComponent={null}
+        onChange={() => setHasOpened(true)}
         onClose={isOpen ? onClose : undefined}
       >
         <Content role="dialog" aria-label={title}>
-          <IsInSheetContext value>{children}</IsInSheetContext>
+          <SheetStateContext value={hasOpened ? 'open' : 'opening'}>
+            {children}
+          </SheetStateContext>
         </Content>
       </BottomSheet>
     </Overlay>

@@ -8,4 +8,5 @@ interface SheetStack {
 
 export const SheetStackContext = createContext<SheetStack | null>(null);
 
-export const IsInSheetContext = createContext(false);
+/** The state of the sheet around a component. Null outside a sheet. */
+export const SheetStateContext = createContext<'opening' | 'open' | null>(null);

@@ -1,11 +1,19 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactNode, type Ref, useContext, useState } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import {
+  type ReactNode,
+  type Ref,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
 import styled, { css, useTheme } from 'styled-components/native';
 import { radii, sizes, spacing } from '../../theme/scales';
 import { getColor, resolveColor, type ThemeColor } from '../../theme/theme';
 import { type TextVariant, typography } from '../../theme/typography';
-import { IsInSheetContext } from '../modals/sheetContexts';
+import { SheetStateContext } from '../modals/sheetContexts';
 
 export interface InputBoxProps extends TextInputProps {
   'aria-label': string;
@@ -17,6 +25,8 @@ export interface InputBoxProps extends TextInputProps {
 }
 
 export function InputBox({
+  ref,
+  autoFocus = false,
   variant = 'body',
   isInvalid = false,
   leading,
@@ -26,9 +36,23 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps) {
   const theme = useTheme();
-  const isInSheet = useContext(IsInSheetContext);
+  const sheetState = useContext(SheetStateContext);
+  const isInSheet = sheetState !== null;
   const [isFocused, setIsFocused] = useState(false);
   const validBorder = isFocused ? 'positive' : 'inputBorder';
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  // Focusing a field that is still off screen scrolls the sheet out of position.
+  useEffect(() => {
+    if (
+      autoFocus &&
+      sheetState === 'open' &&
+      !TextInput.State.currentlyFocusedInput()
+    ) {
+      inputRef.current?.focus();
+    }
+  }, [autoFocus, sheetState]);
 
   return (
     <Frame $border={isInvalid ? 'negative' : validBorder}>
@@ -36,6 +60,8 @@ export function InputBox({
       <Input
         // Only the sheet's own input lifts the sheet above the keyboard.
         as={isInSheet ? BottomSheetTextInput : undefined}
+        ref={inputRef}
+        autoFocus={autoFocus && !isInSheet}
         $variant={variant}
         maxFontSizeMultiplier={typography[variant].maxScale}
         placeholderTextColor={theme.colors.textMuted}

@@ -137,3 +137,10 @@ test('an unescaped quote at the end of a text does not shift the cells', async (
   ]);
   expect(listAmounts(statement)).toEqual(['-20']);
 });
+
+test('UTF-8 with a single accented letter keeps that letter', async () => {
+  const rows = await readWithoutLines(
+    'Date,Payee,Amount\n2026-01-02,Café Nero,-2.80\n2026-01-03,Payment for the consulting and the training,500.00\n',
+  );
+  expect(rows[0].payee).toBe('Café Nero');
+});

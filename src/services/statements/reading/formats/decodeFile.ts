@@ -35,7 +35,11 @@ async function selectSample(bytes: Uint8Array): Promise<Uint8Array> {
       sample.push(...block);
     }
   });
-  return Uint8Array.from(sample);
+  // chardet prefers Latin-1 to UTF-8 below four multibyte characters, so a short sample repeats.
+  return Uint8Array.from(
+    range(MAX_SAMPLE_BYTES),
+    index => sample[index % sample.length] ?? 0,
+  );
 }
 
 export async function decodeFile(bytes: Uint8Array): Promise<string> {
