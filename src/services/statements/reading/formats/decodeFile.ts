@@ -36,10 +36,10 @@ async function selectSample(bytes: Uint8Array): Promise<Uint8Array> {
     }
   });
   // chardet prefers Latin-1 to UTF-8 below four multibyte characters, so a short sample repeats.
-  return Uint8Array.from(
-    range(MAX_SAMPLE_BYTES),
-    index => sample[index % sample.length] ?? 0,
-  );
+  while (sample.length > 0 && sample.length < MAX_SAMPLE_BYTES) {
+    sample.push(...sample);
+  }
+  return Uint8Array.from(sample);
 }
 
 export async function decodeFile(bytes: Uint8Array): Promise<string> {
