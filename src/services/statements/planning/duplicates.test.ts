@@ -204,3 +204,19 @@ test('the same monthly fee on two unnamed accounts is kept twice', async () => {
     ),
   ).toEqual(Array(10).fill('new'));
 });
+
+test.each([
+  ['15.00', '25.00'],
+  ['25.00', '15.00'],
+])(
+  "a sale's refunded total of %s and then %s counts once",
+  async (firstTotal, secondTotal) => {
+    for (const total of [firstTotal, secondTotal]) {
+      await books.importFile([
+        'id,Created date (UTC),Amount,Amount Refunded,Description',
+        `ch_a1,2026-03-15,40.00,${total},Poster`,
+      ]);
+    }
+    expect((await books.getFigures()).income).toBe(1500);
+  },
+);

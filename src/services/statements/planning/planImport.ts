@@ -10,6 +10,7 @@ import { linkRecords } from './linkRecords';
 import { detectProcessor } from './payouts';
 import { prepareRows } from './prepareRows';
 import { matchReceivables } from './receivableMatches';
+import { subtractEarlierRefunds } from './refundTotals';
 import { matchTransactions } from './transactionMatches';
 import { findTransferRows, listEarlierTransferIds } from './transfers';
 import type { ImportedFile, ImportPlan, ImportRequest } from './types';
@@ -60,6 +61,7 @@ export async function planImport(
   const context = { db, file, baseCurrency, range, rows, earlierImports };
 
   await markDuplicates(context);
+  await subtractEarlierRefunds(context);
   await finishStep(0.6);
   await linkRecords(context);
   const transferRows = await findTransferRows(context);

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import {
   type EarlierRow,
-  listPayoutRows,
+  listRowsByHint,
 } from '../../storage/repositories/importedRows';
 import { listConvertibleIds } from '../../storage/repositories/importedTransfers';
 import {
@@ -53,10 +53,11 @@ async function listEarlierPayouts(
     return [];
   }
   const importIds = listOtherSideImports(context, 'funded').map(({ id }) => id);
-  const payouts = await listPayoutRows(
+  const payouts = await listRowsByHint(
     db,
     importIds,
     getPaddedRange(rows, MAX_PAYOUT_DAYS),
+    'payout',
   );
   return listCoveredPayouts(payouts, {
     processor: file.processor,

@@ -99,6 +99,8 @@ export interface StatementRow {
   bankId: string | null;
   accountId: string | null;
   hint: RowHint | null;
+  /** Set when `amount` is all that has been refunded of a sale so far. */
+  isRefundTotal?: true;
   sumleaf?: SumleafFields;
 }
 

@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import type { DateRange, IsoDate } from '../../../domain/dates/isoDate';
 import type { DecimalText } from '../../../domain/money/decimal';
-import type { ImportedRow } from '../../../domain/statementImport';
+import type { ImportedRow, RowHint } from '../../../domain/statementImport';
 import type { Transaction } from '../../../domain/transactions/transaction';
 import { selectJsonList } from '../jsonList';
 import type { Database } from '../schema';
@@ -59,15 +59,16 @@ export function listRowsByAmount(
 
 export type EarlierRow = Awaited<ReturnType<typeof listRowsByAmount>>[number];
 
-export function listPayoutRows(
+export function listRowsByHint(
   db: Database,
   importIds: string[],
   range: DateRange,
+  hint: RowHint,
 ): Promise<EarlierRow[]> {
   return selectEarlierRows(db)
     .where('importId', 'in', selectJsonList(importIds))
     .where(build => build.between('date', range.from, range.to))
-    .where('hint', '=', 'payout')
+    .where('hint', '=', hint)
     .execute();
 }
 

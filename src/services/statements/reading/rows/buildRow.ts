@@ -89,6 +89,9 @@ export function createRowBuilder(
       accountId: columns.getText(tableRow, 'account') || null,
       hint: readSumleafFields ? null : detectHint(row, isPositive),
     };
+    if (row.amountRole === 'refundedAmount') {
+      statementRow.isRefundTotal = true;
+    }
     if (readSumleafFields) {
       const fields = readSumleafFields(tableRow.cells, dateOrder, isPositive);
       statementRow.sumleaf = fields;
