@@ -40,8 +40,18 @@ export async function acquireDatabasePool(): Promise<boolean> {
   return hasLock;
 }
 
-export const databaseStore: DatabaseStore = {
+interface BrowserDatabaseStore extends DatabaseStore {
+  /** After the next reload, `name` opens a copy of the database file at `url`. */
+  replaceFromUrl(name: string, url: string): Promise<void>;
+}
+
+export const databaseStore: BrowserDatabaseStore = {
   getPath,
+  async replaceFromUrl(name, url) {
+    const replacedName = `replaced-${name}`;
+    await callWorker('importFile', getPath(replacedName), url);
+    swapPaths(name, replacedName);
+  },
   async open(name) {
     const path = getPath(name);
     await callWorker('open', path);

@@ -62,6 +62,11 @@ const methods = {
   },
   listPaths: () => pool.getFileNames(),
   readFile: async (path: string) => new Uint8Array(await pool.exportFile(path)),
+  async importFile(path: string, url: string) {
+    await reserveSpareFiles();
+    const response = await fetch(url);
+    await pool.importDb(path, await response.arrayBuffer());
+  },
   assertClosed,
   remove(path: string) {
     assertClosed(path);
