@@ -1,0 +1,90 @@
+import { filter, sumBy } from 'lodash';
+import type { Model } from './books';
+import { listBookedShares } from './documents';
+import { toBase, toMinor } from './money';
+import { getSoldCost, listStockLosses } from './stock';
+
+const POSTING_DEFAULTS = {
+  projectId: null,
+  isPending: false,
+  isDeductible: false,
+  tax: 0,
+  cost: 0,
+};
+
+function toPosting(model: Model, record) {
+  const sign = record.isRefund ? -1 : 1;
+  const convert = text =>
+    sign * toBase(model, record, toMinor(text, record.currency));
+  return {
+    ...record,
+    amount: convert(record.amount),
+    tax: convert(record.taxAmount),
+    cost: getSoldCost(model, record),
+  };
+}
+
+function listInvoicePostings(model: Model, invoice) {
+  return listBookedShares(model, invoice)
+    .filter(({ settlement }) => settlement.transaction)
+    .map(({ settlement, amount, tax, cost }) => {
+      const record = { ...invoice, ...settlement.transaction };
+      return {
+        ...record,
+        type: 'income',
+        date: settlement.date,
+        amount: toBase(model, record, amount),
+        tax: toBase(model, record, tax),
+        cost,
+      };
+    });
+}
+
+/** One posting for each row of the transaction list, signed and in the base currency. */
+export function listPostings(model: Model) {
+  const losses = model.items.flatMap(item => listStockLosses(model, item));
+  return [
+    ...[...model.transactions, ...model.restocks].map(record =>
+      toPosting(model, record),
+    ),
+    ...model.documents.flatMap(invoice => listInvoicePostings(model, invoice)),
+    ...losses.map(loss => ({ ...loss, type: 'expense', isDeductible: true })),
+  ].map(posting => ({
+    ...POSTING_DEFAULTS,
+    ...posting,
+    treatment: posting.category?.treatment ?? 'standard',
+  }));
+}
+
+export function calculateFigures(postings) {
+  const standard = filter(postings, { treatment: 'standard' });
+  const received = filter(standard, { type: 'income', isPending: false });
+  const purchases = filter(standard, { type: 'expense' });
+  const taxPayments = filter(postings, { treatment: 'taxPayment' });
+  const restockTax = sumBy(filter(postings, { treatment: 'restock' }), 'tax');
+
+  const income = sumBy(received, 'amount');
+  const taxRemitted = sumBy(taxPayments, 'amount');
+  const expenses = sumBy(purchases, 'amount') + taxRemitted + restockTax;
+  const costOfGoods = sumBy(received, 'cost');
+  const profit = income - expenses - costOfGoods;
+  const taxCollected = sumBy(received, 'tax');
+  const taxOnPurchases = sumBy(purchases, 'tax') + restockTax;
+  const taxOwed = taxCollected - taxOnPurchases - taxRemitted;
+  return {
+    income,
+    expenses,
+    costOfGoods,
+    profit,
+    pendingIncome: sumBy(filter(standard, 'isPending'), 'amount'),
+    deductibleExpenses: sumBy(
+      filter([...purchases, ...taxPayments], 'isDeductible'),
+      'amount',
+    ),
+    taxCollected,
+    taxOnPurchases,
+    taxRemitted,
+    taxOwed,
+    profitExcludingTax: profit - taxOwed,
+  };
+}
