@@ -13,7 +13,7 @@ import {
   CLIENTS,
   MILESTONES,
   MONTHLY_BILLS,
-  OCCASIONAL_EXPENSES,
+  NON_RECURRING_EXPENSES,
   PROJECTS,
   STUDIO,
 } from './studioData';
@@ -158,8 +158,9 @@ export async function createDesignStudio(
       }
     }
     if (random.pickBoolean(0.25) || daysAgo === 0) {
-      const { category, minimum, maximum, ...fields } =
-        random.pickItem(OCCASIONAL_EXPENSES);
+      const { category, minimum, maximum, ...fields } = random.pickItem(
+        NON_RECURRING_EXPENSES,
+      );
       await studio.addTransaction(context, category, {
         ...fields,
         amount: random.pickAmount(minimum, maximum),

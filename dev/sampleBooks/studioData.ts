@@ -101,7 +101,7 @@ export const MONTHLY_BILLS = [
   },
 ];
 
-export const OCCASIONAL_EXPENSES = [
+export const NON_RECURRING_EXPENSES = [
   {
     category: 'Meals',
     vendor: 'Café Marlowe',

@@ -7,7 +7,7 @@ import {
 import { colorSchema, idSchema, nameSchema } from './validation';
 
 /** Material Design icon names. */
-export const CATEGORY_ICONS = [
+export const CATEGORY_ICON_NAMES = [
   'tag-outline',
   'cart-outline',
   'briefcase-outline',
@@ -40,7 +40,7 @@ export const CATEGORY_ICONS = [
   'dots-horizontal',
 ] as const;
 
-export type CategoryIcon = (typeof CATEGORY_ICONS)[number];
+export type CategoryIcon = (typeof CATEGORY_ICON_NAMES)[number];
 
 /** Identifies a category that commands file transactions under. */
 export type SystemCategoryKey =
@@ -90,7 +90,7 @@ export const categoryInputSchema = z.object({
   type: z.enum(TRANSACTION_TYPES),
   name: nameSchema,
   color: colorSchema.optional(),
-  icon: z.enum(CATEGORY_ICONS).default('tag-outline'),
+  icon: z.enum(CATEGORY_ICON_NAMES).default('tag-outline'),
   isOutsideProfit: z.boolean().default(false),
   isDeductibleByDefault: z.boolean().default(false),
 });

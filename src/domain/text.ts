@@ -2,7 +2,7 @@ import deburr from 'lodash/deburr';
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
-/** Lower case without accents, so that `CRÈME` and `creme` compare equal. */
+/** Case and accent folding, so that `CRÈME` and `creme` compare equal. */
 export function foldText(text: string): string {
   const lowerCase = text.toLowerCase();
   if (PRINTABLE_ASCII.test(lowerCase)) {
@@ -18,6 +18,6 @@ export function splitSearchTerms(search: string): string[] {
 
 /** True when `text` contains every word of `search`, in whole or in part. */
 export function matchesSearch(text: string, search: string): boolean {
-  const foldedText = foldText(text);
-  return splitSearchTerms(search).every(term => foldedText.includes(term));
+  const searchText = foldText(text);
+  return splitSearchTerms(search).every(term => searchText.includes(term));
 }

@@ -19,7 +19,7 @@ import {
 } from './support/backup';
 import {
   addTransaction,
-  completeOnboarding,
+  createFirstBusiness,
   getTransactionRows,
   openNewTransaction,
 } from './support/books';
@@ -43,7 +43,7 @@ async function confirmRestore(page, buttonName: string) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await completeOnboarding(page);
+  await createFirstBusiness(page);
   await addTransaction(page, 'Income', '500', { notes: 'Καφές, "crème"' });
 });
 

@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { addTransaction, completeOnboarding } from './support/books';
+import { addTransaction, createFirstBusiness } from './support/books';
 import {
   answerDialog,
   chooseOption,
@@ -20,7 +20,7 @@ import {
   openBusinessEditor,
 } from './support/records';
 
-test.beforeEach(({ page }) => completeOnboarding(page));
+test.beforeEach(({ page }) => createFirstBusiness(page));
 
 test('a new business becomes the active one', async ({ page }) => {
   await addBusiness(page, { name: 'Elm Shop', currency: 'EUR' });
@@ -58,7 +58,7 @@ test('the brand color and the financial year are saved', async ({ page }) => {
   await expect(getVisibleText(page, 'Starts on Apr 6')).toBeVisible();
 });
 
-test('an invalid IBAN expands its folded group', async ({ page }) => {
+test('an invalid IBAN expands its collapsed group', async ({ page }) => {
   await openBusinessEditor(page, 'Oak Studio', ['Getting paid']);
   await getTextbox(page, 'IBAN').fill('DE00 1234');
   await getButton(page, 'Getting paid').click();
@@ -87,5 +87,5 @@ test('deleting the last business returns to onboarding', async ({ page }) => {
   await getButton(page, 'Delete business').click();
   await answerDialog(page, 'Delete');
   await expect(getHeading(page, 'Welcome to Sumleaf')).toBeVisible();
-  await completeOnboarding(page, { name: 'Elm Shop' });
+  await createFirstBusiness(page, { name: 'Elm Shop' });
 });

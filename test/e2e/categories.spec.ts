@@ -1,7 +1,7 @@
 import { expect, test } from './support';
 import {
   addTransaction,
-  completeOnboarding,
+  createFirstBusiness,
   getTransactionRows,
 } from './support/books';
 import {
@@ -15,7 +15,7 @@ import {
   saveForm,
 } from './support/controls';
 
-test.beforeEach(({ page }) => completeOnboarding(page));
+test.beforeEach(({ page }) => createFirstBusiness(page));
 
 test('a new outside-profit category marks its entries', async ({ page }) => {
   await openFromMore(page, 'Categories');

@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { completeOnboarding } from './support/books';
+import { createFirstBusiness } from './support/books';
 import {
   answerDialog,
   getButton,
@@ -12,7 +12,7 @@ import {
 import { addContact, addLinkedTransaction } from './support/records';
 
 test.beforeEach(async ({ page }) => {
-  await completeOnboarding(page);
+  await createFirstBusiness(page);
   await addContact(page, { name: 'Café Noir', email: 'ana@example.com' });
 });
 

@@ -8,7 +8,7 @@ import {
 } from './support';
 import {
   addTransaction,
-  completeOnboarding,
+  createFirstBusiness,
   getTransactionRows,
 } from './support/books';
 import {
@@ -31,7 +31,7 @@ import {
 import { addSentInvoice, getInvoiceRows } from './support/invoices';
 import { addBusiness, openBusinessEditor } from './support/records';
 
-test.beforeEach(({ page }) => completeOnboarding(page));
+test.beforeEach(({ page }) => createFirstBusiness(page));
 
 test('acceptance 1: profit calculation', async ({ page }) => {
   await expect(getHeading(page, 'No entries yet')).toBeVisible();

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, reopenApp, test } from './support';
-import { addTransaction, completeOnboarding } from './support/books';
+import { addTransaction, createFirstBusiness } from './support/books';
 import { getButton, openTab } from './support/controls';
 import { getCard } from './support/dashboard';
 import { addProject } from './support/records';
@@ -30,7 +30,7 @@ async function dragCardAbove(page: Page, cardName: string, targetName: string) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await completeOnboarding(page);
+  await createFirstBusiness(page);
   await addTransaction(page, 'Income', '500');
 });
 

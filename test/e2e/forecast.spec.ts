@@ -1,7 +1,7 @@
 import { expect, test } from './support';
 import {
   addTransaction,
-  completeOnboarding,
+  createFirstBusiness,
   getTransactionRows,
 } from './support/books';
 import {
@@ -12,7 +12,7 @@ import {
 } from './support/controls';
 import { addSentInvoice, getGroup, markPaid } from './support/invoices';
 
-test.beforeEach(({ page }) => completeOnboarding(page));
+test.beforeEach(({ page }) => createFirstBusiness(page));
 
 test('an invoice is expected as late as its client usually pays', async ({
   page,

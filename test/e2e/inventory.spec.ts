@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, getNotificationBanner, test } from './support';
 import {
-  completeOnboarding,
+  createFirstBusiness,
   getTransactionRows,
   openNewTransaction,
 } from './support/books';
@@ -26,7 +26,7 @@ import {
 } from './support/records';
 
 test.beforeEach(async ({ page }) => {
-  await completeOnboarding(page);
+  await createFirstBusiness(page);
   await addItem(page, {
     name: 'Mug',
     unitCost: '8',

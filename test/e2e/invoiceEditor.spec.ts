@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { completeOnboarding } from './support/books';
+import { createFirstBusiness } from './support/books';
 import {
   chooseDate,
   chooseOption,
@@ -22,7 +22,7 @@ import {
 } from './support/invoices';
 import { addItem } from './support/records';
 
-test.beforeEach(({ page }) => completeOnboarding(page));
+test.beforeEach(({ page }) => createFirstBusiness(page));
 
 test('acceptance 3: add lines 2 × 50 and 1 × 30, set tax 10% and a discount of 10, and the total is 132.00', async ({
   page,

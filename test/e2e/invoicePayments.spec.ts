@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { completeOnboarding, getTransactionRows } from './support/books';
+import { createFirstBusiness, getTransactionRows } from './support/books';
 import {
   answerDialog,
   getAlert,
@@ -18,7 +18,7 @@ import {
   recordPartPayment,
 } from './support/invoices';
 
-test.beforeEach(({ page }) => completeOnboarding(page));
+test.beforeEach(({ page }) => createFirstBusiness(page));
 
 test.describe('an invoice of 4,000 with 1,500 paid less a fee of 15', () => {
   test.beforeEach(async ({ page }) => {

@@ -5,7 +5,7 @@ import {
   moveClock,
   test,
 } from './support';
-import { completeOnboarding, getTransactionRows } from './support/books';
+import { createFirstBusiness, getTransactionRows } from './support/books';
 import {
   answerDialog,
   getAlert,
@@ -27,7 +27,7 @@ import {
   sendDraft,
 } from './support/invoices';
 
-test.beforeEach(({ page }) => completeOnboarding(page));
+test.beforeEach(({ page }) => createFirstBusiness(page));
 
 test('acceptance 4: tap Send and complete the share, and the status becomes sent; tap "Mark paid", and the status becomes paid and a received income of the same total appears', async ({
   page,

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support';
-import { completeOnboarding } from './support/books';
+import { createFirstBusiness } from './support/books';
 import {
   answerDialog,
   chooseDate,
@@ -18,7 +18,7 @@ import { addLinkedTransaction, addProject } from './support/records';
 const RED = 'rgb(239, 68, 68)';
 
 test.beforeEach(async ({ page }) => {
-  await completeOnboarding(page);
+  await createFirstBusiness(page);
   await addProject(page, { name: 'Website', budget: '1000' });
   await getButton(page, /^Website/).click();
 });

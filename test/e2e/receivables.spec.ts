@@ -1,5 +1,5 @@
 import { expect, extractPdfText, finishShare, test } from './support';
-import { addTransaction, completeOnboarding } from './support/books';
+import { addTransaction, createFirstBusiness } from './support/books';
 import {
   getAlert,
   getButton,
@@ -21,7 +21,7 @@ async function openStatement(page) {
   await getButton(page, 'View statement').click();
 }
 
-test.beforeEach(({ page }) => completeOnboarding(page));
+test.beforeEach(({ page }) => createFirstBusiness(page));
 
 test('unpaid invoices and pending income are split by age', async ({
   page,

@@ -3,7 +3,7 @@ import { expect, reopenApp, setClock, test } from './support';
 import {
   addTransaction,
   chooseCategory,
-  completeOnboarding,
+  createFirstBusiness,
   getTransactionRows,
 } from './support/books';
 import {
@@ -41,7 +41,7 @@ function getRentRow(page: Page) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await completeOnboarding(page);
+  await createFirstBusiness(page);
 });
 
 test('after three months away, each missed expense appears once and the owner is told', async ({

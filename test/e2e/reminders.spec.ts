@@ -9,7 +9,7 @@ import {
 } from './support';
 import {
   addTransaction,
-  completeOnboarding,
+  createFirstBusiness,
   getTransactionRows,
   openNewTransaction,
 } from './support/books';
@@ -33,7 +33,7 @@ async function waitForFirstReminder(page: Page, localTime: string) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await completeOnboarding(page);
+  await createFirstBusiness(page);
   await openFromMore(page, 'Settings');
 });
 

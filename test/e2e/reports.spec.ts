@@ -9,7 +9,7 @@ import {
 } from './support';
 import {
   addTransaction,
-  completeOnboarding,
+  createFirstBusiness,
   getTransactionRows,
 } from './support/books';
 import {
@@ -30,7 +30,7 @@ import {
 import { addSentInvoice } from './support/invoices';
 import { addBusiness } from './support/records';
 
-test.beforeEach(({ page }) => completeOnboarding(page));
+test.beforeEach(({ page }) => createFirstBusiness(page));
 
 test.describe('with two months of entries', () => {
   test.beforeEach(async ({ page }) => {

@@ -7,7 +7,7 @@ import {
   setNotificationPermission,
   test,
 } from './support';
-import { completeOnboarding } from './support/books';
+import { createFirstBusiness } from './support/books';
 import {
   getButton,
   getDialog,
@@ -21,7 +21,7 @@ import {
 const DENIAL_NOTICE = 'Notifications are off in system settings';
 
 test.beforeEach(async ({ page }) => {
-  await completeOnboarding(page);
+  await createFirstBusiness(page);
 });
 
 test('acceptance 12: with notification permission denied, enabling the daily reminder shows a notice that explains that notifications are off and offers to open system settings', async ({

@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { completeOnboarding, getTransactionRows } from './support/books';
+import { createFirstBusiness, getTransactionRows } from './support/books';
 import {
   answerDialog,
   chooseOption,
@@ -34,7 +34,7 @@ async function expectTransactions(page, expectedRows: RegExp[]) {
   await expect(getTransactionRows(page)).toHaveText(expectedRows);
 }
 
-test.beforeEach(({ page }) => completeOnboarding(page));
+test.beforeEach(({ page }) => createFirstBusiness(page));
 
 test('imports a statement, pays an invoice, adds nothing twice and undoes', async ({
   page,

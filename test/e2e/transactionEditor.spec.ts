@@ -7,7 +7,7 @@ import {
 } from './support';
 import {
   addTransaction,
-  completeOnboarding,
+  createFirstBusiness,
   getTransactionRows,
   openNewTransaction,
 } from './support/books';
@@ -25,7 +25,7 @@ import {
   saveForm,
 } from './support/controls';
 
-test.beforeEach(({ page }) => completeOnboarding(page));
+test.beforeEach(({ page }) => createFirstBusiness(page));
 
 test.describe('a new expense', () => {
   test.beforeEach(({ page }) => openNewTransaction(page, 'Expense'));

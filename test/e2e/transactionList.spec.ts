@@ -1,7 +1,7 @@
 import { expect, test } from './support';
 import {
   addTransaction,
-  completeOnboarding,
+  createFirstBusiness,
   getTransactionRows,
 } from './support/books';
 import {
@@ -13,7 +13,7 @@ import {
   getVisibleText,
 } from './support/controls';
 
-test.beforeEach(({ page }) => completeOnboarding(page));
+test.beforeEach(({ page }) => createFirstBusiness(page));
 
 test('acceptance 8: filter by Travel, and exactly 3 rows are listed', async ({
   page,

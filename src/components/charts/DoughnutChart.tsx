@@ -27,7 +27,7 @@ interface DoughnutChartProps {
   slices: DoughnutSlice[];
 }
 
-/** The hole shows the total, or the exact amount of the slice that was tapped. */
+/** The center shows the total, or the exact amount of the slice that was tapped. */
 export const DoughnutChart = memo(function DoughnutChart({
   label,
   total,
@@ -44,9 +44,9 @@ export const DoughnutChart = memo(function DoughnutChart({
 
   function handleTap(x: number, y: number) {
     const [offsetX, offsetY] = [x - SIZE / 2, y - SIZE / 2];
-    const isInHole = Math.hypot(offsetX, offsetY) < INNER_RADIUS - spacing.md;
+    const isInCenter = Math.hypot(offsetX, offsetY) < INNER_RADIUS - spacing.md;
     const slice = slices[findSliceIndex(slices, offsetX, offsetY)];
-    setTappedSlice(isInHole || slice === selected ? undefined : slice);
+    setTappedSlice(isInCenter || slice === selected ? undefined : slice);
   }
 
   return (
@@ -74,7 +74,7 @@ export const DoughnutChart = memo(function DoughnutChart({
           />
         </Svg>
       </Ring>
-      <Hole>
+      <Center>
         <Text
           variant="caption"
           color="textSecondary"
@@ -86,7 +86,7 @@ export const DoughnutChart = memo(function DoughnutChart({
         <FigureText align="center">
           {formatMoney(selected?.amount ?? total, currency)}
         </FigureText>
-      </Hole>
+      </Center>
     </Surface>
   );
 });
@@ -104,6 +104,6 @@ const Ring = styled.View`
   pointer-events: none;
 `;
 
-const Hole = styled.View`
+const Center = styled.View`
   width: ${2 * (INNER_RADIUS - spacing.sm)}px;
 `;

@@ -6,7 +6,7 @@ import { getColor } from '../../theme/theme';
 export function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return (
     <Surface style={style}>
-      <Grabber />
+      <DragHandle />
     </Surface>
   );
 }
@@ -18,7 +18,7 @@ const Surface = styled.View`
   background-color: ${getColor('card')};
 `;
 
-const Grabber = styled.View`
+const DragHandle = styled.View`
   width: ${spacing.xxxl}px;
   height: ${spacing.xs}px;
   margin-top: ${spacing.sm}px;

@@ -10,11 +10,11 @@ export function showToast(
   message: string,
   { tone = 'positive', action }: Pick<NoticeProps, 'tone' | 'action'> = {},
 ) {
-  const isBrief = tone === 'positive' && !action;
+  const hasShortDuration = tone === 'positive' && !action;
   Toast.show({
     type: 'notice',
     props: { message, tone, action } satisfies NoticeProps,
-    visibilityTime: isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
+    visibilityTime: hasShortDuration ? SHORT_DURATION_MS : LONG_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(message);
 }

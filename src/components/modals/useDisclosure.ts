@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-/** The open state of a sheet, picker or folded section. */
+/** The open state of a sheet, picker or collapsible card. */
 export function useDisclosure(isInitiallyOpen = false) {
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const open = useCallback(() => setIsOpen(true), []);

@@ -21,7 +21,7 @@ export function FileImage({
   return (
     <Frame $size={size}>
       {uri !== undefined && (
-        <Picture
+        <Thumbnail
           source={{ uri }}
           aria-label={label}
           resizeMode={fit}
@@ -43,6 +43,6 @@ const Frame = styled.View<{ $size: number }>`
   background-color: ${getColor('onHeader')};
 `;
 
-const Picture = styled.Image`
+const Thumbnail = styled.Image`
   flex: 1;
 `;

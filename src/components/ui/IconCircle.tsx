@@ -4,7 +4,7 @@ import { resolveColor, type ThemeColor } from '../../theme/theme';
 import { Icon, type IconName } from './Icon';
 
 const ICON_RATIO = 0.55;
-const PALE_ALPHA_HEX = '22';
+const BACKGROUND_ALPHA_HEX = '22';
 
 interface IconCircleProps {
   icon: IconName;
@@ -31,5 +31,5 @@ const Circle = styled.View<{ $color: ThemeColor; $size: number }>`
   justify-content: center;
   border-radius: ${radii.round}px;
   background-color: ${({ theme, $color }) =>
-    resolveColor(theme, $color) + PALE_ALPHA_HEX};
+    resolveColor(theme, $color) + BACKGROUND_ALPHA_HEX};
 `;

@@ -31,7 +31,11 @@ function toAsciiDigits(text: string): string {
 }
 
 /** Decides a single mark before exactly three digits, as in `1.085`. */
-function isLoneMarkDecimal(text: string, index: number, syntax: NumberSyntax) {
+function isSingleMarkDecimal(
+  text: string,
+  index: number,
+  syntax: NumberSyntax,
+) {
   const integerPart = text.slice(0, index);
   const canGroup = /^[1-9]\d{0,2}$/.test(integerPart);
   if (!canGroup || syntax.isRate || text[index] === syntax.decimalMark) {
@@ -61,7 +65,7 @@ function findDecimalMarkIndex(text: string, syntax: NumberSyntax): number {
   if (hasOtherSeparator || !/^\d{3}$/.test(text.slice(index + 1))) {
     return index;
   }
-  return isLoneMarkDecimal(text, index, syntax) ? index : -1;
+  return isSingleMarkDecimal(text, index, syntax) ? index : -1;
 }
 
 /** Reads one unsigned number with either decimal mark and any digit grouping. */

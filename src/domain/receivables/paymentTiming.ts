@@ -16,7 +16,7 @@ export interface PaymentTiming {
 export type PaymentTimings = Map<string | null, PaymentTiming>;
 
 /** The median, because one disputed invoice would distort a mean. Never negative. */
-function getUsualDayCount(dayCounts: number[]): number {
+function getMedianDayCount(dayCounts: number[]): number {
   const middle = (dayCounts.length - 1) / 2;
   const middleValues = sortBy(dayCounts).slice(
     Math.floor(middle),
@@ -33,8 +33,10 @@ export function calculatePaymentTimings(
     Object.entries(invoicesByContact).map(([contactId, invoices]) => [
       contactId,
       {
-        daysToPay: getUsualDayCount(invoices.map(({ daysToPay }) => daysToPay)),
-        daysLate: getUsualDayCount(invoices.map(({ daysLate }) => daysLate)),
+        daysToPay: getMedianDayCount(
+          invoices.map(({ daysToPay }) => daysToPay),
+        ),
+        daysLate: getMedianDayCount(invoices.map(({ daysLate }) => daysLate)),
       },
     ]),
   );

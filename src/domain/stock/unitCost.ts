@@ -32,7 +32,7 @@ export function calculateUnitCost(
 }
 
 /** The weighted average, or the restock's own cost when nothing was in stock. */
-export function averageUnitCost(
+export function calculateAverageUnitCost(
   stock: StockLot,
   restock: StockLot,
 ): DecimalText {
@@ -56,7 +56,7 @@ export function replayUnitCost(movements: StockMovement[]) {
     if (movement.kind === 'opening' || movement.kind === 'costChange') {
       stock.unitCost = movement.unitCost;
     } else if (movement.kind === 'restock') {
-      stock.unitCost = averageUnitCost(stock, movement);
+      stock.unitCost = calculateAverageUnitCost(stock, movement);
     } else if (movement.kind === 'adjustment') {
       adjustments.push({ ...movement, unitCost: stock.unitCost });
     }

@@ -16,7 +16,7 @@ export function BackupNudge() {
     <Notice
       tone="warning"
       icon="shield-alert-outline"
-      message={t('backup.nudge')}
+      message={t('backup.dueNotice')}
       action={{
         label: t('backup.create.start'),
         onPress: () => navigation.navigate('Backup'),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { TileGroup } from '../../components/ui/TileGroup';
-import { CATEGORY_ICONS } from '../../domain/category';
+import { CATEGORY_ICON_NAMES } from '../../domain/category';
 import type { CategoryValues } from './categoryValues';
 
 interface IconFieldProps {
@@ -19,7 +19,7 @@ export function IconField({ control }: IconFieldProps) {
     <FieldFrame label={t('categories.icon')}>
       <TileGroup
         label={t('categories.icon')}
-        options={CATEGORY_ICONS.map(value => ({
+        options={CATEGORY_ICON_NAMES.map(value => ({
           value,
           label: t(`categories.icons.${value}`),
         }))}

@@ -45,7 +45,7 @@ export function WelcomeScreen() {
       footer={<Button label={t('onboarding.start')} onPress={handleCreate} />}
     >
       <StatusBar barStyle="light-content" />
-      <Hero $topInset={insets.top}>
+      <Header $topInset={insets.top}>
         <LogoMark size={56} color="onHeader" />
         <Column gap="xs" isFlexible>
           <Text variant="title" color="onHeader" role="heading">
@@ -53,7 +53,7 @@ export function WelcomeScreen() {
           </Text>
           <Text color="onHeader">{t('onboarding.tagline')}</Text>
         </Column>
-      </Hero>
+      </Header>
       <ScrollBody>
         <Card title={t('onboarding.heading')}>
           <TextField
@@ -88,7 +88,7 @@ export function WelcomeScreen() {
   );
 }
 
-const Hero = styled(GradientPanel)<{ $topInset: number }>`
+const Header = styled(GradientPanel)<{ $topInset: number }>`
   flex-direction: row;
   align-items: center;
   gap: ${spacing.lg}px;

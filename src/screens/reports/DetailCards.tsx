@@ -14,7 +14,7 @@ import { RankingCard } from './cards/RankingCard';
 import { SpendingCalendarCard } from './cards/SpendingCalendarCard';
 import { TaxSummaryCard } from './cards/TaxSummaryCard';
 import { WeekdayCard } from './cards/WeekdayCard';
-import { TrendChart } from './shared/TrendChart';
+import { FiguresOverTimeChart } from './shared/FiguresOverTimeChart';
 
 /** A card with nothing to show renders nothing. */
 export const DetailCards = memo(function DetailCards({
@@ -30,7 +30,7 @@ export const DetailCards = memo(function DetailCards({
         title={trendTitle}
         subtitle={describeRange(trend.range, formatters)}
       >
-        <TrendChart label={trendTitle} group={group} trend={trend} />
+        <FiguresOverTimeChart label={trendTitle} group={group} trend={trend} />
       </Card>
       <ProfitAndLossCard section={section} />
       <TaxSummaryCard section={section} />

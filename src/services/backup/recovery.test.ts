@@ -24,7 +24,7 @@ import { listSnapshots } from '../storage/snapshots';
 import { recoverBooks } from './restore/recoverBooks';
 import { runMaintenance } from './runMaintenance';
 
-const GARBAGE = 'x'.repeat(8192);
+const CORRUPT_CONTENT = 'x'.repeat(8192);
 
 async function createClosedBooks(changeAfterBackup?) {
   const device = createTestDevice();
@@ -44,12 +44,12 @@ async function createClosedBooks(changeAfterBackup?) {
 describe('opening', () => {
   test('leaves a damaged file untouched', async () => {
     const { device, booksPath } = await createClosedBooks();
-    fs.writeFileSync(booksPath, GARBAGE);
+    fs.writeFileSync(booksPath, CORRUPT_CONTENT);
 
     await expect(openDatabase(device)).rejects.toMatchObject({
       code: 'SQLITE_NOTADB',
     });
-    expect(fs.readFileSync(booksPath, 'utf8')).toBe(GARBAGE);
+    expect(fs.readFileSync(booksPath, 'utf8')).toBe(CORRUPT_CONTENT);
   });
 
   test('leaves the file of a newer version untouched', async () => {
@@ -110,7 +110,7 @@ describe('opening', () => {
 describe('recovering', () => {
   test('restores the backup and keeps the damaged file aside', async () => {
     const { device, booksPath, backupText, dump } = await createClosedBooks();
-    fs.writeFileSync(booksPath, GARBAGE);
+    fs.writeFileSync(booksPath, CORRUPT_CONTENT);
 
     await recoverBooks(device, await stageBackupText(device, backupText));
 
@@ -118,7 +118,7 @@ describe('recovering', () => {
     const [damagedCopy] = await listCopies(device.databases, ['unreadable']);
     expect(
       fs.readFileSync(device.databases.getPath(damagedCopy.name), 'utf8'),
-    ).toBe(GARBAGE);
+    ).toBe(CORRUPT_CONTENT);
   });
 
   test('keeps the highest invoice counter that a snapshot holds', async () => {
@@ -128,7 +128,7 @@ describe('recovering', () => {
         await runMaintenance(books.services);
       },
     );
-    fs.writeFileSync(booksPath, GARBAGE);
+    fs.writeFileSync(booksPath, CORRUPT_CONTENT);
 
     await recoverBooks(device, await stageBackupText(device, backupText));
 
@@ -140,7 +140,7 @@ describe('recovering', () => {
 
   test('that stops between its two renames does not lead to empty books', async () => {
     const { device, booksPath, backupText } = await createClosedBooks();
-    fs.writeFileSync(booksPath, GARBAGE);
+    fs.writeFileSync(booksPath, CORRUPT_CONTENT);
     const staged = await stageBackupText(device, backupText);
     const { rename } = device.databases;
     jest

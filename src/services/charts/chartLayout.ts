@@ -41,9 +41,9 @@ function layOutAxisLabels(points: ChartPoint[], slotWidth: number) {
   const labelWidth = maxLength * AXIS_CHARACTER_WIDTH + AXIS_LABEL_GAP;
   const step = Math.ceil(labelWidth / slotWidth);
   const axisLabels = labels.filter(({ pointIndex }) => {
-    const roomAfter = (points.length - pointIndex - 0.5) * slotWidth;
+    const widthAfter = (points.length - pointIndex - 0.5) * slotWidth;
     return (
-      pointIndex % step === 0 && roomAfter + AXIS_LABEL_GAP >= labelWidth / 2
+      pointIndex % step === 0 && widthAfter + AXIS_LABEL_GAP >= labelWidth / 2
     );
   });
   return { axisLabels, labelWidth };

@@ -17,7 +17,7 @@ export interface FollowUp {
   overdueDayCount: number;
 }
 
-export function buildRoutineMessage(
+export function buildPeriodicMessage(
   kind: 'dailyLog' | 'weeklyCheckIn',
 ): Message {
   return {

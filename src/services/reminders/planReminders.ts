@@ -17,7 +17,7 @@ import type { UnpaidInvoice } from '../storage/repositories/reminders';
 import {
   buildAdditionsMessage,
   buildFollowUpMessages,
-  buildRoutineMessage,
+  buildPeriodicMessage,
 } from './messages';
 import { type Message, toNotificationId } from './notification';
 
@@ -66,7 +66,7 @@ function planDailyReminders({ since, settings }: PlanInput): Reminder[] {
   if (time === null) {
     return [];
   }
-  const message = buildRoutineMessage('dailyLog');
+  const message = buildPeriodicMessage('dailyLog');
   const firstDate = toIsoDate(since);
   return range(MAX_PENDING_COUNT + 1)
     .map(index => toReminder(message, addDays(firstDate, index), time))
@@ -78,7 +78,7 @@ function planWeeklyReminders({ since, settings }: PlanInput): Reminder[] {
     return [];
   }
   const { weekday, time } = settings.weeklyCheckIn;
-  const message = buildRoutineMessage('weeklyCheckIn');
+  const message = buildPeriodicMessage('weeklyCheckIn');
   const sinceDate = toIsoDate(since);
   const firstDate = addDays(sinceDate, weekday - getWeekday(sinceDate));
   return range(MAX_PENDING_COUNT + 1)

@@ -12,7 +12,7 @@ import {
   saveForm,
 } from './controls';
 
-export async function completeOnboarding(
+export async function createFirstBusiness(
   page: Page,
   { name = 'Oak Studio', currency = '' } = {},
 ) {

@@ -1,7 +1,7 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { ColorField } from '../../../components/forms/ColorField';
-import { FoldedCard } from '../../../components/forms/FoldedCard';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { LogoField } from '../../../components/forms/LogoField';
 import { SelectField } from '../../../components/forms/SelectField';
@@ -86,15 +86,15 @@ export function BusinessForm({ saved }: BusinessFormProps) {
           />
           <LogoField control={control} name="logo" />
         </Card>
-        <FoldedCard
+        <CollapsibleCard
           title={t('businesses.contact.title')}
           summary={t('businesses.contact.summary')}
           control={control}
           fieldNames={['email', 'phone', 'address', 'taxId']}
         >
           <PartyFields />
-        </FoldedCard>
-        <FoldedCard
+        </CollapsibleCard>
+        <CollapsibleCard
           title={t('businesses.brand.title')}
           summary={t('businesses.brand.summary')}
           control={control}
@@ -107,7 +107,7 @@ export function BusinessForm({ saved }: BusinessFormProps) {
             hexLabel={t('businesses.brand.hex')}
             swatches={BRAND_SWATCHES}
           />
-        </FoldedCard>
+        </CollapsibleCard>
         <PaymentCard />
         <WordingCard />
         <NumberingCard />

@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FoldedCard } from '../../../components/forms/FoldedCard';
+import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { Row } from '../../../components/layout/Row';
 import { Text } from '../../../components/ui/Text';
 import { getPeriod } from '../../../domain/dates/period';
@@ -27,7 +27,7 @@ export function FinancialYearCard() {
   const { month, day } = splitYearStart(field.value);
 
   return (
-    <FoldedCard
+    <CollapsibleCard
       title={t('businesses.year.title')}
       summary={t('businesses.year.summary', {
         date: formatDate(toCommonYearDate(field.value), 'dayMonth'),
@@ -63,6 +63,6 @@ export function FinancialYearCard() {
           dates: formatDateRange(getPeriod('year', today, field.value)),
         })}
       </Text>
-    </FoldedCard>
+    </CollapsibleCard>
   );
 }

@@ -1,6 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FoldedCard } from '../../../components/forms/FoldedCard';
+import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { Divider } from '../../../components/ui/Divider';
 import { Notice } from '../../../components/ui/Notice';
 import { NUMBERING_FIELDS } from '../../../domain/invoices/invoice';
@@ -12,7 +12,7 @@ export function NumberingCard() {
   const { control } = useFormContext<BusinessValues>();
 
   return (
-    <FoldedCard
+    <CollapsibleCard
       title={t('businesses.numbering.title')}
       summary={t('businesses.numbering.summary')}
       control={control}
@@ -26,6 +26,6 @@ export function NumberingCard() {
       <Divider />
       <NumberingFields kind="creditNote" />
       <Notice tone="neutral" message={t('businesses.numbering.hint')} />
-    </FoldedCard>
+    </CollapsibleCard>
   );
 }

@@ -1,6 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FoldedCard } from '../../../components/forms/FoldedCard';
+import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { NumberField } from '../../../components/forms/NumberField';
 import { TextField } from '../../../components/forms/TextField';
 import { Notice } from '../../../components/ui/Notice';
@@ -18,7 +18,7 @@ export function PaymentCard() {
   const { control } = useFormContext<BusinessValues>();
 
   return (
-    <FoldedCard
+    <CollapsibleCard
       title={t('businesses.payment.title')}
       summary={t('businesses.payment.summary')}
       control={control}
@@ -53,6 +53,6 @@ export function PaymentCard() {
           hint={t(`businesses.payment.${name}.hint`)}
         />
       ))}
-    </FoldedCard>
+    </CollapsibleCard>
   );
 }

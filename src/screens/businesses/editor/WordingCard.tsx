@@ -1,6 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FoldedCard } from '../../../components/forms/FoldedCard';
+import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { TextField } from '../../../components/forms/TextField';
 import type { BusinessValues } from './businessValues';
 
@@ -11,7 +11,7 @@ export function WordingCard() {
   const { control } = useFormContext<BusinessValues>();
 
   return (
-    <FoldedCard
+    <CollapsibleCard
       title={t('businesses.wording.title')}
       summary={t('businesses.wording.summary')}
       control={control}
@@ -27,6 +27,6 @@ export function WordingCard() {
           hint={t(`businesses.wording.${name}.hint`)}
         />
       ))}
-    </FoldedCard>
+    </CollapsibleCard>
   );
 }

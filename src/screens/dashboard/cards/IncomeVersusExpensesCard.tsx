@@ -2,7 +2,7 @@ import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { CurrencySections } from '../../reports/shared/CurrencySections';
-import { TrendChart } from '../../reports/shared/TrendChart';
+import { FiguresOverTimeChart } from '../../reports/shared/FiguresOverTimeChart';
 import type { DashboardCardProps } from './cardProps';
 
 export function IncomeVersusExpensesCard({ sections }: DashboardCardProps) {
@@ -15,7 +15,7 @@ export function IncomeVersusExpensesCard({ sections }: DashboardCardProps) {
     <Card title={title} subtitle={t(`dashboard.chartHint.${unit}`)}>
       <CurrencySections sections={deferredSections}>
         {({ group, trend }) => (
-          <TrendChart label={title} group={group} trend={trend} />
+          <FiguresOverTimeChart label={title} group={group} trend={trend} />
         )}
       </CurrencySections>
     </Card>

@@ -1,8 +1,8 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AttachmentsField } from '../../../components/forms/AttachmentsField';
+import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { ContactField } from '../../../components/forms/ContactField';
-import { FoldedCard } from '../../../components/forms/FoldedCard';
 import { MoneyField } from '../../../components/forms/MoneyField';
 import { TextField } from '../../../components/forms/TextField';
 import type { RestockValues } from './restockValues';
@@ -22,7 +22,7 @@ export function RestockDetailFields({
   const { contactId, taxAmount, notes, attachments } = initialValues;
 
   return (
-    <FoldedCard
+    <CollapsibleCard
       title={t('common.moreDetails')}
       summary={t('inventory.restock.detailsSummary')}
       control={control}
@@ -52,6 +52,6 @@ export function RestockDetailFields({
         kind="multiline"
         label={t('common.notes')}
       />
-    </FoldedCard>
+    </CollapsibleCard>
   );
 }

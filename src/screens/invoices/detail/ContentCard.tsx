@@ -13,7 +13,7 @@ import { LineSummary } from '../LineSummary';
 import { TotalRows } from '../TotalRows';
 
 // More lines would push the totals and the history far out of view.
-const FOLDED_LINE_COUNT = 10;
+const COLLAPSED_LINE_COUNT = 10;
 
 interface ContentCardProps {
   details: InvoiceDetails;
@@ -31,7 +31,7 @@ export const ContentCard = memo(function ContentCard({
   const { invoice, lines } = details;
   const visibleLines = allLines.isOpen
     ? lines
-    : lines.slice(0, FOLDED_LINE_COUNT);
+    : lines.slice(0, COLLAPSED_LINE_COUNT);
 
   return (
     <Card

@@ -1,7 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { DateField } from '../../../components/forms/DateField';
-import { FoldedCard } from '../../../components/forms/FoldedCard';
 import { SwitchField } from '../../../components/forms/SwitchField';
 import type { InvoiceValues } from './editorValues';
 
@@ -9,7 +9,7 @@ export function MoreDetailsCard() {
   const { t } = useTranslation();
   const { control, getValues } = useFormContext<InvoiceValues>();
   return (
-    <FoldedCard
+    <CollapsibleCard
       title={t('common.moreDetails')}
       summary={t('invoices.editor.detailsSummary')}
       control={control}
@@ -29,6 +29,6 @@ export function MoreDetailsCard() {
         hint={t('invoices.editor.supplyDateHint')}
         isClearable
       />
-    </FoldedCard>
+    </CollapsibleCard>
   );
 }

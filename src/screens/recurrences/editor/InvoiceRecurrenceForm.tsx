@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { ContactField } from '../../../components/forms/ContactField';
-import { FoldedCard } from '../../../components/forms/FoldedCard';
 import { ProjectField } from '../../../components/forms/ProjectField';
 import { SwitchField } from '../../../components/forms/SwitchField';
 import { TextField } from '../../../components/forms/TextField';
@@ -51,7 +51,7 @@ export function InvoiceRecurrenceForm({
       </Card>
       <LinesCard business={business} mode={{ name: 'draft', saved: null }} />
       <TotalsCard business={business} />
-      <FoldedCard
+      <CollapsibleCard
         title={t('common.moreDetails')}
         summary={t('recurrences.editor.detailsSummary.invoice')}
         control={control}
@@ -72,7 +72,7 @@ export function InvoiceRecurrenceForm({
           name="isTaxIncluded"
           label={t('invoices.editor.taxIncluded')}
         />
-      </FoldedCard>
+      </CollapsibleCard>
     </RecurrenceFormFrame>
   );
 }

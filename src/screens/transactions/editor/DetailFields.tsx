@@ -2,8 +2,8 @@ import size from 'lodash/size';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AttachmentsField } from '../../../components/forms/AttachmentsField';
+import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { ContactField } from '../../../components/forms/ContactField';
-import { FoldedCard } from '../../../components/forms/FoldedCard';
 import { MoneyField } from '../../../components/forms/MoneyField';
 import { ProjectField } from '../../../components/forms/ProjectField';
 import { SwitchField } from '../../../components/forms/SwitchField';
@@ -32,7 +32,7 @@ export function DetailFields({
     name: ['businessId', 'type', 'currency'],
   });
   return (
-    <FoldedCard
+    <CollapsibleCard
       title={t('common.moreDetails')}
       summary={summary ?? t(`transactions.editor.detailsSummary.${type}`)}
       control={control}
@@ -75,6 +75,6 @@ export function DetailFields({
         label={t('transactions.editor.refund')}
         hint={t(`transactions.editor.refundHint.${type}`)}
       />
-    </FoldedCard>
+    </CollapsibleCard>
   );
 }

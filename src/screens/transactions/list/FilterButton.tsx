@@ -36,11 +36,11 @@ export function FilterButton({ values, onChange }: FilterButtonProps) {
         onPress={sheet.open}
       />
       {count > 0 && (
-        <CountBubble aria-hidden>
+        <CountBadge aria-hidden>
           <Text variant="tab" color="onFill">
             {count}
           </Text>
-        </CountBubble>
+        </CountBadge>
       )}
       <Sheet title={title} isOpen={sheet.isOpen} onClose={sheet.close}>
         <FilterForm values={values} onApply={handleApply} />
@@ -49,7 +49,7 @@ export function FilterButton({ values, onChange }: FilterButtonProps) {
   );
 }
 
-const CountBubble = styled.View`
+const CountBadge = styled.View`
   position: absolute;
   top: -${spacing.xs}px;
   right: -${spacing.xs}px;

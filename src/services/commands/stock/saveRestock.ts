@@ -6,7 +6,7 @@ import {
   type StockMovement,
 } from '../../../domain/stock/item';
 import {
-  averageUnitCost,
+  calculateAverageUnitCost,
   calculateUnitCost,
 } from '../../../domain/stock/unitCost';
 import {
@@ -90,7 +90,7 @@ export const saveRestock = defineCommand(
     await upsertMovements(db, [movement]);
     if (!previous) {
       await updateItem(db, itemId, {
-        unitCost: averageUnitCost(item, movement),
+        unitCost: calculateAverageUnitCost(item, movement),
       });
     } else if (
       previous.quantity !== quantity ||

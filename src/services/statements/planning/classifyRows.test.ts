@@ -18,8 +18,8 @@ beforeEach(async () => {
 const planRows = (...rows) => books.planFile(createBankFile(...rows));
 const importRows = (...rows) => books.importFile(createBankFile(...rows));
 
-const FIRST_TICKET = '2026-04-02,POS 0402 NORTHERN RAIL 8841,-9.40';
-const NEXT_TICKET = '2026-06-09,POS 0609 Northern Rail 1207,-31.00';
+const FIRST_RAIL_ROW = '2026-04-02,POS 0402 NORTHERN RAIL 8841,-9.40';
+const NEXT_RAIL_ROW = '2026-06-09,POS 0609 Northern Rail 1207,-31.00';
 
 function chooseTravel(plan, isForWholePayee = false) {
   const classification = { category: travel, isRefund: false };
@@ -32,15 +32,15 @@ function chooseTravel(plan, isForWholePayee = false) {
 
 describe('a payee takes the category that the owner', () => {
   const listNextCategories = async () =>
-    listCategoryNames(await planRows(NEXT_TICKET));
+    listCategoryNames(await planRows(NEXT_RAIL_ROW));
 
   test('chose in an earlier review', async () => {
-    await books.importPlan(chooseTravel(await planRows(FIRST_TICKET)));
+    await books.importPlan(chooseTravel(await planRows(FIRST_RAIL_ROW)));
     expect(await listNextCategories()).toEqual(['Travel']);
   });
 
   test('gave any of its imported transactions afterwards', async () => {
-    await importRows(FIRST_TICKET, '2026-05-02,NORTHERN RAIL,-5.00');
+    await importRows(FIRST_RAIL_ROW, '2026-05-02,NORTHERN RAIL,-5.00');
     await books.editImportedTransaction('8841', { categoryId: travel.id });
     expect(await listNextCategories()).toEqual(['Travel']);
   });
@@ -50,7 +50,7 @@ describe('a payee takes the category that the owner', () => {
       date: '2026-04-01',
       categoryId: travel.id,
     });
-    await importRows(FIRST_TICKET);
+    await importRows(FIRST_RAIL_ROW);
     expect(await listNextCategories()).toEqual(['Travel']);
   });
 
@@ -77,10 +77,10 @@ describe('a payee takes the category that the owner', () => {
 });
 
 test("the owner's choice wins over the bank's category", async () => {
-  await books.importPlan(chooseTravel(await planRows(FIRST_TICKET)));
+  await books.importPlan(chooseTravel(await planRows(FIRST_RAIL_ROW)));
   const plan = await books.planFile([
     'Date,Payee,Amount,Category',
-    `${NEXT_TICKET},Shopping`,
+    `${NEXT_RAIL_ROW},Shopping`,
   ]);
   expect(listCategoryNames(plan)).toEqual(['Travel']);
 });
@@ -98,9 +98,9 @@ describe('a choice in the review', () => {
   let plan;
   beforeEach(async () => {
     plan = await planRows(
-      FIRST_TICKET,
+      FIRST_RAIL_ROW,
       '2026-05-01,Bakery,-4.00',
-      NEXT_TICKET,
+      NEXT_RAIL_ROW,
       '2026-06-10,NORTHERN RAIL,9.40',
     );
   });

@@ -33,12 +33,12 @@ function negateAmount(amount: DecimalText): DecimalText {
   return amount.startsWith('-') ? amount.slice(1) : `-${amount}`;
 }
 
-function isWordedOnBothSides(funding: Side, funded: Side): boolean {
+function hasHintOnBothSides(funding: Side, funded: Side): boolean {
   return isTransferHint(funding.hint) && isTransferHint(funded.hint);
 }
 
 /** Whole amounts coincide too often to be the only evidence on the funding side. */
-function isWordedOnFundedSide(funding: Side, funded: Side): boolean {
+function hasHintOnFundedSide(funding: Side, funded: Side): boolean {
   return (
     isTransferHint(funded.hint) &&
     (funding.statedAmount.includes('.') || ACCOUNT_WORD.test(funding.keywords))
@@ -121,8 +121,8 @@ export async function findCounterparts(
     rows,
     uniqBy(earlierRows, earlier => earlier.sequence),
     [
-      defineRule(isWordedOnBothSides),
-      defineRule(isWordedOnFundedSide),
+      defineRule(hasHintOnBothSides),
+      defineRule(hasHintOnFundedSide),
       {
         ...defineRule(isPassedThrough),
         getCandidateKey: earlier =>

@@ -52,7 +52,7 @@ function hasSimilarText([row, earlier]: Pair): boolean {
 }
 
 /** Drops coincidences between two accounts, such as the same monthly fee on both. */
-async function dropCoincidences(
+async function dropFalsePositives(
   { db, rows, range }: PlanningContext,
   earlier: StatementImport,
   pairs: Pair[],
@@ -159,7 +159,7 @@ export async function markDuplicates(context: PlanningContext) {
     const pairs = sameColumnIds.has(earlierImport.id)
       ? dropSplitDayPairs(foundPairs, range)
       : foundPairs;
-    for (const [row, earlier] of await dropCoincidences(
+    for (const [row, earlier] of await dropFalsePositives(
       context,
       earlierImport,
       pairs,

@@ -8,7 +8,7 @@ import type { StatementRow } from '../reading/types';
 import { PROCESSOR_ID, PROCESSOR_NAME } from '../reading/vocabulary/cellWords';
 
 /** The time that a sale takes to reach the bank with daily payouts. */
-const USUAL_PAYOUT_DAYS = 7;
+const DEFAULT_PAYOUT_DAYS = 7;
 
 /** The same with monthly payouts. */
 export const MAX_PAYOUT_DAYS = 35;
@@ -42,7 +42,7 @@ export function listCoveredPayouts<
     lastDate,
   }: Pick<StatementImport, 'processor' | 'firstDate' | 'lastDate'>,
 ): Payout[] {
-  const usualDate = addDays(lastDate, USUAL_PAYOUT_DAYS);
+  const defaultDate = addDays(lastDate, DEFAULT_PAYOUT_DAYS);
   const latestDate = addDays(lastDate, MAX_PAYOUT_DAYS);
   const ownPayouts = payouts.filter(
     ({ date, keywords }) =>
@@ -55,6 +55,6 @@ export function listCoveredPayouts<
     ownPayouts.map(({ date }) => date).filter(date => date > lastDate),
   );
   return ownPayouts.filter(
-    ({ date }) => date <= usualDate || date === nextPayoutDate,
+    ({ date }) => date <= defaultDate || date === nextPayoutDate,
   );
 }

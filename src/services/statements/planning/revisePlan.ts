@@ -117,7 +117,7 @@ export function listMatchOptions(
       );
     }
   }
-  const countDaysApart = ({ date }: MatchCandidate) =>
+  const getDayDistance = ({ date }: MatchCandidate) =>
     Math.abs(toDayNumber(date) - toDayNumber(row.date));
 
   const options = plan.candidates.filter(candidate => {
@@ -134,11 +134,11 @@ export function listMatchOptions(
       usedAmount === 0 &&
       (hasEqualAmount(row, candidate) ||
         isConvertedAmount(row, candidate, plan.baseCurrency)) &&
-      countDaysApart(candidate) <= MAX_MATCH_DAYS
+      getDayDistance(candidate) <= MAX_MATCH_DAYS
     );
   });
   return sortBy(options, [
     candidate => !hasEqualAmount(row, candidate),
-    countDaysApart,
+    getDayDistance,
   ]);
 }

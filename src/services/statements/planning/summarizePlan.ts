@@ -31,7 +31,7 @@ export function isPlannedRow(item: ReviewItem): item is PlannedRow {
 }
 
 /** These lines hold no money that the books would miss. */
-const HARMLESS_REASONS: SkipReason[] = [
+const NON_PAYMENT_REASONS: SkipReason[] = [
   'title',
   'repeatedHeader',
   'balance',
@@ -43,7 +43,7 @@ const HARMLESS_REASONS: SkipReason[] = [
 
 /** True when the line may be a real payment, so that the owner should look at it. */
 export function isUnreadableRow({ reason }: SkippedRow): boolean {
-  return !HARMLESS_REASONS.includes(reason);
+  return !NON_PAYMENT_REASONS.includes(reason);
 }
 
 export function isImportedRow({ outcome }: PlannedRow): boolean {

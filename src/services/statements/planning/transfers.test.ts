@@ -81,11 +81,13 @@ test('a card repayment is outside profit on both statements', async () => {
   });
 });
 
-const UNWORDED_REPAYMENT = createBankFile('2026-03-24,NORTHBANK EPAY,-340.00');
+const REPAYMENT_WITHOUT_HINT = createBankFile(
+  '2026-03-24,NORTHBANK EPAY,-340.00',
+);
 
 test.each([
-  ['card', [CARD_FILE, UNWORDED_REPAYMENT]],
-  ['bank', [UNWORDED_REPAYMENT, CARD_FILE]],
+  ['card', [CARD_FILE, REPAYMENT_WITHOUT_HINT]],
+  ['bank', [REPAYMENT_WITHOUT_HINT, CARD_FILE]],
 ])(
   'a repayment is recognized by its other side when the %s comes first',
   async (_, files) => {

@@ -29,12 +29,12 @@ export async function findTransferRows(
       ({ accountKind, isUndone }) => accountKind === 'processor' && !isUndone,
     )
     .flatMap(earlier => listCoveredPayouts(payouts, earlier));
-  const wordedRows = rows.filter(
+  const hintedRows = rows.filter(
     row => isTransferHint(row.source.hint) && !isReceivedPayout(row),
   );
   const counterparts = await findCounterparts(context, 'funding');
   const transferRows: TransferRows = new Map(
-    wordedRows.map(row => [row, 'wording']),
+    hintedRows.map(row => [row, 'wording']),
   );
   for (const row of [...coveredPayouts, ...counterparts.keys()]) {
     transferRows.set(row, 'otherAccount');

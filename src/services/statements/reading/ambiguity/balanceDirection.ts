@@ -36,11 +36,11 @@ export async function resolveBalanceDirections(
   if (!balanceSigns.includes(-1)) {
     return null;
   }
-  const fallingRows = rows.filter((_, index) => balanceSigns[index] === -1);
+  const decreasingRows = rows.filter((_, index) => balanceSigns[index] === -1);
   const fallMultiplier = isAssetBalance(balanceSigns, context)
     ? -1
     : askDirection(
-        fallingRows,
+        decreasingRows,
         { id: 'amountDirection:fallingBalance', kind: 'amountDirection' },
         context,
       );

@@ -46,8 +46,10 @@ async function isPairSwapped(
   }
   const balanceSigns = await traceBalance(rows, context.decimalMark);
   if (isAssetBalance(balanceSigns, context)) {
-    const fallingRows = rows.filter((_, index) => balanceSigns[index] === -1);
-    return !isMajority(fallingRows, isOutColumnRow);
+    const decreasingRows = rows.filter(
+      (_, index) => balanceSigns[index] === -1,
+    );
+    return !isMajority(decreasingRows, isOutColumnRow);
   }
   // Fewer negative rows could as well be a card's repayments.
   if (isMajority(inRows, isNegativeRow) && inRows.length > outRows.length) {

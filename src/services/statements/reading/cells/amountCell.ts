@@ -4,7 +4,7 @@ import {
   type DecimalMark,
   parseNumber,
 } from '../../../../domain/money/parseNumber';
-import { isCurrencyMarker, parseCurrency } from './currencyCell';
+import { isCurrencyMarker, findCurrencyCode } from './currencyCell';
 import type { Sign } from './flagCell';
 import { normalizeWidth } from './textCell';
 
@@ -96,7 +96,7 @@ function parseFormattedAmount(cell: string): AmountCell | null {
       affixes.includes('-') || (prefix.includes('(') && suffix.includes(')')),
     hasPlusSign: affixes.includes('+'),
     flag: flag.replace('.', '').toLowerCase(),
-    currency: words.map(parseCurrency).find(Boolean) ?? null,
+    currency: words.map(findCurrencyCode).find(Boolean) ?? null,
   };
 }
 

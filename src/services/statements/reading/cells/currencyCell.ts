@@ -37,7 +37,7 @@ const SHARED_SIGN =
   /^([a-z]{0,2}\$|[^ -~]|k[^ -~]|z[^ -~]|\\|kr|s?fr|rs|rp|rm|r|tl|lei|ksh|руб|грн|лв)\.?$/i;
 
 /** The ISO 4217 code that `text`, a code or a currency sign, stands for. */
-export function parseCurrency(text: string): string | null {
+export function findCurrencyCode(text: string): string | null {
   const upperCase = text.toUpperCase();
   return isCurrencyCode(upperCase)
     ? upperCase
@@ -45,17 +45,17 @@ export function parseCurrency(text: string): string | null {
 }
 
 export function isCurrencyMarker(text: string): boolean {
-  return parseCurrency(text) !== null || SHARED_SIGN.test(text);
+  return findCurrencyCode(text) !== null || SHARED_SIGN.test(text);
 }
 
 /** Keeps an unknown code, so that its rows are not taken for the base currency. */
 export function parseCurrencyCell(cell: string): string | null {
   const text = normalizeWidth(cell);
-  return /^[a-z]{3}\b/i.exec(text)?.[0].toUpperCase() ?? parseCurrency(text);
+  return /^[a-z]{3}\b/i.exec(text)?.[0].toUpperCase() ?? findCurrencyCode(text);
 }
 
 /** Reads the currency at the end of a header such as `Amount (EUR)`. */
 export function parseHeaderCurrency(header: string): string | null {
   const words = header.split(/[\s_()[\]]+/).filter(Boolean);
-  return parseCurrency(words.at(-1) ?? '');
+  return findCurrencyCode(words.at(-1) ?? '');
 }

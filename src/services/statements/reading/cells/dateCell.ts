@@ -4,7 +4,7 @@ import {
   isIsoDate,
 } from '../../../../domain/dates/isoDate';
 import { foldText } from '../../../../domain/text';
-import { DATE_FILLER_WORD, MONTH_NAMES } from '../vocabulary/dateWords';
+import { DATE_STOP_WORD, MONTH_NAMES } from '../vocabulary/dateWords';
 import { normalizeWidth } from './textCell';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
@@ -97,7 +97,7 @@ function parseDateText(text: string): DateCell | null {
   // Quicken writes the year 2004 as `' 4`.
   const tokens: string[] =
     text.replace(/' ?(\d)$/, '/0$1').match(/\d+|[a-zа-я]+/g) ?? [];
-  const parts = tokens.filter(token => !DATE_FILLER_WORD.test(token));
+  const parts = tokens.filter(token => !DATE_STOP_WORD.test(token));
   if (parts.length !== 3 || !DATE_CHARACTERS.test(text)) {
     return null;
   }

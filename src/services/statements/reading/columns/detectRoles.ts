@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
-import { parseCurrency, parseCurrencyCell } from '../cells/currencyCell';
+import { findCurrencyCode, parseCurrencyCell } from '../cells/currencyCell';
 import { parseDateCell } from '../cells/dateCell';
 import { toKeywords } from '../cells/textCell';
 import { isMajority } from '../counting';
@@ -15,7 +15,7 @@ import {
   rejectByHeader,
 } from './columnProfile';
 import { findDirectionColumn } from './directionColumn';
-import { detectMoneyColumns, findCompanion } from './moneyColumns';
+import { detectMoneyColumns, findAssociatedColumn } from './moneyColumns';
 
 const MAX_UNNAMED_TEXT_COLUMNS = 3;
 const WORD = /[a-z]{3}|[^ -~]/i;
@@ -42,7 +42,7 @@ function findDateColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
 function isCurrencyColumn({ header, filledCells }: ColumnProfile): boolean {
   const parseCell = words.CURRENCY_HEADER.test(header)
     ? parseCurrencyCell
-    : parseCurrency;
+    : findCurrencyCode;
   return (
     !words.FOREIGN_HEADER.test(header) &&
     isMajority(filledCells, cell => parseCell(cell) !== null)
@@ -115,7 +115,7 @@ export async function detectRoles(
   assignRole('direction', findDirectionColumn(listUnassigned()));
   assignRole(
     'currency',
-    findCompanion(listUnassigned().filter(isCurrencyColumn), money),
+    findAssociatedColumn(listUnassigned().filter(isCurrencyColumn), money),
   );
   assignRole(
     'status',

@@ -123,7 +123,7 @@ export async function detectMoneyColumns(
   return {
     ...money,
     fee: fee && !(await isFeeIncluded(money, fee)) ? fee : undefined,
-    refundedAmount: findCompanion(
+    refundedAmount: findAssociatedColumn(
       filterByHeader(numberColumns, words.REFUNDED_HEADER),
       money,
     ),
@@ -131,7 +131,7 @@ export async function detectMoneyColumns(
 }
 
 /** Of columns that exist once for each currency, the one that goes with the amount. */
-export function findCompanion(
+export function findAssociatedColumn(
   candidates: ColumnProfile[],
   money: RoleColumns,
 ): ColumnProfile | undefined {

@@ -45,13 +45,13 @@ export function parseCsvRecords(text: string, delimiter: string): CsvRecord[] {
     delimiter,
     newline: '\n',
     step({ data, errors, meta }) {
-      const hasStrayQuote = errors.length > 0;
+      const hasUnescapedQuote = errors.length > 0;
       // Text that ends in an unescaped quote runs on into the next quoted cell.
-      const cells = hasStrayQuote
+      const cells = hasUnescapedQuote
         ? data.flatMap(cell => cell.split(`"${delimiter}"`))
         : data;
       const hasUnclosedQuote =
-        hasStrayQuote &&
+        hasUnescapedQuote &&
         cells.some(
           cell => cell.includes('\n') || cell.includes(`"${delimiter}`),
         );

@@ -17,7 +17,7 @@ export const MONTH_NAMES = [
 ];
 
 /** Weekdays, ordinal suffixes and linking words, which add nothing to a date. */
-export const DATE_FILLER_WORD = joinExactPatterns(
+export const DATE_STOP_WORD = joinExactPatterns(
   /(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?/,
   /st|nd|rd|th|er|of|de|г/,
 );

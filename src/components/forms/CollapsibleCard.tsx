@@ -15,7 +15,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-interface FoldedCardProps<
+interface CollapsibleCardProps<
   Values extends FieldValues,
 > extends PropsWithChildren {
   title: string;
@@ -28,14 +28,14 @@ interface FoldedCardProps<
 }
 
 /** Optional fields, collapsed until the owner wants them. */
-export function FoldedCard<Values extends FieldValues>({
+export function CollapsibleCard<Values extends FieldValues>({
   title,
   summary,
   control,
   fieldNames,
   isInitiallyOpen,
   children,
-}: FoldedCardProps<Values>) {
+}: CollapsibleCardProps<Values>) {
   const { errors } = useFormState({ control });
   const { isOpen, open, close } = useDisclosure(isInitiallyOpen);
   if (!isOpen && fieldNames.some(name => get(errors, name))) {

@@ -7,13 +7,17 @@ import { useFormatters } from '../../../state/services';
 import { useToday } from '../../../state/today';
 import { useOpenFigure } from './useOpenFigure';
 
-interface TrendChartProps {
+interface FiguresOverTimeChartProps {
   label: string;
   group: CurrencyGroup;
   trend: Trend;
 }
 
-export function TrendChart({ label, group, trend }: TrendChartProps) {
+export function FiguresOverTimeChart({
+  label,
+  group,
+  trend,
+}: FiguresOverTimeChartProps) {
   const formatters = useFormatters();
   const today = useToday();
   const openFigure = useOpenFigure();
