@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import once from 'lodash/once';
 import { english } from './english';
 
 declare module 'i18next' {
@@ -19,6 +20,8 @@ void i18n.init({
 
 /** Makes `{{count, number}}` follow the phone's locale instead of the text's language. */
 export function setNumberLocale(languageTag: string) {
-  const numberFormat = new Intl.NumberFormat(languageTag);
-  i18n.services.formatter?.add('number', value => numberFormat.format(value));
+  const getNumberFormat = once(() => new Intl.NumberFormat(languageTag));
+  i18n.services.formatter?.add('number', value =>
+    getNumberFormat().format(value),
+  );
 }

@@ -86,7 +86,7 @@ describe('validation', () => {
     await expect(
       books.addIncome('10', { contactId: other.client.id }),
     ).rejects.toMatchObject({
-      code: 'SQLITE_CONSTRAINT_FOREIGNKEY',
+      key: 'common.errors.notFound',
     });
   });
 });
