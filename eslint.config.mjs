@@ -117,6 +117,18 @@ const UNAVAILABLE_NUMBER_FORMAT_OPTIONS = [
   message: 'Hermes on iOS lacks this Intl.NumberFormat option.',
 }));
 
+const TEXT_PROP =
+  '/^(aria-label|hint|message|placeholder|summary|subtitle|title|description|label|.+(Label|Message|Hint))$/';
+
+const UNTRANSLATED_TEXT = [
+  'JSXText[value=/[A-Za-z]/]',
+  'JSXElement > JSXExpressionContainer > Literal[value=/[A-Za-z]/]',
+  `JSXAttribute[name.name=${TEXT_PROP}] > Literal[value=/[A-Za-z]/]`,
+].map(selector => ({
+  selector,
+  message: 'Put text for the owner in src/i18n/en, and read it with t().',
+}));
+
 export default defineConfig(
   { ignores: ['android', 'ios', 'build', 'test-results', 'playwright-report'] },
   js.configs.recommended,
@@ -161,7 +173,11 @@ export default defineConfig(
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-globals': ['error', ...UNAVAILABLE_GLOBALS],
       'no-restricted-properties': ['error', ...UNAVAILABLE_PROPERTIES],
-      'no-restricted-syntax': ['error', ...UNAVAILABLE_NUMBER_FORMAT_OPTIONS],
+      'no-restricted-syntax': [
+        'error',
+        ...UNAVAILABLE_NUMBER_FORMAT_OPTIONS,
+        ...UNTRANSLATED_TEXT,
+      ],
       'no-restricted-imports': [
         'error',
         { patterns: [NODE_AND_BROWSER_PACKAGES, PHONE_ONLY_PACKAGES] },
