@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { getFileExtension } from './fileName';
+import { createId } from './ids';
 import { idSchema } from './validation';
 
 /**
@@ -35,3 +37,11 @@ export const attachmentsSchema = z
   .array(fileInputSchema)
   .max(MAX_ATTACHMENT_COUNT, 'common.errors.tooMany')
   .default([]);
+
+export const STORED_FILES_DIRECTORY = 'data/files';
+
+/** Only the extension comes from `fileName`; viewers need it to choose a decoder. */
+export function createStoredFilePath(fileName: string): FilePath {
+  const extension = getFileExtension(fileName) || 'bin';
+  return `${STORED_FILES_DIRECTORY}/${createId()}.${extension}`;
+}

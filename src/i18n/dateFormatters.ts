@@ -1,5 +1,12 @@
+import dayjs from 'dayjs';
 import memoize from 'lodash/memoize';
-import { addDays, type DateRange, type IsoDate } from '../domain/dates/isoDate';
+import {
+  type IsoDateTime,
+  toIsoDate,
+  addDays,
+  type DateRange,
+  type IsoDate,
+} from '../domain/dates/isoDate';
 import { i18n } from './i18n';
 
 const DATE_STYLES = {
@@ -63,5 +70,19 @@ export function createDateFormatters(languageTag: string) {
     return getFormat('time').format(new Date(`1970-01-01T${time}:00Z`));
   }
 
-  return { formatDate, formatRelativeDate, formatDateRange, formatTime };
+  /** The date and time of `instant` in the phone's time zone. */
+  function formatInstant(instant: IsoDateTime): string {
+    return i18n.t('backup.dateTime', {
+      date: formatDate(toIsoDate(new Date(instant))),
+      time: formatTime(dayjs(instant).format('HH:mm')),
+    });
+  }
+
+  return {
+    formatInstant,
+    formatDate,
+    formatRelativeDate,
+    formatDateRange,
+    formatTime,
+  };
 }

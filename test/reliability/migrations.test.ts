@@ -4,7 +4,7 @@ import {
   BOOKS_DATABASE_NAME,
   withDatabase,
 } from '../../src/services/storage/connections';
-import { readSchemaVersion } from '../../src/services/storage/migrations/migrateDatabase';
+import { readSchemaVersion } from '../../src/services/storage/migrations/applyMigrations';
 import { MIGRATIONS } from '../../src/services/storage/migrations/migrations';
 import { openDatabase } from '../../src/services/storage/openDatabase';
 import { listSnapshots } from '../../src/services/storage/snapshots';

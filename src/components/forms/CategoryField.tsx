@@ -1,5 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { type Category, isAssignableCategory } from '../../domain/category';
 import type { TransactionType } from '../../domain/transactions/transaction';
 import { useSaveCategory } from '../../state/categories';
 import { useAssignableCategories } from '../../state/lookups';
@@ -12,15 +13,23 @@ interface CategoryFieldProps<Values extends FieldValues> extends Omit<
 > {
   businessId: string;
   type: TransactionType;
+  /** Categories that are not stored yet, such as those that a statement names. */
+  unsavedCategories?: Category[];
 }
 
 export function CategoryField<Values extends FieldValues>({
   businessId,
   type,
+  unsavedCategories = [],
   ...props
 }: CategoryFieldProps<Values>) {
   const { t } = useTranslation();
-  const categories = useAssignableCategories(businessId, type);
+  const categories = [
+    ...useAssignableCategories(businessId, type),
+    ...unsavedCategories.filter(category =>
+      isAssignableCategory(category, { businessId, type }),
+    ),
+  ];
   const saveCategory = useSaveCategory();
 
   async function createOption(name: string) {

@@ -1,32 +1,31 @@
-import { type FieldValues, useController } from 'react-hook-form';
+import { useFormContext, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import type { DecimalText } from '../../domain/money/decimal';
+import { useRememberedRates } from '../../state/settings';
 import { sizes, spacing } from '../../theme/scales';
 import { PickerSheet } from '../modals/PickerSheet';
 import { useDisclosure } from '../modals/useDisclosure';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import type { FieldProps } from './fieldProps';
 import { useCurrencyOptions } from './useCurrencyOptions';
 
-interface CurrencyButtonProps<Values extends FieldValues> extends Pick<
-  FieldProps<Values>,
-  'control' | 'name'
-> {
-  baseCurrency: string;
-  onSelect?: (currency: string) => void;
+interface CurrencyValues {
+  currency: string;
+  fxRateToBase: DecimalText | null;
 }
 
-/** The compact currency picker inside an `AmountField`. */
-export function CurrencyButton<Values extends FieldValues>({
-  control,
-  name,
-  baseCurrency,
-  onSelect,
-}: CurrencyButtonProps<Values>) {
+interface CurrencyButtonProps {
+  baseCurrency: string;
+}
+
+/** A compact currency picker that also fills in the last rate. Needs a `FormProvider`. */
+export function CurrencyButton({ baseCurrency }: CurrencyButtonProps) {
   const { t } = useTranslation();
-  const { field } = useController({ control, name });
+  const { control, setValue } = useFormContext<CurrencyValues>();
+  const { field } = useController({ control, name: 'currency' });
+  const getRememberedRate = useRememberedRates();
   const options = useCurrencyOptions(baseCurrency);
   const sheet = useDisclosure();
   return (
@@ -49,7 +48,7 @@ export function CurrencyButton<Values extends FieldValues>({
         onSelect={currency => {
           if (currency !== field.value) {
             field.onChange(currency);
-            onSelect?.(currency);
+            setValue('fxRateToBase', getRememberedRate(currency, baseCurrency));
           }
         }}
       />

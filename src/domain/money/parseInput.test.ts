@@ -1,5 +1,16 @@
+import { readAmount } from './amountInput';
+import { getCurrency } from './currencies';
 import { toMajorText } from './money';
-import { parseAmountInput, parseDecimalInput } from './parseInput';
+import { parseDecimalInput } from './parseInput';
+
+function parseAmountInput(text, currency, decimalMark) {
+  const maxDecimals = getCurrency(currency).decimals;
+  return readAmount(
+    'amount',
+    parseDecimalInput(text, { decimalMark, maxDecimals }),
+    currency,
+  );
+}
 import { toInputText } from './parseNumber';
 
 describe.each(['.', ','])('on a phone with decimal mark "%s"', decimalMark => {

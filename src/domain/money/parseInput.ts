@@ -1,5 +1,4 @@
 import { UserError } from '../errors';
-import { getCurrency } from './currencies';
 import {
   type Decimal,
   type DecimalText,
@@ -9,12 +8,8 @@ import {
   sumDecimals,
   toDecimalText,
 } from './decimal';
-import { MAX_AMOUNT, type MinorUnits, toMinorUnits } from './money';
-import {
-  type DecimalMark,
-  type NumberSyntax,
-  parseNumber,
-} from './parseNumber';
+import { MAX_AMOUNT } from './money';
+import { type NumberSyntax, parseNumber } from './parseNumber';
 
 const MAX_INPUT_LENGTH = 500;
 
@@ -83,14 +78,4 @@ export function parseDecimalInput(
     throw new UserError('money.errors.amountTooLarge');
   }
   return toDecimalText(value);
-}
-
-export function parseAmountInput(
-  text: string,
-  currency: string,
-  decimalMark: DecimalMark,
-): MinorUnits {
-  const maxDecimals = getCurrency(currency).decimals;
-  const value = parseDecimalInput(text, { decimalMark, maxDecimals });
-  return toMinorUnits(value, currency);
 }

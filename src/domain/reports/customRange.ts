@@ -4,13 +4,17 @@ import { ValidationError } from '../errors';
 
 const MAX_YEAR_COUNT = 50;
 
-export function assertValidRange({ from, to }: DateRange) {
+export function assertOrderedRange({ from, to }: DateRange) {
   if (from > to) {
     throw new ValidationError({
       field: 'to',
       key: 'transactions.errors.rangeReversed',
     });
   }
+}
+
+export function assertValidRange({ from, to }: DateRange) {
+  assertOrderedRange({ from, to });
   if (addMonths(from, MAX_YEAR_COUNT * MONTHS_PER_UNIT.year) <= to) {
     throw new ValidationError({
       field: 'from',

@@ -13,14 +13,13 @@ import { useFormatters, useServices } from '../../state/services';
 import { useSetting } from '../../state/settings';
 import { useProgressTask } from '../../state/useProgressTask';
 import { BooksContentsCard } from './BooksContentsCard';
-import { formatInstant } from './formatInstant';
 import { IntroCard } from './IntroCard';
 import { MissingFilesNotice } from './MissingFilesNotice';
 
 export function BackupScreen() {
   const { t } = useTranslation();
   const services = useServices();
-  const formatters = useFormatters();
+  const { formatInstant } = useFormatters();
   const lastBackupAt = useSetting('lastBackupAt');
   const { progress, runTask, cancelTask } = useProgressTask();
   const [missingFileNames, setMissingFileNames] = useState<string[]>([]);
@@ -68,7 +67,7 @@ export function BackupScreen() {
             label={t('backup.create.last')}
             value={
               lastBackupAt
-                ? formatInstant(lastBackupAt, formatters)
+                ? formatInstant(lastBackupAt)
                 : t('backup.create.never')
             }
             color={lastBackupAt ? 'text' : 'warning'}

@@ -12,13 +12,12 @@ import { useFormatters } from '../../state/services';
 import { useSetting } from '../../state/settings';
 import { useAppNavigation } from '../navigation';
 import { BooksContentsCard } from './BooksContentsCard';
-import { formatInstant } from './formatInstant';
 import { IntroCard } from './IntroCard';
 
 export function DeleteAllDataScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const formatters = useFormatters();
+  const { formatInstant } = useFormatters();
   const lastBackupAt = useSetting('lastBackupAt');
   const deleteAllData = useDeleteAllData();
   const [confirmation, setConfirmation] = useState('');
@@ -33,7 +32,7 @@ export function DeleteAllDataScreen() {
 
   const warning = lastBackupAt
     ? t('backup.delete.lastBackup', {
-        dateTime: formatInstant(lastBackupAt, formatters),
+        dateTime: formatInstant(lastBackupAt),
       })
     : t('backup.delete.noBackup');
 

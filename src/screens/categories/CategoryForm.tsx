@@ -17,7 +17,7 @@ import {
 import { useDeleteCategory, useSaveCategory } from '../../state/categories';
 import { useAssignableCategories } from '../../state/lookups';
 import { useBusiness, useScope } from '../../state/scope';
-import { EditorDeleteButton } from '../shared/EditorDeleteButton';
+import { DeleteRecordButton } from '../shared/DeleteRecordButton';
 import {
   type CategoryValues,
   createBlankCategory,
@@ -97,7 +97,7 @@ export function CategoryForm({ saved, initialType }: CategoryFormProps) {
         <IconField control={control} />
       </Card>
       {saved && !isTreatmentFixed && (
-        <EditorDeleteButton
+        <DeleteRecordButton
           column="categoryId"
           record={saved}
           replacements={replacements.map(toCategoryOption)}

@@ -17,7 +17,7 @@ import { createId } from '../../domain/ids';
 import { useDeleteContact, useSaveContact } from '../../state/contacts';
 import { useContacts } from '../../state/lookups';
 import { useBusiness, useScope } from '../../state/scope';
-import { EditorDeleteButton } from '../shared/EditorDeleteButton';
+import { DeleteRecordButton } from '../shared/DeleteRecordButton';
 import { PartyFields } from './PartyFields';
 
 interface ContactFormProps {
@@ -73,7 +73,7 @@ export function ContactForm({ saved, initialKind }: ContactFormProps) {
           <PartyFields />
         </Card>
         {saved && (
-          <EditorDeleteButton
+          <DeleteRecordButton
             column="contactId"
             record={saved}
             replacements={contacts

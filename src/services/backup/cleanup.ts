@@ -1,5 +1,4 @@
-import type { FilePath } from '../../domain/storedFile';
-import { STORED_FILES_DIRECTORY } from '../commands/storeFiles';
+import { STORED_FILES_DIRECTORY, type FilePath } from '../../domain/storedFile';
 import type { DeviceServices } from '../device/deviceServices';
 import type { DatabaseStore } from '../device/sql';
 import { withDatabase } from '../storage/connections';

@@ -16,7 +16,7 @@ import {
   withDatabase,
 } from '../storage/connections';
 import { listCopies } from '../storage/databaseCopies';
-import { readSchemaVersion } from '../storage/migrations/migrateDatabase';
+import { readSchemaVersion } from '../storage/migrations/applyMigrations';
 import { MIGRATIONS } from '../storage/migrations/migrations';
 import { openDatabase } from '../storage/openDatabase';
 import { listDocumentCounters } from '../storage/repositories/documentCounters';

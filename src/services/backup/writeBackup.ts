@@ -8,7 +8,7 @@ import type { Services } from '../services';
 import type { ProgressListener } from '../statements/reading/types';
 import { getDatabaseSize, withReadTransaction } from '../storage/connections';
 import { formatJsonRow } from '../storage/jsonRows';
-import { readSchemaVersion } from '../storage/migrations/migrateDatabase';
+import { readSchemaVersion } from '../storage/migrations/applyMigrations';
 import {
   type FileReference,
   listFileReferences,

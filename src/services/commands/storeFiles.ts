@@ -1,20 +1,11 @@
-import { getFileExtension } from '../../domain/fileName';
 import { assertFileSize, MAX_ATTACHMENT_BYTES } from '../../domain/fileSize';
 import { createId } from '../../domain/ids';
-import type { FileInput, FilePath } from '../../domain/storedFile';
+import { createStoredFilePath, type FileInput } from '../../domain/storedFile';
 import {
   insertStoredFile,
   removeAttachmentsExcept,
 } from '../storage/repositories/storedFiles';
 import type { CommandContext } from './defineCommand';
-
-export const STORED_FILES_DIRECTORY = 'data/files';
-
-/** Only the extension comes from `fileName`; viewers need it to choose a decoder. */
-export function createStoredFilePath(fileName: string): FilePath {
-  const extension = getFileExtension(fileName) || 'bin';
-  return `${STORED_FILES_DIRECTORY}/${createId()}.${extension}`;
-}
 
 /**
  * Returns the id of `file`, storing it first if it is new. The copy precedes

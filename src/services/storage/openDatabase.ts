@@ -7,9 +7,9 @@ import {
 } from './connections';
 import { listCopies, RETAINED_KINDS } from './databaseCopies';
 import {
-  migrateDatabase,
+  applyMigrations,
   readSchemaVersion,
-} from './migrations/migrateDatabase';
+} from './migrations/applyMigrations';
 import { type Migration, MIGRATIONS } from './migrations/migrations';
 import type { Database } from './schema';
 import {
@@ -33,7 +33,7 @@ async function migrateWithSnapshot(
 ) {
   const snapshotName = await createSnapshot(device, db, 'beforeMigration');
   try {
-    await migrateDatabase(db, version, migrations);
+    await applyMigrations(db, version, migrations);
   } catch (error) {
     // Otherwise each retry would add another copy of the unchanged books.
     if ((await readSchemaVersion(db)) === version) {
@@ -60,7 +60,7 @@ export async function openDatabase(
     }
     await setPragmas(db, ['journal_mode = WAL']);
     if (version === 0) {
-      await migrateDatabase(db, version, migrations);
+      await applyMigrations(db, version, migrations);
     } else if (version < migrations.length) {
       await migrateWithSnapshot(device, db, version, migrations);
     }

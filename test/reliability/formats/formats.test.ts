@@ -6,7 +6,7 @@ import {
   withDatabase,
 } from '../../../src/services/storage/connections';
 import { listViolatedInvariants } from '../../../src/services/storage/invariants';
-import { migrateDatabase } from '../../../src/services/storage/migrations/migrateDatabase';
+import { applyMigrations } from '../../../src/services/storage/migrations/applyMigrations';
 import { MIGRATIONS } from '../../../src/services/storage/migrations/migrations';
 import { createTestDevice, openTestServices } from '../../support/testServices';
 import { restoreBackup } from '../support/backupFiles';
@@ -103,7 +103,7 @@ describe.each(range(1, MIGRATIONS.length + 1))('schema version %i', version => {
       databases,
       'migrated.db',
       async db => {
-        await migrateDatabase(db, 0, MIGRATIONS.slice(0, version));
+        await applyMigrations(db, 0, MIGRATIONS.slice(0, version));
         return readSchema(db);
       },
     );

@@ -5,7 +5,6 @@ import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Notice } from '../../../components/ui/Notice';
 import { getFormatters } from '../../../i18n/formatters';
 import { ContentsCard } from '../ContentsCard';
-import { formatInstant } from '../formatInstant';
 import { MissingFilesNotice } from '../MissingFilesNotice';
 import { SnapshotsCard } from './SnapshotsCard';
 import type { RestoreFlow } from './useRestoreFlow';
@@ -37,10 +36,8 @@ export function RestoreBody({ flow, children }: RestoreBodyProps) {
     );
   }
 
-  const dateTime = formatInstant(
-    staged.createdAt,
-    getFormatters(device.locale.languageTag),
-  );
+  const { formatInstant } = getFormatters(device.locale.languageTag);
+  const dateTime = formatInstant(staged.createdAt);
   return (
     <ScrollBody key="summary">
       <Notice

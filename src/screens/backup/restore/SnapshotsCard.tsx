@@ -9,7 +9,6 @@ import {
   listSnapshots,
   type Snapshot,
 } from '../../../services/storage/snapshots';
-import { formatInstant } from '../formatInstant';
 
 interface SnapshotsCardProps {
   device: DeviceServices;
@@ -18,7 +17,7 @@ interface SnapshotsCardProps {
 
 export function SnapshotsCard({ device, onChoose }: SnapshotsCardProps) {
   const { t } = useTranslation();
-  const formatters = getFormatters(device.locale.languageTag);
+  const { formatInstant } = getFormatters(device.locale.languageTag);
   const [snapshots, setSnapshots] = useState<Snapshot[]>([]);
 
   // Not a query, because the recovery screen has no query client.
@@ -34,7 +33,7 @@ export function SnapshotsCard({ device, onChoose }: SnapshotsCardProps) {
       {snapshots.map(snapshot => (
         <MenuRow
           key={snapshot.id}
-          label={formatInstant(snapshot.createdAt, formatters)}
+          label={formatInstant(snapshot.createdAt)}
           description={t(`backup.snapshots.${snapshot.kind}`)}
           icon="history"
           color="neutral"

@@ -1,9 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast, withErrorToast } from '../../../components/modals/toast';
-import { useConfirm } from '../../../components/modals/useConfirm';
-import { Button } from '../../../components/ui/Button';
-import { DeleteButton } from '../../../components/ui/DeleteButton';
+import { ConfirmedDeleteButton } from '../../../components/modals/ConfirmedDeleteButton';
+import { showToast } from '../../../components/modals/toast';
 import {
   type BusinessDetails,
   COUNTED_RECORDS,
@@ -21,10 +18,8 @@ export function DeleteBusinessButton({
   onDeleted,
 }: DeleteBusinessButtonProps) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const deleteBusiness = useDeleteBusiness();
   const isOnlyBusiness = useBusinesses().length === 1;
-  const [isDeleting, setIsDeleting] = useState(false);
 
   function describeDeletion() {
     const countLines = COUNTED_RECORDS.filter(
@@ -46,39 +41,19 @@ export function DeleteBusinessButton({
     return paragraphs.join('\n\n');
   }
 
-  const handleDelete = withErrorToast(async () => {
-    const isConfirmed = await confirm({
-      title: t('common.deleteRecord.title', { name: business.name }),
-      message: describeDeletion(),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      setIsDeleting(true);
-      await deleteBusiness({ id: business.id }).finally(() =>
-        setIsDeleting(false),
-      );
-      showToast(t('businesses.delete.done'));
-      onDeleted();
-    }
-  });
-
-  // Deleting hundreds of thousands of transactions takes several seconds.
-  if (isDeleting) {
-    return (
-      <Button
-        variant="soft"
-        tone="negative"
-        label={t('businesses.delete.inProgress')}
-        onPress={handleDelete}
-        isBusy
-      />
-    );
+  async function handleDelete() {
+    await deleteBusiness({ id: business.id });
+    showToast(t('businesses.delete.done'));
+    onDeleted();
   }
+
   return (
-    <DeleteButton
+    <ConfirmedDeleteButton
       label={t('businesses.delete.action')}
-      onPress={handleDelete}
+      busyLabel={t('businesses.delete.inProgress')}
+      title={t('common.deleteRecord.title', { name: business.name })}
+      message={describeDeletion()}
+      onDelete={handleDelete}
     />
   );
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { LeaveEditor } from '../../../components/forms/useLeaveGuard';
-import { showToast, withErrorToast } from '../../../components/modals/toast';
-import { useConfirm } from '../../../components/modals/useConfirm';
-import { DeleteButton } from '../../../components/ui/DeleteButton';
+import { ConfirmedDeleteButton } from '../../../components/modals/ConfirmedDeleteButton';
+import { showToast } from '../../../components/modals/toast';
 import type { Item } from '../../../domain/stock/item';
 import { useDeleteItem } from '../../../state/items';
 import { useCloseRecordScreens } from '../../shared/useCloseRecordScreens';
@@ -14,23 +13,20 @@ interface DeleteItemButtonProps {
 
 export function DeleteItemButton({ item, leaveEditor }: DeleteItemButtonProps) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const deleteItem = useDeleteItem();
   const closeRecordScreens = useCloseRecordScreens();
 
-  const handleDelete = withErrorToast(async () => {
-    const isConfirmed = await confirm({
-      title: t('common.deleteRecord.title', { name: item.name }),
-      message: t('inventory.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      const outcome = await deleteItem({ id: item.id });
-      showToast(t(`inventory.delete.${outcome}`));
-      leaveEditor(() => closeRecordScreens(item.id));
-    }
-  });
+  async function handleDelete() {
+    const outcome = await deleteItem({ id: item.id });
+    showToast(t(`inventory.delete.${outcome}`));
+    leaveEditor(() => closeRecordScreens(item.id));
+  }
 
-  return <DeleteButton onPress={handleDelete} />;
+  return (
+    <ConfirmedDeleteButton
+      title={t('common.deleteRecord.title', { name: item.name })}
+      message={t('inventory.delete.message')}
+      onDelete={handleDelete}
+    />
+  );
 }

@@ -6,7 +6,6 @@ import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { Card } from '../../../components/ui/Card';
 import { Divider } from '../../../components/ui/Divider';
 import type { Business } from '../../../domain/business';
-import { useRememberedRates } from '../../../state/settings';
 import { AddLineButtons } from './AddLineButtons';
 import { ClosedLineRow } from './ClosedLineRow';
 import type { EditorMode, InvoiceValues } from './editorValues';
@@ -29,9 +28,8 @@ function canChangeCurrency(mode: EditorMode): boolean {
 
 export function LinesCard({ business, mode }: LinesCardProps) {
   const { t } = useTranslation();
-  const { control, setValue } = useFormContext<InvoiceValues>();
+  const { control } = useFormContext<InvoiceValues>();
   const [kind, currency] = useWatch({ control, name: ['kind', 'currency'] });
-  const getRememberedRate = useRememberedRates();
   const list = useLineList();
   const { baseCurrency } = business;
   const isCredit = mode.name === 'credit';
@@ -42,14 +40,7 @@ export function LinesCard({ business, mode }: LinesCardProps) {
       gap="md"
       accessory={
         canChangeCurrency(mode) && (
-          <CurrencyButton
-            control={control}
-            name="currency"
-            baseCurrency={baseCurrency}
-            onSelect={code =>
-              setValue('fxRateToBase', getRememberedRate(code, baseCurrency))
-            }
-          />
+          <CurrencyButton baseCurrency={baseCurrency} />
         )
       }
     >

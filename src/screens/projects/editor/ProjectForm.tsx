@@ -14,7 +14,7 @@ import { type Project, PROJECT_STATUSES } from '../../../domain/project';
 import { useProjects } from '../../../state/lookups';
 import { useDeleteProject, useSaveProject } from '../../../state/projects';
 import { useBusiness, useScope } from '../../../state/scope';
-import { EditorDeleteButton } from '../../shared/EditorDeleteButton';
+import { DeleteRecordButton } from '../../shared/DeleteRecordButton';
 import {
   createBlankProject,
   type ProjectValues,
@@ -102,7 +102,7 @@ export function ProjectForm({ saved }: ProjectFormProps) {
         />
       </Card>
       {saved && (
-        <EditorDeleteButton
+        <DeleteRecordButton
           column="projectId"
           record={saved}
           replacements={projects.map(toNamedOption)}

@@ -1,10 +1,9 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ConfirmedDeleteButton } from '../../../components/modals/ConfirmedDeleteButton';
 import { showToast, withErrorToast } from '../../../components/modals/toast';
-import { useConfirm } from '../../../components/modals/useConfirm';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
-import { DeleteButton } from '../../../components/ui/DeleteButton';
 import type { RecurrenceDetails } from '../../../domain/recurrences/recurrence';
 import type { ScheduleInput } from '../../../domain/recurrences/recurrenceInput';
 import {
@@ -25,7 +24,6 @@ export function SavedRecurrenceActions({
   onDeleted,
 }: SavedRecurrenceActionsProps) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const { resetField } = useFormContext<ScheduleInput>();
   const setRecurrencePaused = useSetRecurrencePaused();
   const deleteRecurrence = useDeleteRecurrence();
@@ -40,19 +38,11 @@ export function SavedRecurrenceActions({
     showToast(t(`recurrences.editor.${isPaused ? 'resumed' : 'paused'}`));
   });
 
-  const handleDelete = withErrorToast(async () => {
-    const isConfirmed = await confirm({
-      title: t('recurrences.editor.deleteTitle'),
-      message: t('recurrences.editor.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteRecurrence({ id });
-      showToast(t('recurrences.editor.deleted'));
-      onDeleted();
-    }
-  });
+  async function handleDelete() {
+    await deleteRecurrence({ id });
+    showToast(t('recurrences.editor.deleted'));
+    onDeleted();
+  }
 
   return (
     <ButtonRow>
@@ -63,7 +53,11 @@ export function SavedRecurrenceActions({
         label={t(`recurrences.editor.${isPaused ? 'resume' : 'pause'}`)}
         onPress={handlePauseToggle}
       />
-      <DeleteButton onPress={handleDelete} />
+      <ConfirmedDeleteButton
+        title={t('recurrences.editor.deleteTitle')}
+        message={t('recurrences.editor.deleteMessage')}
+        onDelete={handleDelete}
+      />
     </ButtonRow>
   );
 }

@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CategoryField } from '../../../components/forms/CategoryField';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { SelectField } from '../../../components/forms/SelectField';
 import { Column } from '../../../components/layout/Column';
@@ -25,7 +26,6 @@ import type {
 import { useCategories } from '../../../state/lookups';
 import { useFormatters } from '../../../state/services';
 import { getAmountTone } from '../../../theme/theme';
-import { RowCategoryField } from './RowCategoryField';
 import { type RowChoice, toRowRevision, toRowValues } from './rowValues';
 
 interface RowFormProps {
@@ -97,9 +97,12 @@ export function RowForm({ plan, row, onSubmit }: RowFormProps) {
         }))}
       />
       {(choice === 'regular' || choice === 'refund') && (
-        <RowCategoryField
+        <CategoryField
           control={control}
-          categories={categories}
+          name="categoryId"
+          placeholder={t('common.uncategorized')}
+          isClearable
+          unsavedCategories={plan.newCategories}
           businessId={businessId}
           type={getRowType({ amount, isRefund: choice === 'refund' })}
         />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../../components/forms/AmountField';
 import { CurrencyButton } from '../../../components/forms/CurrencyButton';
 import { ExchangeRateField } from '../../../components/forms/ExchangeRateField';
-import { useRememberedRates } from '../../../state/settings';
 import type { TransactionValues } from './initialValues';
 
 type AmountValues = Pick<
@@ -24,8 +23,7 @@ export function AmountFields({
   autoFocus,
 }: AmountFieldsProps) {
   const { t } = useTranslation();
-  const getRememberedRate = useRememberedRates();
-  const { control, setValue } = useFormContext<AmountValues>();
+  const { control } = useFormContext<AmountValues>();
   const [amount, currency] = useWatch({
     control,
     name: ['amount', 'currency'],
@@ -38,16 +36,7 @@ export function AmountFields({
         label={label ?? t('money.amount')}
         currency={currency}
         autoFocus={autoFocus}
-        currencyControl={
-          <CurrencyButton
-            control={control}
-            name="currency"
-            baseCurrency={baseCurrency}
-            onSelect={code =>
-              setValue('fxRateToBase', getRememberedRate(code, baseCurrency))
-            }
-          />
-        }
+        currencyControl={<CurrencyButton baseCurrency={baseCurrency} />}
       />
       <ExchangeRateField
         control={control}

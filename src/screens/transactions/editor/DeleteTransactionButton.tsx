@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { showToast, withErrorToast } from '../../../components/modals/toast';
-import { useConfirm } from '../../../components/modals/useConfirm';
-import { DeleteButton } from '../../../components/ui/DeleteButton';
+import { ConfirmedDeleteButton } from '../../../components/modals/ConfirmedDeleteButton';
+import { showToast } from '../../../components/modals/toast';
 import type { Transaction } from '../../../domain/transactions/transaction';
 import { useDeleteTransaction } from '../../../state/transactions';
 
@@ -15,22 +14,19 @@ export function DeleteTransactionButton({
   onDeleted,
 }: DeleteTransactionButtonProps) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const deleteTransaction = useDeleteTransaction();
 
-  const handleDelete = withErrorToast(async () => {
-    const isConfirmed = await confirm({
-      title: t('transactions.editor.deleteTitle'),
-      message: t(`transactions.editor.deleteMessage.${transaction.source}`),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteTransaction({ id: transaction.id });
-      showToast(t('transactions.editor.deleted'));
-      onDeleted();
-    }
-  });
+  async function handleDelete() {
+    await deleteTransaction({ id: transaction.id });
+    showToast(t('transactions.editor.deleted'));
+    onDeleted();
+  }
 
-  return <DeleteButton onPress={handleDelete} />;
+  return (
+    <ConfirmedDeleteButton
+      title={t('transactions.editor.deleteTitle')}
+      message={t(`transactions.editor.deleteMessage.${transaction.source}`)}
+      onDelete={handleDelete}
+    />
+  );
 }

@@ -5,7 +5,7 @@ import { DateField } from '../../../components/forms/DateField';
 import { useSubmit } from '../../../components/forms/useSubmit';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
-import { ValidationError } from '../../../domain/errors';
+import { assertOrderedRange } from '../../../domain/reports/customRange';
 import {
   DATE_PRESETS,
   EMPTY_FILTER_VALUES,
@@ -29,11 +29,8 @@ export function FilterForm({ values, onApply }: FilterFormProps) {
 
   const handleApply = useSubmit(form, nextValues => {
     const { from, to } = nextValues;
-    if (isCustomRange && from && to && from > to) {
-      throw new ValidationError({
-        field: 'to',
-        key: 'transactions.errors.rangeReversed',
-      });
+    if (isCustomRange && from && to) {
+      assertOrderedRange({ from, to });
     }
     onApply(nextValues);
   });

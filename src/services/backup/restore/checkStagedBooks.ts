@@ -5,9 +5,9 @@ import type { ProgressListener } from '../../statements/reading/types';
 import { getDatabaseSize } from '../../storage/connections';
 import { listViolatedInvariants } from '../../storage/invariants';
 import {
-  migrateDatabase,
+  applyMigrations,
   readSchemaVersion,
-} from '../../storage/migrations/migrateDatabase';
+} from '../../storage/migrations/applyMigrations';
 import { MIGRATIONS } from '../../storage/migrations/migrations';
 import {
   getBooksContents,
@@ -53,7 +53,7 @@ export async function checkStagedBooks(
 ): Promise<Omit<StagedRestore, 'createdAt' | 'settings'>> {
   const schemaVersion = await readSchemaVersion(db);
   assertSupportedVersion(schemaVersion);
-  await migrateDatabase(db, schemaVersion);
+  await applyMigrations(db, schemaVersion);
 
   const [violatedName] = await listViolatedInvariants(db, onProgress);
   if (violatedName) {

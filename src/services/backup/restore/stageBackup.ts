@@ -2,7 +2,7 @@ import type { FilePath } from '../../device/files';
 import { scaleProgress } from '../../statements/reading/timeSlicing';
 import type { ProgressListener } from '../../statements/reading/types';
 import { setPragmas, withDatabase } from '../../storage/connections';
-import { migrateDatabase } from '../../storage/migrations/migrateDatabase';
+import { applyMigrations } from '../../storage/migrations/applyMigrations';
 import { MIGRATIONS } from '../../storage/migrations/migrations';
 import { writeWithoutTriggers } from '../../storage/replaceRows';
 import type { Database } from '../../storage/schema';
@@ -52,7 +52,7 @@ export async function stageBackup(
 
   return withStagingArea(device, area =>
     withDatabase(databases, area.databaseName, async db => {
-      await migrateDatabase(db, 0, MIGRATIONS.slice(0, schemaVersion));
+      await applyMigrations(db, 0, MIGRATIONS.slice(0, schemaVersion));
       // Tables arrive in any order. An invariant checks the links afterwards.
       await setPragmas(db, ['foreign_keys = OFF']);
       const header = await db

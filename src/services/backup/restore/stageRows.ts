@@ -1,6 +1,6 @@
 import isPlainObject from 'lodash/isPlainObject';
 import { UserError } from '../../../domain/errors';
-import { createStoredFilePath } from '../../commands/storeFiles';
+import { createStoredFilePath } from '../../../domain/storedFile';
 import { insertJsonRows, type JsonRow } from '../../storage/jsonRows';
 import type { Database } from '../../storage/schema';
 import type { SourceTable } from '../../storage/sourceTables';

@@ -1,12 +1,10 @@
 import type { PartyDetails } from '../../../domain/contact';
 import { type IsoDate, toIsoDate } from '../../../domain/dates/isoDate';
 import type {
-  Invoice,
   InvoiceKind,
-  InvoiceLine,
   InvoiceParties,
 } from '../../../domain/invoices/invoice';
-import type { Settlement } from '../../../domain/invoices/settlement';
+import type { InvoiceDetails } from '../../../domain/invoices/invoiceDetails';
 import {
   calculateTotals,
   type InvoiceTotals,
@@ -17,12 +15,7 @@ import { readParties } from '../../commands/invoices/documentSteps';
 import type { Services } from '../../services';
 import { getBusiness } from '../../storage/repositories/businesses';
 import { getContact } from '../../storage/repositories/contacts';
-import {
-  getInvoice,
-  listChildDocuments,
-  listInvoiceLines,
-} from '../../storage/repositories/invoices';
-import { listSettlements } from '../../storage/repositories/settlements';
+import { getInvoiceDetails } from '../../storage/repositories/invoiceDetails';
 import type { Database } from '../../storage/schema';
 import { readLogoUri } from '../pageFrame';
 
@@ -33,14 +26,9 @@ export interface InvoiceRequest {
 }
 
 /** Everything that the PDF and the message of one document are built from. */
-export interface InvoiceSource extends InvoiceParties {
+export interface InvoiceSource extends InvoiceDetails, InvoiceParties {
   variant: InvoiceKind | 'reminder';
-  invoice: Invoice;
-  lines: InvoiceLine[];
   totals: InvoiceTotals;
-  settlements: Settlement[];
-  parent: Invoice | null;
-  children: Invoice[];
   amountDue: MinorUnits;
   logoUri: string | null;
   recipient: PartyDetails;
@@ -66,23 +54,19 @@ export async function readInvoiceSource(
   { kind, id }: InvoiceRequest,
 ): Promise<InvoiceSource> {
   const { db, clock, locale } = services;
-  const invoice = await getInvoice(db, id);
+  const details = await getInvoiceDetails(db, id);
+  const { invoice, lines } = details;
   const business = await getBusiness(db, invoice.businessId);
-  const lines = await listInvoiceLines(db, id);
   const parties =
     invoice.parties ?? (await readParties(db, business, invoice.contactId));
   // A draft prints as it will be once sent, because sending follows the share.
   const isDraft = invoice.status === 'draft';
   const { logoFileId } = isDraft ? business : invoice;
   return {
+    ...details,
     ...parties,
     variant: kind === 'reminder' ? kind : invoice.kind,
-    invoice,
-    lines,
     totals: calculateTotals(lines, invoice),
-    settlements: await listSettlements(db, id),
-    parent: invoice.parentId ? await getInvoice(db, invoice.parentId) : null,
-    children: await listChildDocuments(db, id),
     amountDue:
       isDraft && invoice.kind === 'invoice' ? invoice.total : invoice.balance,
     logoUri: await readLogoUri(services, logoFileId),

@@ -10,7 +10,7 @@ export async function readSchemaVersion(db: Database): Promise<number> {
 }
 
 /** Each migration commits together with its version, so a crash repeats it whole. */
-export async function migrateDatabase(
+export async function applyMigrations(
   db: Database,
   fromVersion: number,
   migrations: readonly Migration[] = MIGRATIONS,

@@ -1,16 +1,16 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SelectField } from '../../components/forms/SelectField';
+import { useSubmit } from '../../components/forms/useSubmit';
+import { QueryContent } from '../../components/layout/QueryContent';
+import { Button } from '../../components/ui/Button';
+import type { Option } from '../../components/ui/option';
+import { Text } from '../../components/ui/Text';
 import type {
   LinkColumn,
   LinkTarget,
 } from '../../services/storage/repositories/links';
 import { useLinkCount } from '../../state/lookups';
-import { SelectField } from '../forms/SelectField';
-import { useSubmit } from '../forms/useSubmit';
-import { QueryContent } from '../layout/QueryContent';
-import { Button } from '../ui/Button';
-import type { Option } from '../ui/option';
-import { Text } from '../ui/Text';
 
 export interface DeleteRecordFormProps {
   column: LinkColumn;
