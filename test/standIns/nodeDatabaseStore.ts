@@ -20,7 +20,7 @@ function toBoundValue(value: SqlValue) {
 function openConnection(filePath: string): SqlConnection {
   const database = new Sqlite(filePath);
   // Matches the phone's build, so that tests fail if the app relies on a default.
-  database.pragma('foreign_keys = OFF');
+  database.exec('PRAGMA foreign_keys = OFF; PRAGMA cache_size = -2000');
   return {
     async execute(sql, parameters = []) {
       const statement = database.prepare(sql);

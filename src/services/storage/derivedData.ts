@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { formatDailyTotalKey } from './migrations/initial/derivedTables';
 import { FIGURE_COLUMNS } from './migrations/initial/transactions';
 import type { Database } from './schema';
 
@@ -8,10 +9,12 @@ export const DERIVED_TABLES = ['dailyTotals'];
 /** Ordinary columns that triggers fill. */
 export const DERIVED_COLUMNS = ['items.quantity'];
 
+const TRANSACTION_KEY = sql.raw(formatDailyTotalKey('transactions'));
+
 export const EXPECTED_DAILY_TOTALS = sql`
-  SELECT businessId, date, type, count(*),
+  SELECT ${TRANSACTION_KEY}, count(*),
     ${sql.join(FIGURE_COLUMNS.map(column => sql`sum(${sql.ref(column)})`))}
-  FROM transactions GROUP BY businessId, date, type`;
+  FROM transactions GROUP BY ${TRANSACTION_KEY}`;
 
 export const EXPECTED_ITEM_QUANTITY = sql`(
   SELECT coalesce(sum(stockChange), 0) FROM stockMovements WHERE itemId = items.id

@@ -19,7 +19,7 @@ function encodeParameter(value: unknown): SqlValue {
   return typeof value === 'boolean' ? Number(value) : (value as SqlValue);
 }
 
-function decodeBooleans(rows: Record<string, unknown>[]) {
+export function decodeBooleans(rows: Record<string, unknown>[]) {
   for (const column of Object.keys(rows[0] ?? {})) {
     if (BOOLEAN_COLUMN.test(column)) {
       for (const row of rows) {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { EXPECTED_DAILY_TOTALS, EXPECTED_ITEM_QUANTITY } from '../derivedData';
+import { formatDailyTotalKey } from '../migrations/initial/derivedTables';
 import type { Database } from '../schema';
 import { isCorruptionError } from '../sqlErrors';
 import { defineInvariant } from './defineInvariant';
@@ -27,7 +28,7 @@ export const DERIVED_INVARIANTS = {
     sql`${EXPECTED_DAILY_TOTALS} EXCEPT SELECT * FROM dailyTotals`,
     sql`SELECT 1 FROM dailyTotals day WHERE NOT EXISTS (
       SELECT 1 FROM transactions
-      WHERE businessId = day.businessId AND date = day.date AND type = day.type
+      WHERE (${sql.raw(formatDailyTotalKey('transactions'))}) = (${sql.raw(formatDailyTotalKey('day'))})
     )`,
   ),
 

@@ -3,7 +3,7 @@ import { saveContact } from '../../commands/contacts';
 import { runInTransaction } from '../../commands/defineCommand';
 import { saveTransaction } from '../../commands/transactions/saveTransaction';
 import { listTransactionPage } from './transactionPages';
-import { listDayTotals, listFilterTotals } from './transactionTotals';
+import { listFilterTotals } from './transactionTotals';
 
 let books;
 
@@ -132,6 +132,48 @@ test('paging reaches every match of a common word exactly once', async () => {
 
 test('a day total includes rows beyond the first page', async () => {
   await addManyExpenses(60);
-  const totals = await listDayTotals(books.db, toFilter(), TODAY, [TODAY]);
-  expect(totals).toMatchObject([{ date: TODAY, amount: -60_00 }]);
+  const { dayTotals } = await listTransactionPage(books.db, toFilter(), TODAY);
+  expect(dayTotals).toMatchObject([{ date: TODAY, amount: -60_00 }]);
+});
+
+test('a page of several businesses is in one date order', async () => {
+  const otherBooks = await createTestBooks({}, books.services);
+  await books.addExpense('1', { date: '2026-06-01' });
+  await books.addExpense('3', { date: '2026-06-03' });
+  await otherBooks.addExpense('4', { date: '2026-06-03' });
+  await otherBooks.addExpense('2', { date: '2026-06-02' });
+  const businessIds = [books.businessId, otherBooks.businessId];
+  expect(await listAmounts({ businessIds })).toEqual([4, 3, 2, 1]);
+});
+
+test('the second page of a date range continues within the same day', async () => {
+  await addManyExpenses(60);
+  const filter = toFilter({ range: { from: '2026-06-01', to: '2026-06-30' } });
+  const { nextCursor } = await listTransactionPage(books.db, filter, TODAY);
+  const { rows } = await listTransactionPage(
+    books.db,
+    filter,
+    TODAY,
+    nextCursor,
+  );
+  expect(rows).toHaveLength(10);
+});
+
+test('notes that look like JSON are listed as text', async () => {
+  const notes = '{"path": "C:\\\\tax", "sign": "🧾"}';
+  await books.addExpense('1', { notes });
+  expect(await books.listTransactions()).toMatchObject([{ notes }]);
+});
+
+test.each([
+  [{ status: 'received' }, 1_00],
+  [{ isDeductible: true }, -4_00],
+  [{ isDeductible: false }, -8_00],
+])('the total of %j counts only its rows', async (criteria, amount) => {
+  await books.addIncome('1');
+  await books.addIncome('2', { status: 'pending' });
+  await books.addExpense('4', { isDeductible: true });
+  await books.addExpense('8', { isDeductible: false });
+  const totals = await listFilterTotals(books.db, toFilter(criteria), TODAY);
+  expect(totals).toMatchObject([{ transactionCount: 1, amount }]);
 });

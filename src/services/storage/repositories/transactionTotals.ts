@@ -2,8 +2,10 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import type { MinorUnits } from '../../../domain/money/money';
 import type { TransactionFilter } from '../../../domain/transactions/transactionFilter';
+import { selectJsonList } from '../jsonList';
+import { aggregateJsonRows, parseJsonRows } from '../jsonResults';
 import type { Database } from '../schema';
-import { assertExactRow, sumColumn } from '../sqlHelpers';
+import { assertExactRow } from '../sqlHelpers';
 import {
   buildFilterCondition,
   buildListedAmount,
@@ -21,55 +23,51 @@ export interface ListTotal {
 
 export type DayTotal = ListTotal & { date: IsoDate };
 
+const DAY_TOTALS_JSON = sql.raw(
+  aggregateJsonRows(
+    ['date', 'currency', 'transactionCount', 'amount', 'pendingIncome'].map(
+      name => [name, name],
+    ),
+  ),
+);
+
+/** True when each criterion is a key column of `dailyTotals`. Pending rows are few, and have an index. */
 function canUseDailyTotals(filter: TransactionFilter): boolean {
-  const { businessIds, type, range, search, ...rowCriteria } = filter;
+  const {
+    businessIds,
+    type,
+    range,
+    isDeductible,
+    status,
+    search,
+    ...rowCriteria
+  } = filter;
   return (
-    !search && Object.values(rowCriteria).every(value => value === undefined)
+    !search &&
+    (status === undefined || status === 'received') &&
+    Object.values(rowCriteria).every(value => value === undefined)
   );
 }
 
-function selectMatches(
-  db: Database,
+/** Sums by business first, in index order, so that only those sums are sorted by currency. */
+function selectTotals(
   filter: TransactionFilter,
-  today: IsoDate,
-  indexCondition: Expression<SqlBool> | null,
+  condition: Expression<SqlBool>,
+  grouping: 'currency' | 'currencyAndDate',
 ) {
-  const columns = ['businessId', 'date', 'pendingIncome'] as const;
-  const amount = buildListedAmount(filter.figure).as('amount');
-  if (!canUseDailyTotals(filter)) {
-    return db
-      .selectFrom('transactions')
-      .select([...columns, amount, sql<number>`1`.as('transactionCount')])
-      .where(buildFilterCondition(filter, today, indexCondition))
-      .as('matches');
-  }
-
-  let query = db
-    .selectFrom('dailyTotals')
-    .select([...columns, amount, 'transactionCount'])
-    .where('businessId', 'in', filter.businessIds);
-  if (filter.type) {
-    query = query.where('type', '=', filter.type);
-  }
-  if (filter.range) {
-    const { from, to } = filter.range;
-    query = query.where(build => build.between('date', from, to));
-  }
-  return query.as('matches');
-}
-
-function selectTotals(db: Database, matches: ReturnType<typeof selectMatches>) {
-  return db
-    .selectFrom(matches)
-    .crossJoin('businesses')
-    .whereRef('businesses.id', '=', 'matches.businessId')
-    .select([
-      'businesses.baseCurrency as currency',
-      sumColumn('transactionCount').as('transactionCount'),
-      sumColumn('amount').as('amount'),
-      sumColumn('pendingIncome').as('pendingIncome'),
-    ])
-    .groupBy('businesses.baseCurrency');
+  const [table, count] = canUseDailyTotals(filter)
+    ? [sql`dailyTotals`, sql`sum(transactionCount)`]
+    : [sql`transactions`, sql`count(*)`];
+  const dateColumn = grouping === 'currency' ? sql`` : sql`, date`;
+  return sql<ListTotal>`
+    SELECT baseCurrency AS currency ${dateColumn}, sum(transactionCount) AS transactionCount,
+      sum(amount) AS amount, sum(pendingIncome) AS pendingIncome
+    FROM (
+      SELECT businessId ${dateColumn}, ${count} AS transactionCount,
+        sum(${buildListedAmount(filter.figure)}) AS amount, sum(pendingIncome) AS pendingIncome
+      FROM ${table} AS transactions WHERE ${condition} GROUP BY businessId ${dateColumn}
+    ) CROSS JOIN businesses ON businesses.id = businessId
+    GROUP BY baseCurrency ${dateColumn}`;
 }
 
 export async function listFilterTotals(
@@ -82,26 +80,40 @@ export async function listFilterTotals(
     filter.search ?? '',
     'total',
   );
-  const matches = selectMatches(db, filter, today, indexCondition);
-  const totals = await selectTotals(db, matches).execute();
-  return totals.map(assertExactRow);
+  const condition = buildFilterCondition(filter, today, indexCondition);
+  const { rows } = await selectTotals(filter, condition, 'currency').execute(
+    db,
+  );
+  return rows.map(assertExactRow);
 }
 
-/** Whole-day totals, which include rows on pages that are not loaded yet. */
+/** Selects a JSON array with the `DayTotal`s of the days that `dateQuery` selects. */
+export function selectDayTotals(
+  filter: TransactionFilter,
+  today: IsoDate,
+  dateQuery: Expression<IsoDate>,
+) {
+  const condition = sql<SqlBool>`${buildFilterCondition(filter, today, null)} AND date IN (${dateQuery})`;
+  return sql`SELECT ${DAY_TOTALS_JSON} FROM (${selectTotals(filter, condition, 'currencyAndDate')})`;
+}
+
+export function isExactTotal({ amount, pendingIncome }: ListTotal): boolean {
+  return Number.isSafeInteger(amount) && Number.isSafeInteger(pendingIncome);
+}
+
 export async function listDayTotals(
   db: Database,
   filter: TransactionFilter,
   today: IsoDate,
   dates: IsoDate[],
-): Promise<DayTotal[]> {
-  const totals = await selectTotals(db, selectMatches(db, filter, today, null))
-    .select('date')
-    .where('date', 'in', dates)
-    .groupBy('date')
-    .execute();
-  // A day too large to total still lists its rows, so that they can be corrected.
-  return totals.filter(
-    ({ amount, pendingIncome }) =>
-      Number.isSafeInteger(amount) && Number.isSafeInteger(pendingIncome),
+) {
+  const totals = selectDayTotals(
+    filter,
+    today,
+    sql`SELECT * FROM ${selectJsonList(dates)}`,
   );
+  const { rows } = await sql<{
+    json: string;
+  }>`SELECT (${totals}) AS json`.execute(db);
+  return parseJsonRows<DayTotal>(rows[0]?.json).filter(isExactTotal);
 }

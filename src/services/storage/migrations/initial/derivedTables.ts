@@ -4,13 +4,20 @@ function joinFigures(toSql: (column: string) => string): string {
   return FIGURE_COLUMNS.map(toSql).join(', ');
 }
 
+/** The primary key of the daily total that includes the transaction `row`. */
+export function formatDailyTotalKey(row: string): string {
+  return `${row}.businessId, ${row}.date, ${row}.type, coalesce(${row}.status, ''), ${row}.isDeductible`;
+}
+
+const DAILY_TOTAL_KEY = 'businessId, date, type, status, isDeductible';
+
 const ADD_NEW_ROW = `
   INSERT INTO dailyTotals
-  VALUES (new.businessId, new.date, new.type, 1, ${joinFigures(name => `new.${name}`)})
+  VALUES (${formatDailyTotalKey('new')}, 1, ${joinFigures(name => `new.${name}`)})
   ON CONFLICT DO UPDATE SET transactionCount = transactionCount + 1,
     ${joinFigures(name => `${name} = ${name} + excluded.${name}`)};`;
 
-const IS_OLD_DAY = `businessId = old.businessId AND date = old.date AND type = old.type`;
+const IS_OLD_DAY = `(${DAILY_TOTAL_KEY}) = (${formatDailyTotalKey('old')})`;
 
 const SUBTRACT_OLD_ROW = `
   UPDATE dailyTotals SET transactionCount = transactionCount - 1,
@@ -31,9 +38,11 @@ export const derivedTableStatements = [
     businessId TEXT NOT NULL,
     date TEXT NOT NULL,
     type TEXT NOT NULL,
+    status TEXT NOT NULL,
+    isDeductible INTEGER NOT NULL,
     transactionCount INTEGER NOT NULL,
     ${joinFigures(name => `${name} INTEGER NOT NULL`)},
-    PRIMARY KEY (businessId, date, type)
+    PRIMARY KEY (${DAILY_TOTAL_KEY})
   ) STRICT, WITHOUT ROWID`,
 
   `CREATE VIRTUAL TABLE transactionSearch USING fts5 (

@@ -17,6 +17,7 @@ export const stockStatements = [
     ),
     UNIQUE (businessId, id)
   ) STRICT`,
+  `CREATE INDEX itemsByLowStock ON items (isLowStock, businessId)`,
 
   `CREATE TABLE stockMovements (
     sequence INTEGER PRIMARY KEY,
@@ -38,6 +39,7 @@ export const stockStatements = [
     FOREIGN KEY (businessId, itemId) REFERENCES items (businessId, id) ON DELETE CASCADE
   ) STRICT`,
   `CREATE INDEX stockMovementsByItem ON stockMovements (itemId)`,
+  `CREATE INDEX stockMovementsByKind ON stockMovements (itemId, kind, sequence, quantity)`,
   `CREATE INDEX stockMovementsByTransaction ON stockMovements (transactionId)
     WHERE transactionId NOT NULL`,
   `CREATE INDEX stockMovementsByInvoice ON stockMovements (invoiceId)

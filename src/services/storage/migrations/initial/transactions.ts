@@ -31,6 +31,9 @@ const generatedColumns = Object.entries(FIGURE_EXPRESSIONS)
   .map(([name, expression]) => `${name} INTEGER AS (${expression}) STORED`)
   .join(',\n');
 
+// An index with these gives a filtered list its order and its total.
+const LIST_COLUMNS = 'date, sequence, netAmount, pendingIncome';
+
 export const transactionStatements = [
   `CREATE TABLE transactions (
     sequence INTEGER PRIMARY KEY,
@@ -77,13 +80,15 @@ export const transactionStatements = [
     FOREIGN KEY (businessId, itemId) REFERENCES items (businessId, id)
   ) STRICT`,
   `CREATE INDEX transactionsByDate ON transactions (businessId, date)`,
-  `CREATE INDEX transactionsByCategory
-    ON transactions (businessId, categoryId, date, income, expenses, deductibleExpenses)`,
-  `CREATE INDEX transactionsByContact
-    ON transactions (businessId, contactId, date, income, expenses)`,
-  `CREATE INDEX transactionsByProject
-    ON transactions (businessId, projectId, date, income, expenses, costOfGoods, profit)
-    WHERE projectId NOT NULL`,
+  `CREATE INDEX transactionsByCategory ON transactions (
+    businessId, categoryId, ${LIST_COLUMNS}, income, expenses, deductibleExpenses
+  )`,
+  `CREATE INDEX transactionsByContact ON transactions (
+    businessId, contactId, ${LIST_COLUMNS}, income, type, saleDate
+  )`,
+  `CREATE INDEX transactionsByProject ON transactions (
+    businessId, projectId, ${LIST_COLUMNS}, income, expenses, costOfGoods, profit
+  ) WHERE projectId NOT NULL`,
   `CREATE INDEX transactionsByInvoice ON transactions (businessId, invoiceId)
     WHERE invoiceId NOT NULL`,
   `CREATE INDEX transactionsByItem ON transactions (businessId, itemId)
