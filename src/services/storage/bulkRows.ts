@@ -1,14 +1,33 @@
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import orderBy from 'lodash/orderBy';
 import range from 'lodash/range';
 import type { Database } from './schema';
-import { countRows, listSourceTables } from './sourceTables';
+import { countRows, listSourceTables, type SourceTable } from './sourceTables';
 
 // SQLite holds the pages that one statement changes in memory, so statements stay small.
 const BATCH_ROW_COUNT = 10_000;
 
 function joinColumns(columns: string[]) {
   return sql.join(columns.map(column => sql.id(column)));
+}
+
+/** Deletes the rows of a table that match `condition`. */
+export async function deleteInBatches(
+  transaction: Database,
+  { name, keyColumns }: Pick<SourceTable, 'name' | 'keyColumns'>,
+  condition: Expression<unknown> = sql`1`,
+) {
+  const table = sql.id('main', name);
+  const key = joinColumns(keyColumns);
+  const deleteBatch = sql`DELETE FROM ${table} WHERE (${key}) IN (
+    SELECT ${key} FROM ${table} WHERE ${condition}
+    ORDER BY ${key} LIMIT ${sql.lit(BATCH_ROW_COUNT)}
+  )`;
+  let deletedCount: number;
+  do {
+    const { numAffectedRows } = await deleteBatch.execute(transaction);
+    deletedCount = Number(numAffectedRows);
+  } while (deletedCount === BATCH_ROW_COUNT);
 }
 
 export async function deleteSourceRows(transaction: Database) {
@@ -18,22 +37,8 @@ export async function deleteSourceRows(transaction: Database) {
     tables.map(({ name }) => name),
   );
   // Largest first, so that no delete cascades to a large table.
-  for (const { name, keyColumns } of orderBy(
-    tables,
-    table => rowCounts[table.name],
-    'desc',
-  )) {
-    const table = sql.id('main', name);
-    const key = joinColumns(keyColumns);
-    for (
-      let remaining = rowCounts[name] ?? 0;
-      remaining > 0;
-      remaining -= BATCH_ROW_COUNT
-    ) {
-      await sql`DELETE FROM ${table} WHERE (${key}) IN (
-        SELECT ${key} FROM ${table} ORDER BY ${key} LIMIT ${sql.lit(BATCH_ROW_COUNT)}
-      )`.execute(transaction);
-    }
+  for (const table of orderBy(tables, ({ name }) => rowCounts[name], 'desc')) {
+    await deleteInBatches(transaction, table);
   }
 }
 

@@ -1,9 +1,11 @@
+import { sql } from 'kysely';
 import {
   type Business,
   type BusinessDetails,
   COUNTED_RECORDS,
   type RecordCounts,
 } from '../../../domain/business';
+import { deleteInBatches } from '../bulkRows';
 import type { Database } from '../schema';
 import { createNotFoundError, omitKeyColumns } from '../sqlHelpers';
 import { findLogo } from './storedFiles';
@@ -46,8 +48,23 @@ export async function updateBusiness(
     .execute();
 }
 
-/** Foreign keys cascade to every record of the business. */
+/** Call it in a transaction. Large tables are emptied in batches, and foreign keys cascade to the rest. */
 export async function removeBusiness(db: Database, id: string) {
+  const isOwned = sql`businessId = ${id}`;
+  const conditionsByChildTable = {
+    // The unary plus makes SQLite scan in rowid order instead of sorting.
+    importedRows: sql`+importId IN (SELECT id FROM statementImports WHERE ${isOwned})`,
+    settlements: sql`invoiceId IN (SELECT id FROM invoices WHERE ${isOwned})`,
+    stockMovements: isOwned,
+  };
+  for (const [name, condition] of Object.entries(conditionsByChildTable)) {
+    await deleteInBatches(db, { name, keyColumns: ['rowid'] }, condition);
+  }
+  await deleteInBatches(
+    db,
+    { name: 'transactions', keyColumns: ['businessId', 'date', 'sequence'] },
+    isOwned,
+  );
   await db.deleteFrom('businesses').where('id', '=', id).execute();
 }
 
