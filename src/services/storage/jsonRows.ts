@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
-import type { Database } from './schema';
+import { type Insertable, sql } from 'kysely';
+import type { Database, Tables } from './schema';
 import type { SourceTable } from './sourceTables';
 import { BOOLEAN_COLUMN } from './sqlDialect';
 
@@ -22,7 +22,7 @@ export function formatJsonRow(columns: string[]) {
 /** One statement inserts all of `rows`. An omitted column is null. */
 export async function insertJsonRows(
   db: Database,
-  { name, columns }: SourceTable,
+  { name, columns }: Pick<SourceTable, 'name' | 'columns'>,
   rows: JsonRow[],
 ) {
   const tuples = rows.map(row => columns.map(column => row[column] ?? null));
@@ -34,4 +34,20 @@ export async function insertJsonRows(
     INSERT INTO ${sql.table(name)} (${sql.join(columns.map(column => sql.id(column)))})
     SELECT ${sql.join(columns.map((_, index) => sql`tuple ->> ${sql.lit(index)}`))}
     FROM tuples`.execute(db);
+}
+
+/** Every row must have the same columns. There is no limit on their number. */
+export async function insertRows<Name extends keyof Tables>(
+  db: Database,
+  name: Name,
+  rows: Insertable<Tables[Name]>[],
+) {
+  const [firstRow] = rows;
+  if (firstRow) {
+    await insertJsonRows(
+      db,
+      { name, columns: Object.keys(firstRow) },
+      rows as JsonRow[],
+    );
+  }
 }

@@ -42,6 +42,22 @@ test('income is added as pending, with its due date', async () => {
   ]);
 });
 
+test('each missed income has its own due date', async () => {
+  await books.repeatIncome({ paymentTermsDays: 5 });
+  await books.addOccurrencesOn('2026-08-01');
+  expect(await books.listTransactions()).toMatchObject([
+    { status: 'pending', dueDate: '2026-08-06' },
+    { status: 'pending', dueDate: '2026-07-06' },
+  ]);
+});
+
+test('each missed sale lowers the stock', async () => {
+  const item = await books.addItem({ quantity: 10 });
+  await books.repeatIncome({ soldItems: [{ itemId: item.id, quantity: 2 }] });
+  await books.addOccurrencesOn('2026-09-01');
+  expect(await books.getItem(item.id)).toMatchObject({ quantity: 4 });
+});
+
 test('an invoice is added as a draft, with its total and terms', async () => {
   await books.repeatInvoice({ taxPct: '10', discount: '10' });
   await books.addOccurrencesOn('2026-07-01');

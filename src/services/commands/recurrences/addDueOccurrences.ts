@@ -5,7 +5,7 @@ import { findProblem } from '../../../domain/recurrences/recurrence';
 import { listOccurrenceDates } from '../../../domain/recurrences/schedule';
 import { listDueRecurrences } from '../../storage/repositories/recurrences';
 import type { CommandServices } from '../defineCommand';
-import { addOccurrence } from './addOccurrence';
+import { addOccurrence, canCopyOccurrences } from './addOccurrence';
 
 /**
  * Adds every missed occurrence, oldest first so that invoice numbers follow
@@ -20,18 +20,19 @@ export async function addDueOccurrences(
     await listDueRecurrences(services.db, today),
     recurrence => findProblem(recurrence) === null,
   );
-  const occurrences = valid.flatMap(recurrence =>
-    listOccurrenceDates(recurrence, today).map(date => ({
-      id: recurrence.id,
-      date,
-    })),
-  );
+  const occurrences = valid.flatMap(recurrence => {
+    const dates = listOccurrenceDates(recurrence, today);
+    const savedDates = canCopyOccurrences(recurrence)
+      ? dates.slice(0, 1)
+      : dates;
+    return savedDates.map(date => ({ id: recurrence.id, date }));
+  });
 
   const blockedIds = broken.map(recurrence => recurrence.id);
   let addedCount = 0;
   for (const occurrence of sortBy(occurrences, 'date')) {
     try {
-      addedCount += Number(await addOccurrence(services, occurrence));
+      addedCount += await addOccurrence(services, occurrence);
     } catch (error) {
       blockedIds.push(occurrence.id);
       await onError(error);

@@ -1,16 +1,22 @@
 import pick from 'lodash/pick';
 import { addDays, type IsoDate } from '../../../domain/dates/isoDate';
+import { createId } from '../../../domain/ids';
 import { toMajorText } from '../../../domain/money/money';
 import type { Recurrence } from '../../../domain/recurrences/recurrence';
 import { occurrenceInputSchema } from '../../../domain/recurrences/recurrenceInput';
 import {
   findOccurrenceOnOrAfter,
   hasEnded,
+  listOccurrenceDates,
 } from '../../../domain/recurrences/schedule';
 import {
   findRecurrence,
   updateRecurrence,
 } from '../../storage/repositories/recurrences';
+import {
+  getTransaction,
+  insertTransactions,
+} from '../../storage/repositories/transactions';
 import { type CommandContext, defineCommand } from '../defineCommand';
 import { saveInvoice } from '../invoices/saveInvoice';
 import { saveTransaction } from '../transactions/saveTransaction';
@@ -21,6 +27,17 @@ function withReadOnlySettings(context: CommandContext): CommandContext {
     ...context,
     settings: { ...context.settings, updateSettings: async () => {} },
   };
+}
+
+/** True when occurrences differ only in their dates: they take no number and move no stock. */
+export function canCopyOccurrences(recurrence: Recurrence): boolean {
+  return (
+    recurrence.kind !== 'invoice' && recurrence.template.soldItems.length === 0
+  );
+}
+
+function getDueDate({ paymentTermsDays }: Recurrence, date: IsoDate) {
+  return paymentTermsDays === null ? null : addDays(date, paymentTermsDays);
 }
 
 function saveRecord(
@@ -44,7 +61,6 @@ function saveRecord(
       dueDate: addDays(date, recurrence.paymentTermsDays),
     });
   }
-  const { paymentTermsDays } = recurrence;
   return saveTransaction(context, {
     ...recurrence.template,
     ...fields,
@@ -54,13 +70,32 @@ function saveRecord(
     amount: toMajorText(recurrence.amount, recurrence.currency),
     status: 'pending',
     date,
-    dueDate: paymentTermsDays === null ? null : addDays(date, paymentTermsDays),
+    dueDate: getDueDate(recurrence, date),
   });
 }
 
+/** Repeats the saved transaction on each later date that is due, in one statement. */
+async function copyToLaterDates(
+  { db, today }: CommandContext,
+  recurrence: Recurrence,
+  transactionId: string,
+) {
+  const original = await getTransaction(db, transactionId);
+  const laterDates = listOccurrenceDates(recurrence, today).slice(1);
+  const copies = laterDates.map(date => ({
+    ...original,
+    id: createId(),
+    date,
+    dueDate: original.dueDate && getDueDate(recurrence, date),
+  }));
+  await insertTransactions(db, copies);
+  return copies;
+}
+
 /**
- * Adds the record and advances the schedule in one SQL transaction. Returns
- * false when `date` is no longer next, as after another connection added it.
+ * Adds the record, with its later copies if `canCopyOccurrences`, and advances
+ * the schedule in one SQL transaction. Returns the number added: zero when
+ * `date` is no longer next, as after another connection added it.
  */
 export const addOccurrence = defineCommand(
   occurrenceInputSchema,
@@ -71,19 +106,27 @@ export const addOccurrence = defineCommand(
       recurrence.isPaused ||
       hasEnded(recurrence)
     ) {
-      return false;
+      return 0;
     }
     const record = await saveRecord(
       withReadOnlySettings(context),
       recurrence,
       date,
     );
+    const copies = canCopyOccurrences(recurrence)
+      ? await copyToLaterDates(context, recurrence, record.id)
+      : [];
+    const lastRecord = copies.at(-1) ?? { id: record.id, date };
+    const addedCount = 1 + copies.length;
     await updateRecurrence(context.db, id, {
-      nextDate: findOccurrenceOnOrAfter(recurrence, addDays(date, 1)),
-      lastDate: date,
-      lastRecordId: record.id,
-      unannouncedCount: recurrence.unannouncedCount + 1,
+      nextDate: findOccurrenceOnOrAfter(
+        recurrence,
+        addDays(lastRecord.date, 1),
+      ),
+      lastDate: lastRecord.date,
+      lastRecordId: lastRecord.id,
+      unannouncedCount: recurrence.unannouncedCount + addedCount,
     });
-    return true;
+    return addedCount;
   },
 );

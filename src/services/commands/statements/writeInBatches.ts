@@ -2,7 +2,6 @@ import chunk from 'lodash/chunk';
 import { yieldToEventLoop } from '../../statements/reading/timeSlicing';
 import type { ProgressListener } from '../../statements/reading/types';
 
-/** With a fee on every row, a batch still stays under SQLite's 32,766 parameters. */
 const BATCH_SIZE = 500;
 
 /** Yields between batches, so that the screen can draw progress and take a cancel. */

@@ -27,6 +27,8 @@ export interface SoldLine {
 
 interface Sale {
   owner: MovementOwner;
+  /** A new owner has no stored movements to read. */
+  isNewOwner?: boolean;
   kind: 'sale' | 'return';
   lines: SoldLine[];
   businessId: string;
@@ -80,7 +82,9 @@ export async function planSale(
   if (items.length !== itemIds.length) {
     throw createNotFoundError();
   }
-  const existing = await listOwnedMovements(db, sale.owner);
+  const existing = sale.isNewOwner
+    ? []
+    : await listOwnedMovements(db, sale.owner);
   const movements = items.map(item =>
     buildMovement(
       sale,

@@ -60,7 +60,9 @@ export const saveTransaction = defineCommand(
     const { id = createId(), businessId, type, isRefund, date } = input;
     assertDateWithinOneYear(date, context.today);
     const { baseCurrency } = await getBusiness(context.db, businessId);
-    const existing = await findTransaction(context.db, id);
+    const existing = input.id
+      ? await findTransaction(context.db, id)
+      : undefined;
     if (existing && existing.source !== 'manual') {
       throw new UserError('transactions.errors.amountIsLinked');
     }
@@ -68,6 +70,7 @@ export const saveTransaction = defineCommand(
     const currency = input.currency ?? baseCurrency;
     const sale = await planSale(context, {
       owner: { column: 'transactionId', id },
+      isNewOwner: !existing,
       kind: isRefund ? 'return' : 'sale',
       lines: type === 'income' ? input.soldItems : [],
       businessId,
@@ -93,7 +96,9 @@ export const saveTransaction = defineCommand(
       notes: input.notes,
     });
     await storeSale(context, sale);
-    await replaceAttachments(context, id, input.attachments);
+    if (existing || input.attachments.length > 0) {
+      await replaceAttachments(context, id, input.attachments);
+    }
     await rememberRate(context, baseCurrency, transaction, existing);
     return transaction;
   },

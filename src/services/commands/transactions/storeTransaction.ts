@@ -4,7 +4,10 @@ import {
   type TransactionFields,
 } from '../../../domain/transactions/buildTransaction';
 import type { Transaction } from '../../../domain/transactions/transaction';
-import { upsertTransaction } from '../../storage/repositories/transactions';
+import {
+  insertTransaction,
+  updateTransaction,
+} from '../../storage/repositories/transactions';
 import { ensureSystemCategory } from '../categories';
 import type { CommandContext } from '../defineCommand';
 
@@ -19,7 +22,11 @@ export async function storeTransaction(
   fields: TransactionFields,
 ): Promise<Transaction> {
   const transaction = buildTransaction(fields, baseCurrency, context.now);
-  await upsertTransaction(context.db, transaction);
+  // Only a stored record has a creation time.
+  const writeTransaction = fields.createdAt
+    ? updateTransaction
+    : insertTransaction;
+  await writeTransaction(context.db, transaction);
   // The category for paying the tax office appears once tax is first recorded.
   if (transaction.taxAmount !== 0) {
     await ensureSystemCategory(context, transaction.businessId, 'taxPayment');

@@ -4,8 +4,9 @@ import type { DecimalText } from '../../../domain/money/decimal';
 import type { ImportedRow, RowHint } from '../../../domain/statementImport';
 import type { Transaction } from '../../../domain/transactions/transaction';
 import { selectJsonList } from '../jsonList';
+import { insertRows } from '../jsonRows';
 import type { Database } from '../schema';
-import { toTransactionRow } from './transactions';
+import { insertTransactions } from './transactions';
 
 /** A match whose transaction was deleted is forgotten, so its row can be imported again. */
 function selectEarlierRows(db: Database) {
@@ -51,6 +52,7 @@ export function listRowsByAmount(
     WHERE statementImports.id IN ${selectJsonList(importIds)}
       AND lastDate >= (SELECT min(fromDate) FROM searches)
       AND firstDate <= (SELECT max(toDate) FROM searches)
+      AND lastDate >= fromDate AND firstDate <= toDate
       AND importId = statementImports.id AND statedAmount = amount
       AND date BETWEEN fromDate AND toDate
   )`;
@@ -72,17 +74,11 @@ export function listRowsByHint(
     .execute();
 }
 
-/** The caller sizes the batch to stay within SQLite's 32,766 parameters. */
 export async function insertImportBatch(
   db: Database,
   transactions: Transaction[],
   rows: ImportedRow[],
 ) {
-  if (transactions.length > 0) {
-    await db
-      .insertInto('transactions')
-      .values(transactions.map(toTransactionRow))
-      .execute();
-  }
-  await db.insertInto('importedRows').values(rows).execute();
+  await insertTransactions(db, transactions);
+  await insertRows(db, 'importedRows', rows);
 }

@@ -1,6 +1,7 @@
 import type { Category } from '../../../domain/category';
 import { foldText } from '../../../domain/text';
 import type { Transaction } from '../../../domain/transactions/transaction';
+import { insertRows } from '../jsonRows';
 import type { Database } from '../schema';
 import { createNotFoundError, omitKeyColumns } from '../sqlHelpers';
 
@@ -46,17 +47,29 @@ export function toTransactionRow(transaction: Transaction) {
   return { searchText: foldText(transaction.notes ?? ''), ...transaction };
 }
 
-export async function upsertTransaction(
+/** One statement, however many `transactions` there are. */
+export function insertTransactions(db: Database, transactions: Transaction[]) {
+  return insertRows(db, 'transactions', transactions.map(toTransactionRow));
+}
+
+export async function insertTransaction(
   db: Database,
   transaction: Transaction,
 ) {
-  const row = toTransactionRow(transaction);
   await db
     .insertInto('transactions')
-    .values(row)
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(omitKeyColumns(row)),
-    )
+    .values(toTransactionRow(transaction))
+    .execute();
+}
+
+export async function updateTransaction(
+  db: Database,
+  transaction: Transaction,
+) {
+  await db
+    .updateTable('transactions')
+    .set(omitKeyColumns(toTransactionRow(transaction)))
+    .where('id', '=', transaction.id)
     .execute();
 }
 
