@@ -137,7 +137,7 @@ function pickTaxPct(random: Random, probability: number) {
 }
 
 function pickLine(model: Model, random: Random, identity) {
-  const itemId = pickLinkId(random, model.items, identity, 0.5);
+  const itemId = pickLinkId(random, model.items, identity);
   const price = pickDecimal(random, 200, random.pickItem([0, 1, 2, 6]));
   return {
     description: 'Line',

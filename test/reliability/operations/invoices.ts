@@ -88,7 +88,7 @@ export const invoiceOperations: Operations = {
   },
 
   markInvoiceSent: defineDocumentOperation({
-    weight: 14,
+    weight: 20,
     runCommand: markInvoiceSent,
     canApply: ({ status, contactId }) =>
       status === 'draft' && contactId !== null,
@@ -99,7 +99,7 @@ export const invoiceOperations: Operations = {
   }),
 
   returnInvoiceToDraft: defineDocumentOperation({
-    weight: 1,
+    weight: 2,
     runCommand: returnInvoiceToDraft,
     // Even a void credit note names its invoice, which therefore stays issued.
     canApply: (document, model) =>

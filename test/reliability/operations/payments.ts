@@ -88,7 +88,7 @@ export const paymentOperations: Operations = {
   },
 
   writeOffInvoice: {
-    weight: 2,
+    weight: 5,
     createInput: (model, random) => ({
       invoiceId: pickLikelyRecord(random, model.documents, isUnpaidInvoice).id,
       date: pickDate(model, random),

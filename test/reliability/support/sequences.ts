@@ -18,7 +18,12 @@ const OPENING_NAMES = [
   'saveItem',
   'saveBusiness',
 ];
-const CLOSING_NAMES = ['saveBackup', 'deleteAllData', 'restoreBackup'];
+const CLOSING_NAMES = [
+  'backUpAndRestore',
+  'saveBackup',
+  'deleteAllData',
+  'restoreBackup',
+];
 const MAX_RANDOM_STEP_COUNT = 250;
 
 /** A step holds a seed rather than an input, so that shrinking can drop any other step. */
