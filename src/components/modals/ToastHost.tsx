@@ -1,8 +1,13 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import styled from 'styled-components/native';
 import { radii, shadows, sizes, spacing } from '../../theme/scales';
 import { Notice, type NoticeProps } from '../ui/Notice';
+
+// Below the header, or above the tab bar with its floating button or pinned actions.
+const TOP_OFFSET = sizes.touchTarget + spacing.xxl;
+const BOTTOM_OFFSET = sizes.tabBar + sizes.floatingButton + spacing.xxl;
 
 function renderNotice({
   props,
@@ -34,13 +39,38 @@ const TOAST_CONFIG = { notice: renderNotice };
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  return (
+    // The library's own keyboard avoidance works on iOS only.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom - sizes.tabBar}
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+    >
+      <View style={styles.viewport}>
+        <Toast
+          config={TOAST_CONFIG}
+          position="bottom"
+          avoidKeyboard={false}
+          topOffset={insets.top + TOP_OFFSET}
+          bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        />
+      </View>
+    </KeyboardAvoidingView>
+  );
 }
 
-// The side margins keep the header's buttons in reach.
+// react-native-web supports `box-none` in a StyleSheet only.
+const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'box-none' },
+  viewport: {
+    flex: 1,
+    marginHorizontal: sizes.gutter,
+    pointerEvents: 'box-none',
+  },
+});
+
 const Surface = styled.View<{ $isInteractive: boolean }>`
-  align-self: stretch;
-  margin: 0 ${sizes.touchTarget + spacing.sm}px;
+  max-width: 100%;
   border-radius: ${radii.control}px;
   pointer-events: ${({ $isInteractive }) => ($isInteractive ? 'auto' : 'none')};
 `;

@@ -1,7 +1,6 @@
 import styled, { useTheme } from 'styled-components/native';
 import type { Tone } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/scales';
-import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -27,7 +26,7 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps) {
   return (
     <Container $tone={tone} align="flex-start">
       <Icon name={icon ?? TONE_ICONS[tone]} size={20} color={onSoft} />
-      <Column gap="none" isFlexible>
+      <Texts>
         <Text variant="label" color={onSoft}>
           {message}
         </Text>
@@ -38,7 +37,7 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps) {
             </ActionLabel>
           </Action>
         )}
-      </Column>
+      </Texts>
     </Container>
   );
 }
@@ -47,6 +46,10 @@ const Container = styled(Row)<{ $tone: Tone }>`
   padding: ${spacing.md}px;
   border-radius: ${radii.control}px;
   background-color: ${({ theme, $tone }) => theme.tones[$tone].soft};
+`;
+
+const Texts = styled.View`
+  flex-shrink: 1;
 `;
 
 const Action = styled(Touchable)`
