@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 import { radii, shadows, spacing, type SpacingName } from '../../theme/scales';
 import { getColor } from '../../theme/theme';
@@ -13,6 +14,7 @@ interface CardProps extends PropsWithChildren {
   /** Shown at the end of the title row. */
   accessory?: ReactNode;
   gap?: SpacingName;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Card({
@@ -20,6 +22,7 @@ export function Card({
   subtitle,
   accessory,
   gap = 'lg',
+  style,
   children,
 }: CardProps) {
   return (
@@ -27,7 +30,7 @@ export function Card({
       gap={gap}
       role={title ? 'group' : undefined}
       aria-label={title}
-      style={shadows.card}
+      style={[shadows.card, style]}
     >
       {title !== undefined && (
         <Row>

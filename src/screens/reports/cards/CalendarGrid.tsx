@@ -17,6 +17,9 @@ import { getColor, type Theme } from '../../../theme/theme';
 // For levels 1 and up. The strongest still gives text a contrast of 4.5:1 in both themes.
 const LEVEL_ALPHA_HEXES = ['2E', '5C', '94', 'D1'];
 
+/** Seven full-size touch targets. */
+export const MIN_GRID_WIDTH = 7 * sizes.touchTarget;
+
 function getLevelColor({ theme, $level }: { theme: Theme; $level: number }) {
   return $level === 0
     ? theme.colors.inset
@@ -42,16 +45,16 @@ export function CalendarGrid({
 
   function renderDay({ date, expenses, level }: CalendarDay) {
     return (
-      <Day
-        $level={level}
-        $isSelected={date === selectedDate}
+      <DayButton
         aria-label={`${formatDate(date)}: ${formatMoney(expenses, currency)}`}
         onPress={() => onSelect(date)}
       >
-        <Text variant="small" color={level === 0 ? 'textSecondary' : 'text'}>
-          {formatNumber(Number(date.slice(8)))}
-        </Text>
-      </Day>
+        <DayTile $level={level} $isSelected={date === selectedDate}>
+          <Text variant="small" color={level === 0 ? 'textSecondary' : 'text'}>
+            {formatNumber(Number(date.slice(8)))}
+          </Text>
+        </DayTile>
+      </DayButton>
     );
   }
 
@@ -93,18 +96,23 @@ export function CalendarGrid({
   );
 }
 
-// The negative margin widens the seven touch targets.
+// In a narrow card the grid extends into the padding, equally on both sides.
 const Grid = styled.View`
-  margin: 0 -${spacing.sm}px;
+  width: 100%;
+  min-width: ${MIN_GRID_WIDTH}px;
+  align-self: center;
 `;
 
 const Cell = styled.View`
   flex: 1;
+`;
+
+const DayButton = styled(Touchable)`
   padding: ${spacing.xs / 2}px;
 `;
 
-const Day = styled(Touchable)<{ $level: number; $isSelected: boolean }>`
-  height: ${sizes.touchTarget}px;
+const DayTile = styled.View<{ $level: number; $isSelected: boolean }>`
+  min-height: ${sizes.touchTarget - spacing.xs}px;
   align-items: center;
   justify-content: center;
   border-width: ${({ $isSelected }) => ($isSelected ? 2 : 0)}px;

@@ -1,6 +1,7 @@
 import findLast from 'lodash/findLast';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '../../../components/ui/Card';
 import { Stepper } from '../../../components/ui/Stepper';
 import { Text } from '../../../components/ui/Text';
@@ -10,8 +11,9 @@ import { isInRange, type IsoDate } from '../../../domain/dates/isoDate';
 import { getPeriod } from '../../../domain/dates/period';
 import { listCalendarWeeks } from '../../../domain/reports/spending';
 import { useFormatters, useServices } from '../../../state/services';
+import { sizes } from '../../../theme/scales';
 import { useOpenFigure } from '../shared/useOpenFigure';
-import { CalendarGrid } from './CalendarGrid';
+import { CalendarGrid, MIN_GRID_WIDTH } from './CalendarGrid';
 import type { ReportCardProps } from './cardProps';
 import { InsetPanel } from './InsetPanel';
 
@@ -23,6 +25,8 @@ export function SpendingCalendarCard({
   const { formatDate, formatMoney } = useFormatters();
   const { countryCode } = useServices().locale;
   const openFigure = useOpenFigure();
+  const isEdgeToEdge =
+    useWindowDimensions().width < MIN_GRID_WIDTH + 2 * sizes.gutter;
   const [steppedDate, setSteppedDate] = useState<IsoDate>();
   const [selectedDate, setSelectedDate] = useState<IsoDate>();
 
@@ -45,6 +49,7 @@ export function SpendingCalendarCard({
       title={t('reports.spending.calendar')}
       subtitle={t('reports.spending.calendarHint')}
       gap="md"
+      style={isEdgeToEdge && edgeToEdgeStyle}
     >
       {months.length > 1 && (
         <Stepper
@@ -85,3 +90,8 @@ export function SpendingCalendarCard({
     </Card>
   );
 }
+
+const edgeToEdgeStyle = {
+  maxWidth: null,
+  marginHorizontal: -sizes.gutter,
+};
