@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
-import { ButtonRow } from '../../components/ui/ButtonRow';
 import type { Contact } from '../../domain/contact';
 import { useAppNavigation } from '../navigation';
+import { QuickActionRow } from '../shared/QuickActionRow';
 
 interface ContactActionsProps {
   contact: Contact;
@@ -25,26 +25,14 @@ export function ContactActions({ contact }: ContactActionsProps) {
     );
   }
   return (
-    <ButtonRow>
-      <Button
-        variant="soft"
-        label={t('projects.linked.newInvoice')}
-        onPress={() => navigation.navigate('InvoiceEditor', link)}
-      />
-      <Button
-        variant="soft"
-        label={t('transactions.addIncome')}
-        onPress={() =>
-          navigation.navigate('TransactionEditor', { ...link, type: 'income' })
-        }
-      />
-      <Button
-        variant="soft"
-        label={t('contacts.statement')}
-        onPress={() =>
-          navigation.navigate('ClientStatement', { contactId: contact.id })
-        }
-      />
-    </ButtonRow>
+    <QuickActionRow
+      onAddIncome={() =>
+        navigation.navigate('TransactionEditor', { ...link, type: 'income' })
+      }
+      onAddInvoice={() => navigation.navigate('InvoiceEditor', link)}
+      onOpenStatement={() =>
+        navigation.navigate('ClientStatement', { contactId: contact.id })
+      }
+    />
   );
 }

@@ -1,8 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button';
-import { ButtonRow } from '../../../components/ui/ButtonRow';
 import type { Project } from '../../../domain/project';
 import { useAppNavigation } from '../../navigation';
+import { QuickActionRow } from '../../shared/QuickActionRow';
 
 interface ProjectActionsProps {
   project: Project;
@@ -10,35 +8,22 @@ interface ProjectActionsProps {
 
 /** Each new record starts linked to the project. Income and invoices also take its client. */
 export function ProjectActions({ project }: ProjectActionsProps) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const link = { businessId: project.businessId, projectId: project.id };
   const clientLink = { ...link, contactId: project.contactId ?? undefined };
 
   return (
-    <ButtonRow>
-      <Button
-        variant="soft"
-        label={t('transactions.addIncome')}
-        onPress={() =>
-          navigation.navigate('TransactionEditor', {
-            ...clientLink,
-            type: 'income',
-          })
-        }
-      />
-      <Button
-        variant="soft"
-        label={t('transactions.addExpense')}
-        onPress={() =>
-          navigation.navigate('TransactionEditor', { ...link, type: 'expense' })
-        }
-      />
-      <Button
-        variant="soft"
-        label={t('projects.linked.newInvoice')}
-        onPress={() => navigation.navigate('InvoiceEditor', clientLink)}
-      />
-    </ButtonRow>
+    <QuickActionRow
+      onAddIncome={() =>
+        navigation.navigate('TransactionEditor', {
+          ...clientLink,
+          type: 'income',
+        })
+      }
+      onAddExpense={() =>
+        navigation.navigate('TransactionEditor', { ...link, type: 'expense' })
+      }
+      onAddInvoice={() => navigation.navigate('InvoiceEditor', clientLink)}
+    />
   );
 }
