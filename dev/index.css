@@ -39,9 +39,15 @@ body {
   overflow: clip;
 }
 
-/* Phone scroll indicators take no layout width. */
+/* Phones hint no glyph widths, and their scroll indicators take no layout width. */
 * {
+  text-rendering: geometricPrecision;
   scrollbar-width: none;
+}
+
+/* On a phone a multiline field grows with its text. */
+#root textarea {
+  field-sizing: content;
 }
 
 /* Everything outside the app: the panel and the stand-ins' system dialogs. */

@@ -47,6 +47,7 @@ export function AttachmentsField<Values extends FieldValues>({
       ))}
       <Row canWrap>
         <Chip
+          isStretched
           icon="camera-outline"
           label={t('common.attachments.camera')}
           onPress={() =>
@@ -54,6 +55,7 @@ export function AttachmentsField<Values extends FieldValues>({
           }
         />
         <Chip
+          isStretched
           icon="image-outline"
           label={t('common.attachments.photos')}
           onPress={() =>
@@ -63,6 +65,7 @@ export function AttachmentsField<Values extends FieldValues>({
           }
         />
         <Chip
+          isStretched
           icon="paperclip"
           label={t('common.attachments.files')}
           onPress={() => attachFile(pickers.pickDocument(SIZE_LIMIT))}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { Row } from '../layout/Row';
 import { ScrollBody } from '../layout/ScrollBody';
 import { StackScreen, type StackScreenProps } from '../layout/StackScreen';
 import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
 
 interface FormScreenProps extends Omit<StackScreenProps, 'footer'> {
   onSave: () => void;
@@ -25,13 +26,23 @@ export function FormScreen({
     <StackScreen
       {...screenProps}
       footer={
-        <ButtonRow>
-          {footerAccessory}
-          <Button label={saveLabel ?? t('common.save')} onPress={onSave} />
-        </ButtonRow>
+        <Row canWrap>
+          {footerAccessory && <AccessorySlot>{footerAccessory}</AccessorySlot>}
+          <SaveButton label={saveLabel ?? t('common.save')} onPress={onSave} />
+        </Row>
       }
     >
       <ScrollBody>{children}</ScrollBody>
     </StackScreen>
   );
 }
+
+const AccessorySlot = styled.View`
+  flex-grow: 1;
+  max-width: 100%;
+`;
+
+// The main action takes most of the spare width.
+const SaveButton = styled(Button)`
+  flex-grow: 8;
+`;

@@ -4,7 +4,7 @@ import { InputBox } from '../ui/InputBox';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
 
-const MULTILINE_STYLE = { minHeight: 84, textAlignVertical: 'top' } as const;
+const MULTILINE_STYLE = { textAlignVertical: 'top' } as const;
 
 const INPUT_PRESETS = {
   text: {},

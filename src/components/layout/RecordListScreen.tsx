@@ -14,8 +14,6 @@ interface RecordListScreenProps extends PropsWithChildren {
   toolbar?: ReactNode;
   addLabel: string;
   onAdd: () => void;
-  /** For rows with buttons of their own, which a floating button would cover. */
-  isAddInHeader?: boolean;
 }
 
 /** A pushed list of the selected businesses' records, with an add button. */
@@ -24,17 +22,13 @@ export function RecordListScreen({
   toolbar,
   addLabel,
   onAdd,
-  isAddInHeader = false,
+
   children,
 }: RecordListScreenProps) {
   const hasSeveralBusinesses = useBusinesses().length > 1;
-  const addAction = { label: addLabel, onPress: onAdd };
 
   return (
-    <StackScreen
-      title={title}
-      action={isAddInHeader ? { ...addAction, icon: 'plus' } : undefined}
-    >
+    <StackScreen title={title}>
       {hasSeveralBusinesses && (
         <SwitcherRow>
           <BusinessSwitcher />
@@ -42,7 +36,7 @@ export function RecordListScreen({
       )}
       {toolbar && <Toolbar>{toolbar}</Toolbar>}
       {children}
-      {!isAddInHeader && <FloatingAddButton {...addAction} />}
+      <FloatingAddButton label={addLabel} onPress={onAdd} />
     </StackScreen>
   );
 }

@@ -32,6 +32,8 @@ export function ScrollBody({ children }: PropsWithChildren) {
   return (
     <ScrollView
       ref={scrollRef}
+      // Lets a hardware keyboard scroll content that has no controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onLayout={revealFocusedInput}
       scrollEventThrottle={100}

@@ -64,7 +64,7 @@ const Container = styled(Touchable)<{ $background: string }>`
   align-items: center;
   justify-content: center;
   gap: ${spacing.sm}px;
-  padding: ${spacing.xs}px ${spacing.md}px;
+  padding: ${spacing.xs}px ${spacing.lg}px;
   border-radius: ${radii.control}px;
   background-color: ${({ $background }) => $background};
 `;

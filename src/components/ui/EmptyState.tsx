@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/scales';
@@ -6,6 +7,9 @@ import { Column } from '../layout/Column';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
+
+// In a shorter window the full size would put the buttons under a floating add button.
+const COMPACT_WINDOW_HEIGHT = 640;
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -22,9 +26,10 @@ export function EmptyState({
   tone,
   children,
 }: EmptyStateProps) {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
-    <Container gap="lg">
-      <IconCircle icon={icon} color={tone} size={72} />
+    <Container gap="lg" $isCompact={isCompact}>
+      <IconCircle icon={icon} color={tone} size={isCompact ? 56 : 72} />
       <Column gap="xs">
         <Text variant="figure" align="center" role="heading">
           {title}
@@ -38,7 +43,8 @@ export function EmptyState({
   );
 }
 
-const Container = styled(Column)`
+const Container = styled(Column)<{ $isCompact: boolean }>`
   align-items: center;
-  padding: ${spacing.xxxl}px ${spacing.lg}px;
+  padding: ${({ $isCompact }) => ($isCompact ? spacing.lg : spacing.xxxl)}px
+    ${spacing.lg}px;
 `;

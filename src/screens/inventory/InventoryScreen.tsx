@@ -63,11 +63,11 @@ export function InventoryScreen() {
       }
       addLabel={t('inventory.add')}
       onAdd={handleAdd}
-      isAddInHeader
     >
       <QueryContent query={query}>
         {() => (
           <CardList
+            hasFloatingButton
             data={filter.matches}
             scrollResetKey={`${filter.group} ${filter.search}`}
             keyExtractor={item => item.id}

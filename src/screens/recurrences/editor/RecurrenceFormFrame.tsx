@@ -71,6 +71,10 @@ export function RecurrenceFormFrame<Values extends FieldValues>({
             message={t('recurrences.editor.pausedNotice')}
           />
         )}
+
+        {leadingFields}
+        <ScheduleCard kind={kind} saved={recurrence} />
+        {children}
         {recurrence && (
           <SavedRecurrenceActions
             recurrence={recurrence}
@@ -78,9 +82,6 @@ export function RecurrenceFormFrame<Values extends FieldValues>({
             onDeleted={leaveEditor}
           />
         )}
-        {leadingFields}
-        <ScheduleCard kind={kind} saved={recurrence} />
-        {children}
       </FormScreen>
     </FormProvider>
   );
