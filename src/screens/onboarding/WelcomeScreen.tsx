@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StatusBar } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { LogoField } from '../../components/forms/LogoField';
@@ -8,7 +8,6 @@ import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { useCurrencyOptions } from '../../components/forms/useCurrencyOptions';
 import { useSubmit } from '../../components/forms/useSubmit';
-import { Column } from '../../components/layout/Column';
 import { GradientPanel } from '../../components/layout/GradientPanel';
 import { Page } from '../../components/layout/Page';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -22,7 +21,7 @@ import { createId } from '../../domain/ids';
 import { isCurrencyCode } from '../../domain/money/currencies';
 import { useSaveBusiness } from '../../state/businesses';
 import { useServices } from '../../state/services';
-import { sizes, spacing } from '../../theme/scales';
+import { radii, spacing } from '../../theme/scales';
 import { useAppNavigation } from '../navigation';
 
 const FALLBACK_CURRENCY = 'USD';
@@ -44,17 +43,17 @@ export function WelcomeScreen() {
     <Page
       footer={<Button label={t('onboarding.start')} onPress={handleCreate} />}
     >
-      <StatusBar barStyle="light-content" />
-      <Header $topInset={insets.top}>
-        <LogoMark size={56} color="onHeader" />
-        <Column gap="xs" isFlexible>
-          <Text variant="title" color="onHeader" role="heading">
+      <View style={{ height: insets.top }} />
+      <ScrollBody>
+        <Header>
+          <LogoMark size={56} color="onHeader" />
+          <Text variant="title" color="onHeader" align="center" role="heading">
             {t('onboarding.title')}
           </Text>
-          <Text color="onHeader">{t('onboarding.tagline')}</Text>
-        </Column>
-      </Header>
-      <ScrollBody>
+          <Text color="onHeader" align="center">
+            {t('onboarding.tagline')}
+          </Text>
+        </Header>
         <Card title={t('onboarding.heading')}>
           <TextField
             control={form.control}
@@ -88,10 +87,10 @@ export function WelcomeScreen() {
   );
 }
 
-const Header = styled(GradientPanel)<{ $topInset: number }>`
-  flex-direction: row;
+const Header = styled(GradientPanel)`
+  overflow: hidden;
   align-items: center;
-  gap: ${spacing.lg}px;
-  padding: ${({ $topInset }) => $topInset + spacing.xxl}px ${sizes.gutter}px
-    ${spacing.xxl}px;
+  gap: ${spacing.xs}px;
+  padding: ${spacing.xl}px ${spacing.lg}px;
+  border-radius: ${radii.card}px;
 `;
