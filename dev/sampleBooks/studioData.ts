@@ -51,7 +51,7 @@ export const PROJECTS = [
     name: 'Patient app',
     clientIndex: 1,
     budget: '4000',
-    startDay: -150,
+    startDay: -147,
     endDay: 45,
   },
   {

@@ -7,9 +7,7 @@ import type { IconName } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
 import { OptionalTouchable } from '../ui/OptionalTouchable';
 import { Text } from '../ui/Text';
-
-// Below this width for the title, a long value moves to its own line.
-const MIN_TITLE_WIDTH = 96;
+import { RowTexts } from './RowTexts';
 
 interface CardRowProps {
   title: string;
@@ -43,31 +41,14 @@ export function CardRow({
     <Surface style={shadows.card}>
       <Body onPress={onPress}>
         {icon && <IconCircle icon={icon} color={iconColor} />}
-        <Texts>
-          <Titles>
-            <Text variant="bodyStrong" numberOfLines={1}>
-              {title}
+        <RowTexts title={title} subtitle={subtitle} badges={badges}>
+          {value !== undefined && (
+            <Text variant="bodyStrong" color={valueColor} align="right">
+              {value}
             </Text>
-            {Boolean(subtitle) && (
-              <Text variant="caption" color="textSecondary" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            )}
-            {badges && (
-              <Row gap="xs" canWrap>
-                {badges}
-              </Row>
-            )}
-          </Titles>
-          <Values>
-            {value !== undefined && (
-              <Text variant="bodyStrong" color={valueColor} align="right">
-                {value}
-              </Text>
-            )}
-            {valueDetail}
-          </Values>
-        </Texts>
+          )}
+          {valueDetail}
+        </RowTexts>
       </Body>
       {actions && <Actions gap="xs">{actions}</Actions>}
     </Surface>
@@ -87,28 +68,6 @@ const Body = styled(OptionalTouchable)`
   align-items: center;
   gap: ${spacing.md}px;
   padding: ${spacing.md}px;
-`;
-
-const Texts = styled.View`
-  flex: 1;
-  flex-direction: row;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: flex-end;
-  column-gap: ${spacing.sm}px;
-`;
-
-const Titles = styled.View`
-  flex-grow: 1;
-  flex-shrink: 1;
-  flex-basis: ${MIN_TITLE_WIDTH}px;
-  gap: ${spacing.xs / 2}px;
-`;
-
-const Values = styled.View`
-  max-width: 100%;
-  align-items: flex-end;
-  gap: ${spacing.xs / 2}px;
 `;
 
 const Actions = styled(Row)`

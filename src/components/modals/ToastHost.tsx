@@ -49,7 +49,7 @@ export function ToastHost() {
       <View style={styles.viewport}>
         <Toast
           config={TOAST_CONFIG}
-          position="bottom"
+
           avoidKeyboard={false}
           topOffset={insets.top + TOP_OFFSET}
           bottomOffset={insets.bottom + BOTTOM_OFFSET}

@@ -13,6 +13,8 @@ export function showToast(
   const hasShortDuration = tone === 'positive' && !action;
   Toast.show({
     type: 'notice',
+    // At the bottom an error would cover the fields of an open sheet.
+    position: tone === 'negative' ? 'top' : 'bottom',
     props: { message, tone, action } satisfies NoticeProps,
     visibilityTime: hasShortDuration ? SHORT_DURATION_MS : LONG_DURATION_MS,
   });

@@ -48,6 +48,7 @@ const Container = styled(OptionalTouchable)<{ $isPressable: boolean }>`
   flex-direction: row;
   align-items: center;
   gap: ${spacing.xs}px;
+  padding: ${({ $isPressable }) => ($isPressable ? spacing.xs : 0)}px 0;
 `;
 
 const Texts = styled.View`

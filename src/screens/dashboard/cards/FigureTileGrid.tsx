@@ -36,7 +36,7 @@ export function FigureTileGrid({ overview }: FigureTileGridProps) {
 
   return (
     <>
-      <Row gap="md" align="stretch">
+      <Row gap="md" align="stretch" canWrap>
         <FigureTile
           {...getLabeledFigure('income')}
           icon="arrow-down"
@@ -48,7 +48,7 @@ export function FigureTileGrid({ overview }: FigureTileGridProps) {
           tone="negative"
         />
       </Row>
-      <Row gap="md" align="stretch">
+      <Row gap="md" align="stretch" canWrap>
         <FigureTile
           {...getLabeledFigure('profit')}
           icon={isLoss ? 'trending-down' : 'trending-up'}

@@ -1,8 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { Column } from '../../../components/layout/Column';
 import { IconRow } from '../../../components/lists/IconRow';
+import { RowTexts } from '../../../components/lists/RowTexts';
 import type { IconName } from '../../../components/ui/Icon';
-import { Text } from '../../../components/ui/Text';
 import type { Tone } from '../../../theme/colors';
 
 interface PreviewRowProps extends PropsWithChildren {
@@ -24,15 +23,9 @@ export function PreviewRow({
 }: PreviewRowProps) {
   return (
     <IconRow icon={icon} color={tone} onPress={onPress}>
-      <Column gap="none" isFlexible>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {title}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {subtitle}
-        </Text>
-      </Column>
-      {children}
+      <RowTexts title={title} subtitle={subtitle}>
+        {children}
+      </RowTexts>
     </IconRow>
   );
 }

@@ -40,7 +40,7 @@ export function InsightsCard({ section }: ReportCardProps) {
   return (
     <Card title={t('reports.insights.title')} gap="md">
       <Column gap="sm">
-        <Row align="stretch">
+        <Row align="stretch" canWrap>
           <FigureTile
             {...tiles.averageIncome}
             variant="tinted"
@@ -54,7 +54,7 @@ export function InsightsCard({ section }: ReportCardProps) {
             tone="negative"
           />
         </Row>
-        <Row align="stretch">
+        <Row align="stretch" canWrap>
           <FigureTile
             {...tiles.margin}
             variant="tinted"

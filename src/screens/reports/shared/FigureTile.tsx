@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Row } from '../../../components/layout/Row';
 import { FigureText } from '../../../components/ui/FigureText';
@@ -7,6 +8,9 @@ import { OptionalTouchable } from '../../../components/ui/OptionalTouchable';
 import { Text } from '../../../components/ui/Text';
 import type { Tone } from '../../../theme/colors';
 import { radii, shadows, spacing } from '../../../theme/scales';
+
+// The window width that one character of a half-width tile needs to stay readable.
+const WIDTH_PER_CHARACTER = 21;
 
 interface FigureTileProps {
   label: string;
@@ -19,6 +23,7 @@ interface FigureTileProps {
   onPress?: () => void;
 }
 
+/** Two share a wrapping row, unless a long value needs the full width. */
 export function FigureTile({
   label,
   value,
@@ -31,6 +36,8 @@ export function FigureTile({
   const { colors, tones } = useTheme();
   const { text, vivid, soft, onSoft } = tones[tone];
   const isRaised = variant === 'raised';
+  const isFullWidth =
+    value.length * WIDTH_PER_CHARACTER > useWindowDimensions().width;
   const surfaceStyle = isRaised
     ? {
         ...shadows.card,
@@ -41,6 +48,7 @@ export function FigureTile({
     : { backgroundColor: soft };
   return (
     <Container
+      $isFullWidth={isFullWidth}
       style={surfaceStyle}
       groupLabel={[label, value, detail].join(' ').trim()}
       onPress={onPress}
@@ -61,8 +69,9 @@ export function FigureTile({
   );
 }
 
-const Container = styled(OptionalTouchable)`
-  flex: 1;
+const Container = styled(OptionalTouchable)<{ $isFullWidth: boolean }>`
+  flex-grow: 1;
+  flex-basis: ${({ $isFullWidth }) => ($isFullWidth ? '100%' : '40%')};
   padding: ${spacing.md}px ${spacing.sm}px ${spacing.md}px ${spacing.md}px;
   border-radius: ${radii.card}px;
 `;
