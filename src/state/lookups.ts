@@ -1,7 +1,11 @@
+import { useState } from 'react';
 import { isAssignableCategory } from '../domain/category';
 import type { TransactionType } from '../domain/transactions/transaction';
 import { listCategories } from '../services/storage/repositories/categories';
-import { listContacts } from '../services/storage/repositories/contacts';
+import {
+  getContact,
+  listContacts,
+} from '../services/storage/repositories/contacts';
 import {
   hasItems,
   listItems,
@@ -33,10 +37,32 @@ export function useAssignableCategories(
   );
 }
 
-export function useContacts(businessIds: string[]) {
-  return useBooksQuery(['contacts', businessIds], ({ db }) =>
-    listContacts(db, businessIds),
+export function useContacts(businessIds: string[], isEnabled = true) {
+  return useBooksQuery(
+    ['contacts', businessIds],
+    ({ db }) => listContacts(db, businessIds),
+    isEnabled,
   );
+}
+
+/** Reads only the selected contact until `loadContacts` is called. */
+export function useContactChoices(
+  businessIds: string[],
+  selectedId: string | null | undefined,
+) {
+  const [isListEnabled, setIsListEnabled] = useState(false);
+  const { data: contacts, isLoading } = useContacts(businessIds, isListEnabled);
+  const { data: selectedContacts = [] } = useBooksQuery(
+    ['selectedContacts', selectedId],
+    async ({ db }) => (selectedId ? [await getContact(db, selectedId)] : []),
+    Boolean(selectedId) && !isListEnabled,
+  );
+  return {
+    // A disabled list query can hold another screen's stale data.
+    contacts: isListEnabled && contacts ? contacts : selectedContacts,
+    isLoading,
+    loadContacts: () => setIsListEnabled(true),
+  };
 }
 
 export function useProjects(businessIds: string[]) {

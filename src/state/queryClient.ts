@@ -18,3 +18,15 @@ export function createQueryClient(): QueryClient {
   });
   return queryClient;
 }
+
+/** Fetches each enabled query that has no data, or that a mutation marked stale. */
+export function refetchStaleQueries(queryClient: QueryClient) {
+  return queryClient.refetchQueries(
+    {
+      type: 'active',
+      // The `stale` filter reads each observer's last result, which predates its enabling.
+      predicate: ({ state }) => state.isInvalidated || state.data === undefined,
+    },
+    { cancelRefetch: false },
+  );
+}

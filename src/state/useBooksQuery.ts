@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
   type QueryKey,
@@ -11,6 +11,12 @@ import { useServices } from './services';
 
 type Reader<Data> = (services: Services) => Promise<Data>;
 
+/** A callback, because `useIsFocused` would re-render both screens at each navigation. */
+function useFocusCondition(isEnabled = true) {
+  const navigation = useNavigation();
+  return () => isEnabled && navigation.isFocused();
+}
+
 /** A live query. It refetches after a command, but only while its screen is in view. */
 export function useBooksQuery<Data>(
   queryKey: QueryKey,
@@ -21,8 +27,7 @@ export function useBooksQuery<Data>(
   return useQuery({
     queryKey,
     queryFn: () => read(services),
-    enabled: isEnabled,
-    subscribed: useIsFocused(),
+    enabled: useFocusCondition(isEnabled),
     placeholderData: keepPreviousData,
   });
 }
@@ -52,7 +57,7 @@ export function usePagedQuery<
     queryFn: ({ pageParam }) => readPage(services, pageParam as Cursor | null),
     initialPageParam: null as Cursor | null,
     getNextPageParam: page => page.nextCursor,
-    subscribed: useIsFocused(),
+    enabled: useFocusCondition(),
     placeholderData: keepPreviousData,
   });
   const { data, error, refetch, hasNextPage, fetchNextPage } = query;

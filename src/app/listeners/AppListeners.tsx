@@ -5,6 +5,7 @@ import { useDiagnostics } from '../../state/diagnostics';
 import { useServices } from '../../state/services';
 import { useBooksCheck } from './useBooksCheck';
 import { useOpenSubject } from './useOpenSubject';
+import { useRefetchOnNavigation } from './useRefetchOnNavigation';
 import { useScreenEvents } from './useScreenEvents';
 
 interface AppListenersProps {
@@ -18,6 +19,7 @@ export function AppListeners({ businesses }: AppListenersProps) {
   const openSubject = useOpenSubject(businesses);
 
   useBooksCheck(openSubject);
+  useRefetchOnNavigation();
   useScreenEvents();
   useEffect(
     () =>

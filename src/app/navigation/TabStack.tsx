@@ -4,6 +4,7 @@ import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { LeaveGuardHost } from '../../components/forms/LeaveGuardHost';
 import { isFormRoute, SCREENS } from './screens';
 import type { TabName } from './tabs';
 
@@ -26,7 +27,7 @@ export function TabStack({ tabName }: TabStackProps) {
         <SafeAreaInsetsContext
           value={isFormRoute(route.name) ? insets : insetsAboveTabBar}
         >
-          {children}
+          <LeaveGuardHost>{children}</LeaveGuardHost>
         </SafeAreaInsetsContext>
       )}
     >

@@ -2,7 +2,7 @@ import { type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ContactKind } from '../../domain/contact';
 import { useSaveContact } from '../../state/contacts';
-import { useContacts } from '../../state/lookups';
+import { useContactChoices } from '../../state/lookups';
 import { toNamedOption } from './recordOptions';
 import { SelectField, type SelectFieldProps } from './SelectField';
 
@@ -20,9 +20,12 @@ export function ContactField<Values extends FieldValues>({
   ...props
 }: ContactFieldProps<Values>) {
   const { t } = useTranslation();
-  const { data: contacts = [] } = useContacts([businessId]);
   const saveContact = useSaveContact();
   const selectedId = useWatch({ control: props.control, name: props.name });
+  const { contacts, isLoading, loadContacts } = useContactChoices(
+    [businessId],
+    selectedId,
+  );
 
   async function createOption(name: string) {
     return (await saveContact({ businessId, kind, name })).id;
@@ -34,6 +37,8 @@ export function ContactField<Values extends FieldValues>({
       options={contacts
         .filter(contact => contact.kind === kind || contact.id === selectedId)
         .map(toNamedOption)}
+      isLoading={isLoading}
+      onOpen={loadContacts}
       creation={{
         label: t(kind === 'client' ? 'common.newClient' : 'common.newVendor'),
         createOption,

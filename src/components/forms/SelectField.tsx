@@ -25,6 +25,10 @@ export interface SelectFieldProps<
   placeholder?: string;
   isClearable?: boolean;
   isDisabled?: boolean;
+  /** For options that are read on demand. */
+  onOpen?: () => void;
+  /** Delays the picker until `options` is complete. */
+  isLoading?: boolean;
   /** Called when the owner chooses another option. */
   onSelect?: (value: Value) => void;
   /** Lets the owner add an option in place. `createOption` returns its value. */
@@ -42,6 +46,8 @@ export function SelectField<Values extends FieldValues, Value = string>({
   placeholder,
   isClearable = false,
   isDisabled,
+  onOpen,
+  isLoading = false,
   onSelect,
   creation,
   renderControl,
@@ -51,6 +57,11 @@ export function SelectField<Values extends FieldValues, Value = string>({
   const picker = useDisclosure();
   const nameSheet = useDisclosure();
   const selected = options.find(option => option.value === field.value);
+
+  function openPicker() {
+    onOpen?.();
+    picker.open();
+  }
 
   function select(value: Value) {
     if (value !== field.value) {
@@ -86,7 +97,7 @@ export function SelectField<Values extends FieldValues, Value = string>({
       {renderControl?.({
         value: field.value,
         select,
-        openPicker: picker.open,
+        openPicker,
       }) ?? (
         <SelectBox
           label={label}
@@ -98,13 +109,13 @@ export function SelectField<Values extends FieldValues, Value = string>({
           iconColor={selected?.color}
           isInvalid={fieldState.invalid}
           isDisabled={isDisabled}
-          onPress={picker.open}
+          onPress={openPicker}
           onClear={isClearable ? () => field.onChange(null) : undefined}
         />
       )}
       <PickerSheet<Value>
         title={label}
-        isOpen={picker.isOpen}
+        isOpen={picker.isOpen && !isLoading}
         onClose={picker.close}
         options={options}
         value={field.value}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useBusinesses, useScope } from '../../state/scope';
@@ -12,7 +13,7 @@ import type { Option } from '../ui/option';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export function BusinessSwitcher() {
+export const BusinessSwitcher = memo(function BusinessSwitcher() {
   const { t } = useTranslation();
   const businesses = useBusinesses();
   const { activeBusiness, isAllBusinesses } = useScope();
@@ -57,7 +58,7 @@ export function BusinessSwitcher() {
       />
     </>
   );
-}
+});
 
 const Trigger = styled(Touchable)`
   flex-shrink: 1;

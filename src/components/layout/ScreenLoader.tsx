@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { QueryContent, type QueryContentProps } from './QueryContent';
 import { StackScreen } from './StackScreen';
 
@@ -7,8 +7,9 @@ export function ScreenLoader<Data>({
   query,
   children,
 }: QueryContentProps<Data>) {
+  const navigation = useNavigation();
   // A screen that deleted its own record keeps its content while it animates out.
-  const hasVisibleError = useIsFocused() && query.error !== null;
+  const hasVisibleError = query.error !== null && navigation.isFocused();
   if (query.data !== undefined && !hasVisibleError) {
     return children(query.data);
   }

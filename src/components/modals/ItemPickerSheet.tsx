@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Item } from '../../domain/stock/item';
 import { useItems } from '../../state/lookups';
@@ -22,16 +23,29 @@ export function ItemPickerSheet({
   const { t } = useTranslation();
   const { formatNumber, formatUnitPrice } = useFormatters();
   const { baseCurrency } = useBusiness(businessId);
-  const { data: items = [] } = useItems([businessId], sheetProps.isOpen);
+  const { data: items, isLoading } = useItems([businessId], sheetProps.isOpen);
+  const findItem = (id: string) => items?.find(item => item.id === id);
 
-  const options = items
-    .filter(
-      item => !item.isArchived && (!isPhysicalOnly || item.kind === 'physical'),
-    )
-    .map(item => ({
-      value: item.id,
-      label: item.name,
-      description: joinDetails([
+  const options = useMemo(
+    () =>
+      (items ?? [])
+        .filter(
+          item =>
+            !item.isArchived && (!isPhysicalOnly || item.kind === 'physical'),
+        )
+        .map(item => ({
+          value: item.id,
+          label: item.name,
+          description: item.sku ?? undefined,
+        })),
+    [items, isPhysicalOnly],
+  );
+
+  function describeItem(id: string) {
+    const item = findItem(id);
+    return (
+      item &&
+      joinDetails([
         item.sku,
         formatUnitPrice(item.salePrice, baseCurrency),
         item.kind === 'digital'
@@ -39,11 +53,12 @@ export function ItemPickerSheet({
           : t('common.items.inStock', {
               quantity: formatNumber(item.quantity),
             }),
-      ]),
-    }));
+      ])
+    );
+  }
 
   function handleSelect(id: string) {
-    const item = items.find(candidate => candidate.id === id);
+    const item = findItem(id);
     if (item) {
       onSelect(item);
     }
@@ -54,7 +69,9 @@ export function ItemPickerSheet({
       title={t('common.items.choose')}
       options={options}
       onSelect={handleSelect}
+      describeOption={describeItem}
       {...sheetProps}
+      isOpen={sheetProps.isOpen && !isLoading}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { MenuRow } from '../lists/MenuRow';
 import type { Option } from '../ui/option';
+import { OptionRow, type OptionRowProps } from './OptionRow';
 import {
   type CreateOptionAction,
   SearchableOptions,
@@ -11,11 +11,13 @@ import type { DisclosureProps } from './SheetSurface';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 7;
 
-interface PickerSheetProps<Value> extends DisclosureProps {
+interface PickerSheetProps<Value>
+  extends
+    DisclosureProps,
+    Pick<OptionRowProps<Value>, 'onSelect' | 'describeOption'> {
   title: string;
   options: readonly Option<Value>[];
   value?: Value;
-  onSelect: (value: Value) => void;
   createAction?: CreateOptionAction;
 }
 
@@ -23,21 +25,25 @@ export function PickerSheet<Value>({
   options,
   value,
   onSelect,
+  describeOption,
   createAction,
   ...sheetProps
 }: PickerSheetProps<Value>) {
   const { title, onClose } = sheetProps;
 
+  function handleSelect(selectedValue: Value) {
+    onClose();
+    onSelect(selectedValue);
+  }
+
   function renderOption(option: Option<Value>) {
     return (
-      <MenuRow
+      <OptionRow
         key={String(option.value)}
-        {...option}
+        option={option}
         isSelected={option.value === value}
-        onPress={() => {
-          onClose();
-          onSelect(option.value);
-        }}
+        onSelect={handleSelect}
+        describeOption={describeOption}
       />
     );
   }

@@ -37,12 +37,14 @@ export function SearchableOptions<Value>({
   const insets = useSafeAreaInsets();
   const [search, setSearch] = useState('');
   const name = search.trim();
-  const matches = options.filter(({ label, description = '' }) =>
-    matchesSearch(`${label} ${description}`, name),
-  );
-  const hasExactMatch = matches.some(
-    ({ label }) => foldText(label) === foldText(name),
-  );
+  const foldedName = foldText(name);
+  const matches = name
+    ? options.filter(({ label, description = '' }) =>
+        matchesSearch(`${label} ${description}`, name),
+      )
+    : options;
+  const hasExactMatch =
+    name !== '' && matches.some(({ label }) => foldText(label) === foldedName);
 
   const createRow = createAction && !hasExactMatch && (
     <MenuRow

@@ -2,6 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
 import { resolveColor, type ThemeColor } from '../../theme/theme';
 
@@ -14,7 +15,11 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the accessible name. */
-export function Icon({ name, size = 22, color = 'textSecondary' }: IconProps) {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'textSecondary',
+}: IconProps) {
   const theme = useTheme();
   return (
     <MaterialDesignIcons
@@ -24,4 +29,4 @@ export function Icon({ name, size = 22, color = 'textSecondary' }: IconProps) {
       color={resolveColor(theme, color)}
     />
   );
-}
+});

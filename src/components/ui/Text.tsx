@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
 import styled from 'styled-components/native';
 import { resolveColor, type ThemeColor } from '../../theme/theme';
@@ -11,7 +12,7 @@ export interface TextProps extends NativeTextProps {
   align?: TextAlign;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align = 'auto',
@@ -26,7 +27,7 @@ export function Text({
       {...textProps}
     />
   );
-}
+});
 
 const StyledText = styled.Text<{
   $variant: TextVariant;

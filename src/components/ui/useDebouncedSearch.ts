@@ -3,12 +3,12 @@ import { useEffect, useMemo, useState } from 'react';
 
 const SEARCH_DEBOUNCE_MS = 120;
 
-/** `text` follows each keystroke; `search` follows once typing pauses. */
+/** `text` follows each keystroke; `search` skips those that come in quick succession. */
 export function useDebouncedSearch() {
   const [text, setText] = useState('');
   const [search, setSearch] = useState('');
   const scheduleSearch = useMemo(
-    () => debounce(setSearch, SEARCH_DEBOUNCE_MS),
+    () => debounce(setSearch, SEARCH_DEBOUNCE_MS, { leading: true }),
     [],
   );
   useEffect(() => scheduleSearch.cancel, [scheduleSearch]);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardRow } from '../../components/lists/CardRow';
 import { joinDetails } from '../../components/lists/joinDetails';
@@ -15,7 +16,9 @@ interface ContactRowProps {
   contact: Contact;
 }
 
-export function ContactRow({ contact }: ContactRowProps) {
+export const ContactRow = memo(function ContactRow({
+  contact,
+}: ContactRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const businessLabel = useBusinessLabel(contact.businessId);
@@ -33,4 +36,4 @@ export function ContactRow({ contact }: ContactRowProps) {
       onPress={() => navigation.navigate('ContactDetail', { id: contact.id })}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ComponentType, memo } from 'react';
+import { type ComponentType, memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -24,18 +24,24 @@ import { QuickActions } from './QuickActions';
 
 const PERIOD_UNITS = ['day', 'month', 'quarter', 'year'] as const;
 
+// About one screenful. The blocks below it render after these are painted.
+const IMMEDIATE_BLOCK_COUNT = 5;
+
+/** The `memo` comparison for a block that does not read `sections`. */
+const ignoreProps = () => true;
+
 // Memoized, so that the selector answers a tap before the new figures arrive.
 const BLOCK_COMPONENTS: Record<
   Exclude<DashboardBlock, 'periodSelector'>,
   ComponentType<DashboardCardProps>
 > = {
-  quickActions: memo(QuickActions),
-  backupNudge: memo(BackupNudge),
+  quickActions: memo(QuickActions, ignoreProps),
+  backupNudge: memo(BackupNudge, ignoreProps),
   todayProfit: memo(TodayProfitCard),
   profitAndLoss: memo(PeriodFiguresCard),
   incomeVersusExpenses: memo(IncomeVersusExpensesCard),
-  overdueInvoices: memo(OverdueInvoicesCard),
-  lowStock: memo(LowStockCard),
+  overdueInvoices: memo(OverdueInvoicesCard, ignoreProps),
+  lowStock: memo(LowStockCard, ignoreProps),
   topProjects: memo(TopProjectsCard),
   topCategories: memo(TopCategoriesCard),
 };
@@ -45,6 +51,7 @@ export function DashboardScreen() {
   const navigation = useAppNavigation();
   const selection = usePeriodSelection();
   const query = useDashboard(useScope().currencyGroups, selection.period);
+  const deferredSections = useDeferredValue(query.data);
   const cardKeys = useSetting('dashboardCards')
     .filter(card => card.isVisible)
     .map(card => card.key);
@@ -66,12 +73,14 @@ export function DashboardScreen() {
         </>
       );
     }
-    return listDashboardBlocks(cardKeys).map(block => {
+    return listDashboardBlocks(cardKeys).map((block, index) => {
       if (block === 'periodSelector') {
         return periodSelector;
       }
       const Block = BLOCK_COMPONENTS[block];
-      return <Block key={block} sections={sections} />;
+      const blockSections =
+        index < IMMEDIATE_BLOCK_COUNT ? sections : deferredSections;
+      return blockSections && <Block key={block} sections={blockSections} />;
     });
   }
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Column } from '../../components/layout/Column';
@@ -23,7 +24,9 @@ interface ProjectCardProps {
   project: ProjectSummary;
 }
 
-export function ProjectCard({ project }: ProjectCardProps) {
+export const ProjectCard = memo(function ProjectCard({
+  project,
+}: ProjectCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
@@ -74,7 +77,7 @@ export function ProjectCard({ project }: ProjectCardProps) {
       </Card>
     </TouchArea>
   );
-}
+});
 
 const TouchArea = styled(Touchable)`
   margin-bottom: ${spacing.md}px;

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { Card } from '../../../components/ui/Card';
 import type { Item } from '../../../domain/stock/item';
 import { sumItemValues } from '../../../domain/stock/itemFigures';
@@ -10,7 +10,9 @@ interface StockValueCardProps {
 }
 
 /** Renders nothing unless one of `items` is physical. */
-export function StockValueCard({ items }: StockValueCardProps) {
+export const StockValueCard = memo(function StockValueCard({
+  items,
+}: StockValueCardProps) {
   const { currencyGroups } = useScope();
   const totals = useMemo(
     () => sumItemValues(items, currencyGroups),
@@ -26,4 +28,4 @@ export function StockValueCard({ items }: StockValueCardProps) {
       </Card>
     )
   );
-}
+});

@@ -10,7 +10,7 @@ import { SelectField } from '../../../components/forms/SelectField';
 import type { Option } from '../../../components/ui/option';
 import {
   useCategories,
-  useContacts,
+  useContactChoices,
   useProjects,
 } from '../../../state/lookups';
 import { useBusinesses, useScope } from '../../../state/scope';
@@ -35,7 +35,10 @@ export function RecordFilterFields({
   );
   const businessIds = businesses.map(business => business.id);
   const { data: categories = [] } = useCategories(businessIds);
-  const { data: contacts = [] } = useContacts(businessIds);
+  const { contacts, isLoading, loadContacts } = useContactChoices(
+    businessIds,
+    useWatch({ control, name: 'contactId' }),
+  );
   const { data: projects = [] } = useProjects(businessIds);
   const fieldProps = {
     control,
@@ -85,6 +88,8 @@ export function RecordFilterFields({
       <SelectField
         {...fieldProps}
         name="contactId"
+        isLoading={isLoading}
+        onOpen={loadContacts}
         label={t('common.clientOrVendor')}
         options={contacts.map(row =>
           addBusinessName(toNamedOption(row), row.businessId),

@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Column } from '../../../components/layout/Column';
@@ -18,7 +19,11 @@ interface TotalsHeaderProps {
 }
 
 /** A count of transactions with their total in each base currency. */
-export function TotalsHeader({ title, totals, isNet }: TotalsHeaderProps) {
+export const TotalsHeader = memo(function TotalsHeader({
+  title,
+  totals,
+  isNet,
+}: TotalsHeaderProps) {
   const { t } = useTranslation();
   const { formatMoney, formatSignedMoney } = useFormatters();
   const count = sumBy(totals, total => total.transactionCount);
@@ -59,7 +64,7 @@ export function TotalsHeader({ title, totals, isNet }: TotalsHeaderProps) {
       </Amounts>
     </Container>
   );
-}
+});
 
 const Container = styled(Row)<{ $isSummary: boolean }>`
   padding: ${spacing.sm}px

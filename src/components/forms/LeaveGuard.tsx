@@ -1,21 +1,23 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import type { RefObject } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../modals/useConfirm';
 
-/** Leaves without asking: back by default, or wherever `navigate` goes. */
-export type LeaveEditor = (navigate?: () => void) => void;
+interface LeaveGuardProps<Values extends FieldValues> {
+  control: Control<Values>;
+  /** True once the editor closes itself, which needs no confirmation. */
+  isLeavingRef: RefObject<boolean>;
+}
 
-/** Asks before the owner leaves a screen with unsaved changes. */
-export function useLeaveGuard<Values extends FieldValues>(
-  control: Control<Values>,
-): LeaveEditor {
+export function LeaveGuard<Values extends FieldValues>({
+  control,
+  isLeavingRef,
+}: LeaveGuardProps<Values>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { isDirty } = useFormState({ control });
-  const isLeavingRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
     const canLeave =
@@ -32,11 +34,5 @@ export function useLeaveGuard<Values extends FieldValues>(
     }
   });
 
-  return (navigate = navigation.goBack) => {
-    // A second call, from a double tap, would also pop the screen below.
-    if (!isLeavingRef.current) {
-      isLeavingRef.current = true;
-      navigate();
-    }
-  };
+  return null;
 }
