@@ -2,7 +2,7 @@ import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { SqlValue } from '../device/sql';
 import type { Database } from './schema';
 
-const PAGE_ROW_COUNT = 2000;
+const PAGE_ROW_COUNT = 4000;
 
 export interface TextPageQuery {
   table: string;

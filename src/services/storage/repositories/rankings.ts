@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
+import memoize from 'lodash/memoize';
 import type { CurrencyGroup } from '../../../domain/business';
 import type { DateRange } from '../../../domain/dates/isoDate';
 import type { Figures } from '../../../domain/figures';
 import type { RankedRecord } from '../../../domain/reports/ranking';
+import { aggregateJsonRows, parseJsonRows } from '../jsonResults';
 import type { Database } from '../schema';
-import { assertExactRow, sumColumns } from '../sqlHelpers';
+import { assertExactRow } from '../sqlHelpers';
 
 /** The `figures` of each link are columns of its index, so no transaction row is read. */
 const RANKED_LINKS = {
@@ -33,30 +35,47 @@ type RankedLinks = typeof RANKED_LINKS;
 type RecordTotal<Link extends keyof RankedLinks> = RankedRecord &
   Pick<Figures, RankedLinks[Link]['figures'][number]>;
 
+/** The parts of the query that depend only on `link`. */
+const getLinkSql = memoize((link: keyof RankedLinks) => {
+  const { columns, figures } = RANKED_LINKS[link];
+  const sums = figures.map(name => `sum(${name}) AS ${name}`);
+  const names = ['businessId', ...columns, ...figures];
+  return {
+    assignedColumns: sql.raw(
+      [...columns.map(name => `records.${name}`), ...sums].join(),
+    ),
+    unassignedColumns: sql.raw([...columns.map(() => 'NULL'), ...sums].join()),
+    jsonRows: sql.raw(aggregateJsonRows(names.map(name => [name, name]))),
+  };
+});
+
 /** The figures of each category, contact or project that has transactions in the range. */
 export async function listTotalsByLink<Link extends keyof RankedLinks>(
   db: Database,
   link: Link,
-  { businessIds }: CurrencyGroup,
+  group: CurrencyGroup,
   { from, to }: DateRange,
 ): Promise<RecordTotal<Link>[]> {
-  const { table, columns, figures, hasUnassignedRow } = RANKED_LINKS[link];
-  const sums = sql.join(sumColumns(figures));
+  const { table, hasUnassignedRow } = RANKED_LINKS[link];
+  const { assignedColumns, unassignedColumns, jsonRows } = getLinkSql(link);
+  const businessIds = sql.join(group.businessIds);
+  const linkColumn = sql.id('transactions', link);
+  const unassignedTotals = hasUnassignedRow
+    ? sql`UNION ALL
+        SELECT businessId, ${unassignedColumns} FROM transactions
+        WHERE businessId IN (${businessIds}) AND ${linkColumn} ISNULL
+          AND date BETWEEN ${from} AND ${to}
+        GROUP BY businessId`
+    : sql``;
   // CROSS JOIN fixes the join order: each record reads one range of the index.
-  const assignedTotals = sql`
-    SELECT records.businessId, ${sql.join(columns.map(name => sql.id('records', name)))}, ${sums}
-    FROM ${sql.id(table)} AS records CROSS JOIN transactions
-      ON transactions.businessId = records.businessId AND ${sql.id('transactions', link)} = records.id
-    WHERE records.businessId IN (${sql.join(businessIds)}) AND date BETWEEN ${from} AND ${to}
-    GROUP BY records.businessId, records.id`;
-  const unassignedTotals = sql`
-    SELECT businessId, ${sql.join(columns.map(() => sql.lit(null)))}, ${sums} FROM transactions
-    WHERE businessId IN (${sql.join(businessIds)}) AND ${sql.id(link)} ISNULL
-      AND date BETWEEN ${from} AND ${to}
-    GROUP BY businessId`;
-  const query = hasUnassignedRow
-    ? sql`${assignedTotals} UNION ALL ${unassignedTotals}`
-    : assignedTotals;
-  const { rows } = await query.$castTo<RecordTotal<Link>>().execute(db);
-  return rows.map(assertExactRow);
+  const { rows } = await sql<{ json: string }>`
+    SELECT ${jsonRows} AS json FROM (
+      SELECT records.businessId, ${assignedColumns}
+      FROM ${sql.id(table)} AS records CROSS JOIN transactions
+        ON transactions.businessId = records.businessId AND ${linkColumn} = records.id
+      WHERE records.businessId IN (${businessIds}) AND date BETWEEN ${from} AND ${to}
+      GROUP BY records.businessId, records.id
+      ${unassignedTotals}
+    )`.execute(db);
+  return parseJsonRows<RecordTotal<Link>>(rows[0]?.json).map(assertExactRow);
 }
