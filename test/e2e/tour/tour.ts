@@ -55,7 +55,7 @@ export async function waitUntilSettled(page: Page) {
       previousHtml = document.body.innerHTML;
       await new Promise(resolve => setTimeout(resolve, 100));
       // A deferred render keeps the main thread busy before it changes the DOM.
-      await new Promise(resolve => requestIdleCallback(resolve));
+      await scheduler.postTask(() => {}, { priority: 'background' });
     }
   });
 }
