@@ -75,5 +75,3 @@ export const contactInputSchema = partyDetailsSchema.extend({
   businessId: idSchema,
   kind: z.enum(CONTACT_KINDS),
 });
-
-export type ContactInput = z.input<typeof contactInputSchema>;

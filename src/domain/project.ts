@@ -67,5 +67,3 @@ export const milestoneInputSchema = z.object({
   dueDate: allowNull(dateSchema),
   isDone: z.boolean().default(false),
 });
-
-export type MilestoneInput = z.input<typeof milestoneInputSchema>;

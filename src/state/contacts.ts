@@ -1,15 +1,13 @@
 import { deleteContact, saveContact } from '../services/commands/contacts';
 import { getContact } from '../services/storage/repositories/contacts';
 import { getContactSummary } from '../services/storage/repositories/contactSummaries';
-import { useToday } from './today';
 import { useBooksQuery } from './useBooksQuery';
 import { useCommand } from './useCommand';
 import { useSavedRecord } from './useSavedRecord';
 
 export function useContactSummary(id: string) {
-  const today = useToday();
-  return useBooksQuery(['contactSummary', id, today], ({ db }) =>
-    getContactSummary(db, id, today),
+  return useBooksQuery(['contactSummary', id], ({ db }) =>
+    getContactSummary(db, id),
   );
 }
 

@@ -6,7 +6,7 @@ import { installPool } from './installPool';
 
 // The pool cannot grow during a statement, and one statement can create
 // several files: a database, its journals and temporary files.
-const SPARE_FILE_COUNT = 6;
+const RESERVED_FILE_COUNT = 6;
 
 let pool: SAHPoolUtil;
 
@@ -31,8 +31,8 @@ function assertClosed(path: string) {
   }
 }
 
-async function reserveSpareFiles() {
-  await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILE_COUNT);
+async function reserveFileCapacity() {
+  await pool.reserveMinimumCapacity(pool.getFileCount() + RESERVED_FILE_COUNT);
 }
 
 const methods = {
@@ -40,7 +40,7 @@ const methods = {
     pool = await installPool();
   },
   async open(path: string) {
-    await reserveSpareFiles();
+    await reserveFileCapacity();
     const database = openDatabases.get(path) ?? {
       connection: openConnection(pool, path),
       referenceCount: 0,
@@ -49,7 +49,7 @@ const methods = {
     openDatabases.set(path, database);
   },
   async execute(path: string, sql: string, parameters: readonly SqlValue[]) {
-    await reserveSpareFiles();
+    await reserveFileCapacity();
     return getOpenDatabase(path).connection.execute(sql, parameters);
   },
   close(path: string) {
@@ -63,7 +63,7 @@ const methods = {
   listPaths: () => pool.getFileNames(),
   readFile: async (path: string) => new Uint8Array(await pool.exportFile(path)),
   async importFile(path: string, url: string) {
-    await reserveSpareFiles();
+    await reserveFileCapacity();
     const response = await fetch(url);
     await pool.importDb(path, await response.arrayBuffer());
   },

@@ -62,7 +62,7 @@ export function ContactFiguresCard({ contact }: ContactFiguresCardProps) {
       <FigureStrip figures={figures} />
       {contact.unpaidInvoices > 0 && (
         <ValueRow
-          label={t('contacts.figures.unpaidInvoices')}
+          label={t('reports.outstanding.unpaidInvoices')}
           value={formatMoney(contact.unpaidInvoices, baseCurrency)}
           onPress={() =>
             navigation.navigate('InvoiceResults', {

@@ -23,5 +23,5 @@ export function DueBadge({ dueDate }: DueBadgeProps) {
     );
   }
   const date = formatDate(dueDate, 'dayMonth');
-  return <Badge tone="info" label={t('receivables.due', { date })} />;
+  return <Badge tone="info" label={t('invoices.list.due', { date })} />;
 }

@@ -27,7 +27,7 @@ export function ScopeToolbar({
       <BusinessSwitcher />
       {currencyGroups.length > 1 && (
         <ChipGroup
-          label={t('receivables.currency')}
+          label={t('money.currency')}
           options={currencyGroups.map(group => ({
             value: group.currency,
             label: group.currency,

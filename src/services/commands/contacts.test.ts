@@ -1,4 +1,3 @@
-import { TODAY } from '../../../test/standIns/nodeDevice';
 import { createLine, createTestBooks } from '../../../test/support/testBooks';
 import { getContactSummary } from '../storage/repositories/contactSummaries';
 import { getProject } from '../storage/repositories/projects';
@@ -14,7 +13,7 @@ beforeEach(async () => {
 });
 
 function getSummary(id = contactId) {
-  return getContactSummary(books.db, id, TODAY);
+  return getContactSummary(books.db, id);
 }
 
 describe('the summary of a contact', () => {

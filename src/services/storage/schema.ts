@@ -10,11 +10,15 @@ import type {
 } from '../../domain/invoices/invoice';
 import type { Settlement } from '../../domain/invoices/settlement';
 import type { Milestone, Project } from '../../domain/project';
+import type { RecurrenceFields } from '../../domain/recurrences/recurrence';
+import type {
+  ImportedTransfer,
+  ImportedRow,
+  StatementImport,
+} from '../../domain/statementImport';
 import type { Item, StockMovement } from '../../domain/stock/item';
 import type { StoredFile } from '../../domain/storedFile';
 import type { Transaction } from '../../domain/transactions/transaction';
-import type { ImportTables } from './importTables';
-import type { RecurrenceTables } from './recurrenceTables';
 
 /** `searchText` holds `foldText` of the searchable fields. */
 interface Searchable {
@@ -34,7 +38,7 @@ type ItemTable = Omit<Item, 'quantity' | 'isLowAlertSent' | 'isLowStock'> & {
   isLowAlertSent: Generated<boolean>;
 };
 
-export interface Tables extends RecurrenceTables, ImportTables {
+export interface Tables {
   businesses: Business;
   contacts: Contact & Searchable;
   categories: Category & Searchable;
@@ -51,6 +55,15 @@ export interface Tables extends RecurrenceTables, ImportTables {
     Sequenced &
     Record<FigureColumn, GeneratedAlways<number>>;
   storedFiles: StoredFile;
+  /** `template` is JSON. */
+  recurrences: RecurrenceFields & { template: string };
+  statementImports: StatementImport;
+  importedRows: ImportedRow & { sequence: Generated<number> };
+  importedTransfers: ImportedTransfer;
+  /** A category, contact or project that an import created, with its JSON at that time. */
+  importedRecords: { recordId: string; importId: string; snapshot: string };
+  /** `settings` is JSON. */
+  statementLayouts: { layoutKey: string; settings: string };
   dailyTotals: Pick<Transaction, 'businessId' | 'date' | 'type'> &
     Record<FigureColumn | 'transactionCount', number>;
 }

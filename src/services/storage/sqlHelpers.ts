@@ -1,7 +1,8 @@
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { type Expression, sql, type SqlBool, type Insertable } from 'kysely';
 import { UserError } from '../../domain/errors';
 import { assertExact } from '../../domain/money/money';
 import { splitSearchTerms } from '../../domain/text';
+import type { Tables, Database } from './schema';
 
 /** For `executeTakeFirstOrThrow`: the record was deleted while a screen showed it. */
 export function createNotFoundError() {
@@ -14,7 +15,9 @@ export function sumColumn(column: string) {
 }
 
 /** Selects the sum of each column under the column's own name. */
-export function sumColumns<Column extends string>(columns: readonly Column[]) {
+export function sumColumns<const Column extends string>(
+  columns: readonly Column[],
+) {
   return columns.map(column => sumColumn(column).as(column));
 }
 
@@ -58,4 +61,28 @@ export function omitKeyColumns<Row extends object>(
 ) {
   const { id, businessId, ...values } = row;
   return values;
+}
+
+/** A subquery for `IN` that binds one parameter, however many `values` there are. */
+export function selectJsonList<Value extends string | number>(values: Value[]) {
+  return sql<Value>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+type RecordTable = {
+  [Table in keyof Tables]: Tables[Table] extends { id: string } ? Table : never;
+}[keyof Tables];
+
+/** Inserts `row`, or updates the row that has its `id`. */
+export async function upsertRow<Table extends RecordTable>(
+  db: Database,
+  table: Table,
+  row: Insertable<Tables[Table]> & { id: string },
+) {
+  // Kysely cannot check the update against a generic table.
+  const changes = omitKeyColumns(row) as never;
+  await db
+    .insertInto(table)
+    .values(row)
+    .onConflict(conflict => conflict.column('id').doUpdateSet(changes))
+    .execute();
 }

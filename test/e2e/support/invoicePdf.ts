@@ -9,7 +9,7 @@ import { createNodeDevice } from '../../standIns/nodeDevice';
 import { createTestBusiness } from '../../support/testBusiness';
 import { renderPdfPage } from './pdf';
 
-async function addSentInvoice(
+async function storeSentInvoice(
   services,
   { business, clientName = 'Acme', lines, paidAmount },
 ) {
@@ -30,7 +30,7 @@ export async function printInvoicePdf({ kind = 'invoice', ...fields }) {
     createNodeDevice(test.info().outputPath()),
   );
   try {
-    const id = await addSentInvoice(services, fields);
+    const id = await storeSentInvoice(services, fields);
     const { html } = await renderDocument(services, { kind, id });
     return await printPdf({
       html,

@@ -1,6 +1,5 @@
 import { reopenApp } from '../support';
 import { executeOnBooks } from '../support/backup';
-import { completeOnboarding } from '../support/books';
 import {
   closeSheet,
   createStop,

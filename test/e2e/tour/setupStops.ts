@@ -1,5 +1,4 @@
 import { chooseBackupFile, saveBackupFile } from '../support/backup';
-import { completeOnboarding } from '../support/books';
 import {
   closeSheet,
   createStop,

@@ -1,4 +1,3 @@
-import { completeOnboarding } from '../support/books';
 import { getTextbox } from '../support/controls';
 import { chooseStatement, createStatementFile } from '../support/statements';
 import { closeSheet, createStop, pressBack, pressButton } from './tour';

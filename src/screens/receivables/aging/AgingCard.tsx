@@ -46,7 +46,7 @@ export function AgingCard({ report, clientName }: AgingCardProps) {
     };
   }
 
-  const total = buildFigure(t('receivables.outstanding'), aging.total, {});
+  const total = buildFigure(t('reports.outstanding.title'), aging.total, {});
   return (
     <Card gap="sm">
       <OptionalTouchable

@@ -41,7 +41,7 @@ export function ClientBalanceList({ report, search }: ClientBalanceListProps) {
       >
         <Button
           icon="plus"
-          label={t('receivables.empty.newInvoice')}
+          label={t('invoices.new.invoice')}
           onPress={() => navigation.navigate('InvoiceEditor', {})}
         />
       </EmptyState>

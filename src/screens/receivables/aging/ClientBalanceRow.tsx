@@ -16,7 +16,7 @@ export function ClientBalanceRow({ client, filter }: ClientBalanceRowProps) {
   const { formatMoney } = useFormatters();
   const navigation = useAppNavigation();
   const { contactId, total, overdue, timing } = client;
-  const title = client.name ?? t('receivables.noClient');
+  const title = client.name ?? t('invoices.noClient');
   const isSettled = total === 0;
 
   function openClient() {

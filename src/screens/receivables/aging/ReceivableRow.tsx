@@ -24,7 +24,7 @@ export function ReceivableRow({
     <CardRow
       icon={kind === 'invoice' ? 'file-document-outline' : 'cash-clock'}
       iconColor="info"
-      title={receivable.clientName ?? t('receivables.noClient')}
+      title={receivable.clientName ?? t('invoices.noClient')}
       subtitle={joinDetails([reference, formatDate(date)])}
       badges={<DueBadge dueDate={receivable.dueDate} />}
       value={formatMoney(receivable.baseAmount, baseCurrency)}

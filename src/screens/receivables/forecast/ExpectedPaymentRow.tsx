@@ -46,7 +46,7 @@ export function ExpectedPaymentRow({
       subtitle={joinDetails([formatDate(payment.date, 'dayMonth'), detail])}
       badges={
         isLate ? (
-          <Badge tone="negative" label={t('receivables.forecast.overdue')} />
+          <Badge tone="negative" label={t('invoices.status.overdue')} />
         ) : (
           delayBadge
         )

@@ -21,11 +21,11 @@ import {
 import type { PlannedRow } from '../../../services/statements/planning/types';
 import { useBusiness, useBusinesses } from '../../../state/scope';
 import { ImportButton } from './ImportButton';
+import { ImportTotalsCard } from './ImportTotalsCard';
 import { PlannedRowCard } from './PlannedRowCard';
 import { ReviewNotices, type ReviewProps } from './ReviewNotices';
 import { RowForm } from './RowForm';
 import { SkippedRowCard } from './SkippedRowCard';
-import { TotalsCard } from './TotalsCard';
 
 interface ReviewStepProps extends ReviewProps {
   action: IconAction;
@@ -103,7 +103,10 @@ export function ReviewStep({
         }
         ListHeaderComponent={
           <Column>
-            <TotalsCard items={sections[sectionName]} range={plan.range} />
+            <ImportTotalsCard
+              items={sections[sectionName]}
+              range={plan.range}
+            />
             {sectionName === 'all' && (
               <ReviewNotices
                 {...reviewProps}

@@ -79,7 +79,7 @@ export function ColumnsStep({ draft, onAnswer }: StepProps) {
         <SelectField
           control={form.control}
           name="currency"
-          label={t('statements.columns.currency')}
+          label={t('money.currency')}
           hint={t('statements.columns.currencyHint')}
           options={currencyOptions}
         />

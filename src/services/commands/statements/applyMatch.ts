@@ -6,7 +6,7 @@ import {
 } from '../../../domain/money/decimal';
 import { toMajorText, toMajorUnits } from '../../../domain/money/money';
 import type { MatchCandidate } from '../../../domain/statementImport';
-import { getSettledAmount } from '../../statements/planning/matchEvidence';
+import { getMatchedAmount } from '../../statements/planning/matchEvidence';
 import type { PlannedRow } from '../../statements/planning/types';
 import { getTransaction } from '../../storage/repositories/transactions';
 import type { CommandContext } from '../defineCommand';
@@ -36,7 +36,7 @@ async function payInvoice(
   const { transactionId } = await recordPayment(context, {
     invoiceId,
     date: row.date,
-    amount: toMajorText(getSettledAmount(row, invoice), currency),
+    amount: toMajorText(getMatchedAmount(row, invoice), currency),
     fee: isFeeBooked ? toMajorText(row.fee, currency) : null,
     fxRateToBase: getPaymentRate(row, invoice),
   });

@@ -62,7 +62,7 @@ function buildAccountView(
       date: formatDate(date),
       description: i18n.t(`documents.statement.entries.${kind}`, { number }),
       dueText:
-        dueDate && i18n.t('receivables.due', { date: formatDate(dueDate) }),
+        dueDate && i18n.t('invoices.list.due', { date: formatDate(dueDate) }),
       amount: formatMoney(line.amount, currency),
       balance: formatMoney(line.balance, currency),
     })),

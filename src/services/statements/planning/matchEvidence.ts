@@ -87,7 +87,7 @@ export function canSettle(
 }
 
 /** How much of `candidate` the row uses up, in the candidate's currency. */
-export function getSettledAmount(
+export function getMatchedAmount(
   row: PlannedRow,
   candidate: MatchCandidate,
 ): number {

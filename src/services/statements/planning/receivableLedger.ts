@@ -5,7 +5,7 @@ import { addDays, type IsoDate } from '../../../domain/dates/isoDate';
 import type { MatchCandidate } from '../../../domain/statementImport';
 import {
   canSettle,
-  getSettledAmount,
+  getMatchedAmount,
   hasOtherContact,
   hasSameName,
   listNumberKeys,
@@ -102,7 +102,7 @@ export function createReceivableLedger(
     reduceBalance(row: PlannedRow, receivable: MatchCandidate) {
       balances.set(
         receivable,
-        getBalance(receivable) - getSettledAmount(row, receivable),
+        getBalance(receivable) - getMatchedAmount(row, receivable),
       );
     },
   };

@@ -7,7 +7,7 @@ import { getRowKind, getRowType } from './classification';
 import { toDayNumber } from './findPairs';
 import {
   canSettle,
-  getSettledAmount,
+  getMatchedAmount,
   isConvertedAmount,
 } from './matchEvidence';
 import { isImportedRow } from './summarizePlan';
@@ -113,7 +113,7 @@ export function listMatchOptions(
       const { id } = other.match;
       usedAmounts.set(
         id,
-        (usedAmounts.get(id) ?? 0) + getSettledAmount(other, other.match),
+        (usedAmounts.get(id) ?? 0) + getMatchedAmount(other, other.match),
       );
     }
   }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import { getOverdueCutoff } from '../../../domain/dates/overdue';
 import type { InvoiceKind } from '../../../domain/invoices/invoice';
+import { SENT_CLIENT_NAME } from '../repositories/invoices';
 import {
   formatBaseMoney,
   formatBoolean,
@@ -11,7 +12,7 @@ import {
 } from './cells';
 import { createLinkColumns, type CsvTable } from './csvTable';
 
-function formatDocumentNumber(idColumn: string) {
+function formatLinkedNumber(idColumn: string) {
   return formatText(
     sql`(SELECT number FROM invoices linked WHERE linked.id = ${sql.ref(idColumn)})`,
   );
@@ -49,9 +50,7 @@ export function createDocumentsCsv(
       supply_date: formatPlain('invoices.supplyDate'),
       paid_date: formatPlain('invoices.paidDate'),
       contact_id: formatPlain('invoices.contactId'),
-      contact: formatText(
-        sql`coalesce(invoices.parties ->> '$.client.name', contacts.name)`,
-      ),
+      contact: formatText(sql`coalesce(${SENT_CLIENT_NAME}, contacts.name)`),
       ...createLinkColumns('project', 'projects'),
       currency: formatPlain('invoices.currency'),
       exchange_rate: formatPlain('invoices.fxRateToBase'),
@@ -66,7 +65,7 @@ export function createDocumentsCsv(
       base_total: formatBaseMoney('invoices.baseTotal'),
       base_balance: formatBaseMoney('invoices.baseBalance'),
       source_document_id: formatPlain('invoices.parentId'),
-      source_document: formatDocumentNumber('invoices.parentId'),
+      source_document: formatLinkedNumber('invoices.parentId'),
       notes: formatText('invoices.notes'),
       sent_at: formatPlain('invoices.sentAt'),
       last_reminder_at: formatPlain('invoices.lastReminderAt'),
@@ -122,7 +121,7 @@ export const SETTLEMENTS_CSV: CsvTable = {
     base_currency: formatPlain('businesses.baseCurrency'),
     transaction_id: formatPlain('settlements.transactionId'),
     credit_note_id: formatPlain('settlements.creditNoteId'),
-    credit_note: formatDocumentNumber('settlements.creditNoteId'),
+    credit_note: formatLinkedNumber('settlements.creditNoteId'),
     created_at: formatPlain('settlements.createdAt'),
   },
 };

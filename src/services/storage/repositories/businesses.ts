@@ -7,7 +7,7 @@ import {
 } from '../../../domain/business';
 import { deleteInBatches } from '../bulkRows';
 import type { Database } from '../schema';
-import { createNotFoundError, omitKeyColumns } from '../sqlHelpers';
+import { upsertRow, createNotFoundError } from '../sqlHelpers';
 import { findLogo } from './storedFiles';
 
 export function listBusinesses(db: Database): Promise<Business[]> {
@@ -27,13 +27,7 @@ export function getBusiness(db: Database, id: string): Promise<Business> {
 }
 
 export async function upsertBusiness(db: Database, business: Business) {
-  await db
-    .insertInto('businesses')
-    .values(business)
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(omitKeyColumns(business)),
-    )
-    .execute();
+  await upsertRow(db, 'businesses', business);
 }
 
 export async function updateBusiness(

@@ -1,16 +1,13 @@
 import { sql } from 'kysely';
 import type { ContactSummary } from '../../../domain/contact';
-import type { IsoDate } from '../../../domain/dates/isoDate';
-import { sumAmounts } from '../../../domain/money/money';
 import type { Database } from '../schema';
-import { assertExactRow, sumColumn } from '../sqlHelpers';
+import { assertExactRow } from '../sqlHelpers';
 import { getContact } from './contacts';
-import { listInvoiceTotals } from './invoicePages';
+import { getOutstanding } from './figures';
 
 export async function getContactSummary(
   db: Database,
   id: string,
-  today: IsoDate,
 ): Promise<ContactSummary> {
   const contact = await getContact(db, id);
   const { businessId } = contact;
@@ -23,23 +20,18 @@ export async function getContactSummary(
       sql<number>`coalesce(sum(-netAmount) FILTER (WHERE type = 'expense'), 0)`.as(
         'paid',
       ),
-      sumColumn('pendingIncome').as('pendingIncome'),
     ])
     .where('businessId', '=', businessId)
     .where('contactId', '=', id)
     .executeTakeFirstOrThrow();
-  // One business has one base currency, so there is at most one total.
-  const [invoiceTotal] = await listInvoiceTotals(
-    db,
-    { businessIds: [businessId], contactId: id },
-    today,
-  );
-  const unpaidInvoices = invoiceTotal?.unpaid ?? 0;
-
+  const { total, ...parts } = await getOutstanding(db, {
+    businessIds: [businessId],
+    contactId: id,
+  });
   return {
     ...contact,
     ...assertExactRow(totals),
-    unpaidInvoices,
-    outstanding: sumAmounts([totals.pendingIncome, unpaidInvoices]),
+    ...parts,
+    outstanding: total,
   };
 }

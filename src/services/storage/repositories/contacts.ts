@@ -1,7 +1,7 @@
 import type { Contact } from '../../../domain/contact';
 import { foldText } from '../../../domain/text';
 import type { Database } from '../schema';
-import { createNotFoundError, omitKeyColumns } from '../sqlHelpers';
+import { upsertRow, createNotFoundError } from '../sqlHelpers';
 
 function selectContacts(db: Database) {
   return db
@@ -28,13 +28,7 @@ export function getContact(db: Database, id: string): Promise<Contact> {
 
 export async function upsertContact(db: Database, contact: Contact) {
   const row = { ...contact, searchText: foldText(contact.name) };
-  await db
-    .insertInto('contacts')
-    .values(row)
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(omitKeyColumns(row)),
-    )
-    .execute();
+  await upsertRow(db, 'contacts', row);
 }
 
 export async function removeContact(db: Database, id: string) {

@@ -78,10 +78,10 @@ export interface Outstanding {
   total: MinorUnits;
 }
 
-/** Everything owed now, whatever period it dates from. */
+/** Everything owed now, whatever period it dates from. `contactId` limits it to one client. */
 export async function getOutstanding(
   db: Database,
-  { businessIds }: CurrencyGroup,
+  { businessIds, contactId }: { businessIds: string[]; contactId?: string },
 ): Promise<Outstanding> {
   const parts = await db
     .selectNoFrom([
@@ -90,13 +90,15 @@ export async function getOutstanding(
         .select(sumColumn('pendingIncome').as('amount'))
         .where('businessId', 'in', businessIds)
         .where(IS_PENDING)
+        .where(build => build.and({ contactId }))
         .as('pendingIncome'),
       db
         .selectFrom('invoices')
         .select(sumColumn('baseBalance').as('amount'))
         .where('businessId', 'in', businessIds)
-        .where('kind', '=', 'invoice')
-        .where('status', '=', 'sent')
+        .where(build =>
+          build.and({ kind: 'invoice', status: 'sent', contactId }),
+        )
         .as('unpaidInvoices'),
     ])
     .$castTo<Omit<Outstanding, 'total'>>()

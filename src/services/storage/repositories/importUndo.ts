@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import type { StatementImport } from '../../../domain/statementImport';
-import { selectJsonList } from '../jsonList';
 import type { Database } from '../schema';
+import { selectJsonList } from '../sqlHelpers';
 
 /** The row's transaction or fee was saved again, or a later import matched it. */
 function buildEditedCondition({ id, createdAt }: StatementImport) {

@@ -3,9 +3,9 @@ import type { DateRange, IsoDate } from '../../../domain/dates/isoDate';
 import type { DecimalText } from '../../../domain/money/decimal';
 import type { ImportedRow, RowHint } from '../../../domain/statementImport';
 import type { Transaction } from '../../../domain/transactions/transaction';
-import { selectJsonList } from '../jsonList';
 import { insertRows } from '../jsonRows';
 import type { Database } from '../schema';
+import { selectJsonList } from '../sqlHelpers';
 import { insertTransactions } from './transactions';
 
 /** A match whose transaction was deleted is forgotten, so its row can be imported again. */

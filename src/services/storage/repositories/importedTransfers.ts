@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { selectJsonList } from '../jsonList';
 import type { Database } from '../schema';
+import { selectJsonList } from '../sqlHelpers';
 
 // These updates leave `updatedAt` alone, so that they do not count as the owner's edits.
 

@@ -4,6 +4,7 @@ import { getOverdueCutoff } from '../../../domain/dates/overdue';
 import type { InvoiceFilter } from '../../../domain/invoices/invoiceFilter';
 import type { Database } from '../schema';
 import { assertExactRow, containsEveryTerm, sumColumn } from '../sqlHelpers';
+import { SENT_CLIENT_NAME } from './invoices';
 
 const PAGE_SIZE = 50;
 
@@ -50,9 +51,9 @@ export function listInvoiceRows(
     .select(['invoices.id', 'invoices.kind', 'number', 'status'])
     .select(['currency', 'total', 'balance', 'issueDate', 'dueDate'])
     .select(
-      sql<
-        string | null
-      >`coalesce(parties ->> '$.client.name', contacts.name)`.as('clientName'),
+      sql<string | null>`coalesce(${SENT_CLIENT_NAME}, contacts.name)`.as(
+        'clientName',
+      ),
     )
     .orderBy(isByDueDate ? 'dueDate' : 'issueDate', direction)
     .orderBy('invoices.id', direction)

@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type {
   Invoice,
   InvoiceEvent,
@@ -6,7 +6,7 @@ import type {
 } from '../../../domain/invoices/invoice';
 import { foldText } from '../../../domain/text';
 import type { Database, Tables } from '../schema';
-import { createNotFoundError, omitKeyColumns } from '../sqlHelpers';
+import { upsertRow, createNotFoundError } from '../sqlHelpers';
 
 function toInvoice(row: Selectable<Tables['invoices']>): Invoice {
   const { searchText, parties, ...columns } = row;
@@ -69,14 +69,7 @@ export async function isNumberTaken(
 }
 
 export async function upsertInvoice(db: Database, invoice: Invoice) {
-  const row = toRow(invoice);
-  await db
-    .insertInto('invoices')
-    .values(row)
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(omitKeyColumns(row)),
-    )
-    .execute();
+  await upsertRow(db, 'invoices', toRow(invoice));
 }
 
 export async function removeInvoice(db: Database, id: string) {
@@ -141,3 +134,6 @@ export function listInvoiceEvents(
 export async function insertInvoiceEvent(db: Database, event: InvoiceEvent) {
   await db.insertInto('invoiceEvents').values(event).execute();
 }
+
+/** The client's name as a document was sent with it. Null on a draft. */
+export const SENT_CLIENT_NAME = sql<string>`invoices.parties ->> '$.client.name'`;

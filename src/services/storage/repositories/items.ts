@@ -5,7 +5,7 @@ import {
 } from '../../../domain/stock/item';
 import { foldText } from '../../../domain/text';
 import type { Database } from '../schema';
-import { createNotFoundError, omitKeyColumns } from '../sqlHelpers';
+import { upsertRow, createNotFoundError } from '../sqlHelpers';
 
 type WritableItem = Omit<Item, 'quantity' | 'isLowStock'>;
 
@@ -73,13 +73,7 @@ export async function upsertItem(
 ) {
   const searchText = foldText(`${item.name} ${item.sku ?? ''}`);
   const row = { ...item, searchText };
-  await db
-    .insertInto('items')
-    .values(row)
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(omitKeyColumns(row)),
-    )
-    .execute();
+  await upsertRow(db, 'items', row);
 }
 
 export async function updateItem(

@@ -5,8 +5,9 @@ import type {
   MatchCandidate,
   StatementImport,
 } from '../../../domain/statementImport';
-import { selectJsonList } from '../jsonList';
 import type { Database } from '../schema';
+import { selectJsonList } from '../sqlHelpers';
+import { SENT_CLIENT_NAME } from './invoices';
 import { IS_PENDING } from './transactionConditions';
 
 const DIRECTION = sql`iif((transactions.type = 'income') <> transactions.isRefund, 1, -1)`;
@@ -111,7 +112,7 @@ export async function listUnpaidInvoices(
       'balance as amount',
       'baseBalance as baseAmount',
     ])
-    .select(sql<string>`parties ->> '$.client.name'`.as('description'))
+    .select(SENT_CLIENT_NAME.as('description'))
     .where('businessId', '=', businessId)
     .where('kind', '=', 'invoice')
     .where('status', '=', 'sent')

@@ -1,8 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import { TRANSACTION_TYPES } from '../../../domain/transactions/transaction';
-import { selectJsonList } from '../jsonList';
 import type { Database } from '../schema';
-import { sumColumn } from '../sqlHelpers';
+import { selectJsonList, sumColumn } from '../sqlHelpers';
 
 // The unary plus keeps the planner on the payee index.
 function buildBusinessCondition(businessId: string) {
@@ -32,10 +31,6 @@ export function listPayeeHistory(
     .where('importedRows.sequence', 'in', latestSequences)
     .execute();
 }
-
-export type PayeeHistoryRow = Awaited<
-  ReturnType<typeof listPayeeHistory>
->[number];
 
 /** What earlier imports paid to each payee, transfers aside. */
 export function listPayeeSpending(

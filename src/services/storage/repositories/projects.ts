@@ -1,6 +1,6 @@
 import type { Milestone, Project } from '../../../domain/project';
 import type { Database } from '../schema';
-import { createNotFoundError, omitKeyColumns } from '../sqlHelpers';
+import { upsertRow, createNotFoundError } from '../sqlHelpers';
 
 export function listProjects(
   db: Database,
@@ -23,13 +23,7 @@ export function getProject(db: Database, id: string): Promise<Project> {
 }
 
 export async function upsertProject(db: Database, project: Project) {
-  await db
-    .insertInto('projects')
-    .values(project)
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(omitKeyColumns(project)),
-    )
-    .execute();
+  await upsertRow(db, 'projects', project);
 }
 
 export async function removeProject(db: Database, id: string) {
@@ -37,13 +31,7 @@ export async function removeProject(db: Database, id: string) {
 }
 
 export async function upsertMilestone(db: Database, milestone: Milestone) {
-  await db
-    .insertInto('milestones')
-    .values(milestone)
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(omitKeyColumns(milestone)),
-    )
-    .execute();
+  await upsertRow(db, 'milestones', milestone);
 }
 
 export async function removeMilestone(db: Database, id: string) {

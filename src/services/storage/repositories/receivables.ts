@@ -13,6 +13,7 @@ import type {
 import type { Database } from '../schema';
 import { sumColumn } from '../sqlHelpers';
 import { listContacts } from './contacts';
+import { SENT_CLIENT_NAME } from './invoices';
 import { getPaymentTimings } from './paymentTimings';
 import { IS_PENDING } from './transactionConditions';
 
@@ -23,7 +24,7 @@ function selectReceivables(db: Database, businessIds: string[]) {
   const ids = sql.join(businessIds);
   const receivables = sql<Receivable>`(
     SELECT 'invoice' AS kind, invoices.id, contactId,
-      coalesce(contacts.name, json_extract(parties, '$.client.name')) AS clientName,
+      coalesce(contacts.name, ${SENT_CLIENT_NAME}) AS clientName,
       number AS reference, issueDate AS date, dueDate, balance AS amount, currency,
       baseBalance AS baseAmount, baseBalance AS outstandingAmount
     FROM invoices LEFT JOIN contacts ON contacts.id = contactId

@@ -6,7 +6,7 @@ import type {
   RecurrenceFields,
 } from '../../../domain/recurrences/recurrence';
 import type { Database } from '../schema';
-import { createNotFoundError, omitKeyColumns } from '../sqlHelpers';
+import { upsertRow, createNotFoundError } from '../sqlHelpers';
 
 const MISSING_ITEM_IDS = sql<string>`(
   SELECT json_group_array(node.atom) FROM json_tree(recurrences.template) AS node
@@ -96,13 +96,7 @@ export async function getRecurrence(db: Database, id: string) {
 
 export async function upsertRecurrence(db: Database, recurrence: Recurrence) {
   const row = { ...recurrence, template: JSON.stringify(recurrence.template) };
-  await db
-    .insertInto('recurrences')
-    .values(row)
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(omitKeyColumns(row)),
-    )
-    .execute();
+  await upsertRow(db, 'recurrences', row);
 }
 
 export async function updateRecurrence(

@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import type { Invoice } from '../../../domain/invoices/invoice';
 import type { Item } from '../../../domain/stock/item';
 import type { Database } from '../schema';
+import { SENT_CLIENT_NAME } from './invoices';
 
 export interface UnpaidInvoice extends Pick<
   Invoice,
@@ -22,9 +22,7 @@ export function listUnpaidInvoicesDueFrom(
     db
       .selectFrom('invoices')
       .select(['id', 'number', 'dueDate', 'balance', 'currency'])
-      .select(
-        sql<string>`json_extract(parties, '$.client.name')`.as('clientName'),
-      )
+      .select(SENT_CLIENT_NAME.as('clientName'))
       // Naming the businesses lets SQLite use `invoicesByStatus`.
       .where('businessId', 'in', db.selectFrom('businesses').select('id'))
       .where('kind', '=', 'invoice')

@@ -1,6 +1,6 @@
 import type { Settlement } from '../../../domain/invoices/settlement';
 import type { Database } from '../schema';
-import { createNotFoundError, omitKeyColumns } from '../sqlHelpers';
+import { upsertRow, createNotFoundError } from '../sqlHelpers';
 
 function selectSettlements(db: Database) {
   return db
@@ -31,13 +31,7 @@ export function getSettlement(
 }
 
 export async function upsertSettlement(db: Database, settlement: Settlement) {
-  await db
-    .insertInto('settlements')
-    .values(settlement)
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(omitKeyColumns(settlement)),
-    )
-    .execute();
+  await upsertRow(db, 'settlements', settlement);
 }
 
 export async function removeSettlement(db: Database, id: string) {

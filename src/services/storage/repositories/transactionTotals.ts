@@ -2,10 +2,9 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import type { MinorUnits } from '../../../domain/money/money';
 import type { TransactionFilter } from '../../../domain/transactions/transactionFilter';
-import { selectJsonList } from '../jsonList';
 import { aggregateJsonRows, parseJsonRows } from '../jsonResults';
 import type { Database } from '../schema';
-import { assertExactRow } from '../sqlHelpers';
+import { selectJsonList, assertExactRow } from '../sqlHelpers';
 import {
   buildFilterCondition,
   buildListedAmount,

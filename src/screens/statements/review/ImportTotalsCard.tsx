@@ -15,12 +15,12 @@ const FIGURES = [
   { name: 'moneyOut', color: 'negative' },
 ] as const;
 
-interface TotalsCardProps {
+interface ImportTotalsCardProps {
   items: ReviewItem[];
   range: DateRange;
 }
 
-export function TotalsCard({ items, range }: TotalsCardProps) {
+export function ImportTotalsCard({ items, range }: ImportTotalsCardProps) {
   const { t } = useTranslation();
   const { formatDateRange, formatMoney } = useFormatters();
   const currencyTotals = useMemo(() => sumByCurrency(items), [items]);
