@@ -1,20 +1,26 @@
 import { sql } from 'kysely';
-import { formatDailyTotalKey } from './migrations/initial/derivedTables';
-import { FIGURE_COLUMNS } from './migrations/initial/transactions';
+import {
+  TOTALS_TABLES,
+  type TotalsTable,
+} from './migrations/initial/totalsTables';
 import type { Database } from './schema';
 
 /** Tables that triggers fill from other tables. */
-export const DERIVED_TABLES = ['dailyTotals'];
+export const DERIVED_TABLES = TOTALS_TABLES.map(table => table.name);
 
 /** Ordinary columns that triggers fill. */
 export const DERIVED_COLUMNS = ['items.quantity'];
 
-const TRANSACTION_KEY = sql.raw(formatDailyTotalKey('transactions'));
-
-export const EXPECTED_DAILY_TOTALS = sql`
-  SELECT ${TRANSACTION_KEY}, count(*),
-    ${sql.join(FIGURE_COLUMNS.map(column => sql`sum(${sql.ref(column)})`))}
-  FROM transactions GROUP BY ${TRANSACTION_KEY}`;
+export function selectExpectedTotals({
+  formatKey,
+  formatCondition,
+  figures,
+}: TotalsTable) {
+  const key = sql.raw(formatKey('transactions'));
+  return sql`
+    SELECT ${key}, count(*), ${sql.join(figures.map(figure => sql`sum(${sql.ref(figure)})`))}
+    FROM transactions WHERE ${sql.raw(formatCondition('transactions'))} GROUP BY ${key}`;
+}
 
 export const EXPECTED_ITEM_QUANTITY = sql`(
   SELECT coalesce(sum(stockChange), 0) FROM stockMovements WHERE itemId = items.id
@@ -26,8 +32,10 @@ export const EXPECTED_ITEM_QUANTITY = sql`(
  */
 export async function rebuildDerivedData(db: Database) {
   const statements = [
-    sql`DELETE FROM dailyTotals`,
-    sql`INSERT INTO dailyTotals ${EXPECTED_DAILY_TOTALS}`,
+    ...TOTALS_TABLES.flatMap(table => [
+      sql`DELETE FROM ${sql.table(table.name)}`,
+      sql`INSERT INTO ${sql.table(table.name)} ${selectExpectedTotals(table)}`,
+    ]),
     sql`INSERT INTO transactionSearch (transactionSearch) VALUES ('rebuild')`,
     sql`UPDATE items SET quantity = ${EXPECTED_ITEM_QUANTITY}`,
   ];

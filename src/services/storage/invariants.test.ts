@@ -56,6 +56,10 @@ test.each([
     `UPDATE invoices SET status = 'void' WHERE kind = 'creditNote'`,
   ],
   ['stockMatchesMovements', `UPDATE items SET quantity = 99`],
+  [
+    'dailyTotalsMatchTransactions',
+    `INSERT INTO projectTotals VALUES ('deleted', 1, 5, 0, 0, 5)`,
+  ],
   ['dailyTotalsMatchTransactions', `UPDATE dailyTotals SET profit = 1`],
   [
     'searchIndexMatchesTransactions',

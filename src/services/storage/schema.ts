@@ -66,6 +66,10 @@ export interface Tables {
   statementLayouts: { layoutKey: string; settings: string };
   dailyTotals: Pick<Transaction, 'businessId' | 'date' | 'type'> &
     Record<FigureColumn | 'transactionCount', number>;
+  projectTotals: { projectId: string } & Record<
+    'income' | 'expenses' | 'costOfGoods' | 'profit',
+    number
+  >;
 }
 
 /** The database, or an open transaction on it. */

@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
-import { EXPECTED_DAILY_TOTALS, EXPECTED_ITEM_QUANTITY } from '../derivedData';
-import { formatDailyTotalKey } from '../migrations/initial/derivedTables';
+import { EXPECTED_ITEM_QUANTITY, selectExpectedTotals } from '../derivedData';
+import {
+  TOTALS_TABLES,
+  type TotalsTable,
+} from '../migrations/initial/totalsTables';
 import type { Database } from '../schema';
 import { isCorruptionError } from '../sqlErrors';
 import { defineInvariant } from './defineInvariant';
@@ -19,17 +22,21 @@ async function isSearchIndexCurrent(db: Database): Promise<boolean> {
   }
 }
 
+function selectWrongTotals(table: TotalsTable) {
+  const stored = sql`SELECT * FROM ${sql.table(table.name)}`;
+  return sql`
+    WITH expected AS MATERIALIZED (${selectExpectedTotals(table)})
+    SELECT 1 FROM (SELECT * FROM expected EXCEPT ${stored})
+    UNION ALL SELECT 1 FROM (${stored} EXCEPT SELECT * FROM expected)`;
+}
+
 export const DERIVED_INVARIANTS = {
   stockMatchesMovements: defineInvariant(
     sql`SELECT 1 FROM items WHERE quantity <> ${EXPECTED_ITEM_QUANTITY}`,
   ),
 
   dailyTotalsMatchTransactions: defineInvariant(
-    sql`${EXPECTED_DAILY_TOTALS} EXCEPT SELECT * FROM dailyTotals`,
-    sql`SELECT 1 FROM dailyTotals day WHERE NOT EXISTS (
-      SELECT 1 FROM transactions
-      WHERE (${sql.raw(formatDailyTotalKey('transactions'))}) = (${sql.raw(formatDailyTotalKey('day'))})
-    )`,
+    ...TOTALS_TABLES.map(selectWrongTotals),
   ),
 
   searchIndexMatchesTransactions: isSearchIndexCurrent,

@@ -20,7 +20,7 @@ async function listStatementEntries(db: Database, { id, businessId }: Contact) {
     WITH billed AS (
       SELECT id, number, issueDate, dueDate, total, balance, currency FROM invoices
       WHERE contactId = ${id} AND kind = 'invoice' AND status NOT IN ('draft', 'void')
-    ), sales AS (
+    ), sales AS MATERIALIZED (
       SELECT id, status, date, saleDate, dueDate, amount, currency FROM transactions
       WHERE businessId = ${businessId} AND contactId = ${id}
         AND (pendingIncome > 0 OR (income > 0 AND saleDate NOT NULL))

@@ -47,7 +47,17 @@ export function listInvoiceRows(
 ) {
   const isByDueDate = filter.status === 'unpaid' || filter.status === 'overdue';
   const direction = isByDueDate ? 'asc' : 'desc';
-  return selectMatches(db, filter, today)
+  const dateColumn = isByDueDate ? 'dueDate' : 'issueDate';
+  // Choosing the ids first keeps SQLite from parsing `parties` of every invoice.
+  const pageIds = selectMatches(db, filter, today)
+    .select('invoices.id')
+    .orderBy(dateColumn, direction)
+    .orderBy('invoices.id', direction)
+    .limit(limit)
+    .offset(offset);
+  return db
+    .selectFrom('invoices')
+    .leftJoin('contacts', 'contacts.id', 'invoices.contactId')
     .select(['invoices.id', 'invoices.kind', 'number', 'status'])
     .select(['currency', 'total', 'balance', 'issueDate', 'dueDate'])
     .select(
@@ -55,10 +65,9 @@ export function listInvoiceRows(
         'clientName',
       ),
     )
-    .orderBy(isByDueDate ? 'dueDate' : 'issueDate', direction)
+    .where('invoices.id', 'in', pageIds)
+    .orderBy(dateColumn, direction)
     .orderBy('invoices.id', direction)
-    .limit(limit)
-    .offset(offset)
     .execute();
 }
 

@@ -1,52 +1,47 @@
 import { sql } from 'kysely';
-import { ALL_TIME, type DateRange } from '../../../domain/dates/isoDate';
+import type { DateRange } from '../../../domain/dates/isoDate';
 import type { ProjectSummary } from '../../../domain/projectSummary';
 import type { Database } from '../schema';
-import { assertExactRow, createNotFoundError, sumColumn } from '../sqlHelpers';
+import { assertExactRow, createNotFoundError, sumColumns } from '../sqlHelpers';
 import { selectMilestonesByDueDate } from './projects';
 
-function selectProjectTotals(db: Database, range: DateRange) {
-  return db
-    .selectFrom('projects')
-    .leftJoin('transactions', join =>
-      join
-        .onRef('transactions.businessId', '=', 'projects.businessId')
-        .onRef('transactions.projectId', '=', 'projects.id')
-        .on(build => build.between('transactions.date', range.from, range.to)),
-    )
-    .selectAll('projects')
-    .select([
-      sumColumn('income').as('income'),
-      sumColumn('expenses').as('expenses'),
-      sumColumn('costOfGoods').as('costOfGoods'),
-      sumColumn('profit').as('profit'),
-    ])
-    .select(
-      sql<number>`${sumColumn('expenses')} + ${sumColumn('costOfGoods')}`.as(
-        'actualCost',
-      ),
-    )
-    .groupBy(['projects.businessId', 'projects.id']);
+const FIGURES = ['income', 'expenses', 'costOfGoods', 'profit'] as const;
+
+function selectTotals(db: Database, range: DateRange | undefined) {
+  return range
+    ? db
+        .selectFrom('transactions')
+        .select(['projectId', ...sumColumns(FIGURES)])
+        .where(build => build.between('date', range.from, range.to))
+        .groupBy('projectId')
+        .as('projectTotals')
+    : 'projectTotals';
 }
 
-function selectSummaries(
-  db: Database,
-  totals: ReturnType<typeof selectProjectTotals>,
-) {
+function selectSummaries(db: Database, range?: DateRange) {
   const nextMilestoneId = selectMilestonesByDueDate(db)
     .select('id')
-    .where('projectId', '=', sql.ref<string>('totals.id'))
+    .where('projectId', '=', sql.ref<string>('projects.id'))
     .where('isDone', '=', false)
     .limit(1);
   return db
-    .selectFrom(totals.as('totals'))
-    .innerJoin('businesses', 'businesses.id', 'totals.businessId')
-    .leftJoin('contacts', 'contacts.id', 'totals.contactId')
+    .selectFrom('projects')
+    .innerJoin('businesses', 'businesses.id', 'projects.businessId')
+    .leftJoin(
+      selectTotals(db, range) as 'projectTotals',
+      'projectTotals.projectId',
+      'projects.id',
+    )
+    .leftJoin('contacts', 'contacts.id', 'projects.contactId')
     .leftJoin('milestones as next', join =>
       join.on('next.id', '=', nextMilestoneId),
     )
-    .selectAll('totals')
+    .selectAll('projects')
+    .select(
+      FIGURES.map(name => sql<number>`coalesce(${sql.ref(name)}, 0)`.as(name)),
+    )
     .select([
+      sql<number>`coalesce(expenses + costOfGoods, 0)`.as('actualCost'),
       'businesses.baseCurrency as currency',
       'contacts.name as contactName',
       'next.title as nextMilestoneTitle',
@@ -58,15 +53,11 @@ function selectSummaries(
 export async function listProjectSummaries(
   db: Database,
   businessIds: string[],
-  range: DateRange = ALL_TIME,
+  range?: DateRange,
 ): Promise<ProjectSummary[]> {
-  const totals = selectProjectTotals(db, range).where(
-    'projects.businessId',
-    'in',
-    businessIds,
-  );
-  const summaries = await selectSummaries(db, totals)
-    .orderBy('totals.profit', 'desc')
+  const summaries = await selectSummaries(db, range)
+    .where('projects.businessId', 'in', businessIds)
+    .orderBy('profit', 'desc')
     .execute();
   return summaries.map(assertExactRow);
 }
@@ -75,14 +66,9 @@ export async function getProjectSummary(
   db: Database,
   id: string,
 ): Promise<ProjectSummary> {
-  const totals = selectProjectTotals(db, ALL_TIME).where(
-    'projects.id',
-    '=',
-    id,
-  );
   return assertExactRow(
-    await selectSummaries(db, totals).executeTakeFirstOrThrow(
-      createNotFoundError,
-    ),
+    await selectSummaries(db)
+      .where('projects.id', '=', id)
+      .executeTakeFirstOrThrow(createNotFoundError),
   );
 }

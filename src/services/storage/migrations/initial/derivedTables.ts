@@ -1,29 +1,13 @@
-import { FIGURE_COLUMNS } from './transactions';
+import {
+  formatAddition,
+  formatCreateTable,
+  formatSubtraction,
+  TOTALS_TABLES,
+} from './totalsTables';
 
-function joinFigures(toSql: (column: string) => string): string {
-  return FIGURE_COLUMNS.map(toSql).join(', ');
-}
+const ADD_NEW_ROW = TOTALS_TABLES.map(formatAddition).join('');
 
-/** The primary key of the daily total that includes the transaction `row`. */
-export function formatDailyTotalKey(row: string): string {
-  return `${row}.businessId, ${row}.date, ${row}.type, coalesce(${row}.status, ''), ${row}.isDeductible`;
-}
-
-const DAILY_TOTAL_KEY = 'businessId, date, type, status, isDeductible';
-
-const ADD_NEW_ROW = `
-  INSERT INTO dailyTotals
-  VALUES (${formatDailyTotalKey('new')}, 1, ${joinFigures(name => `new.${name}`)})
-  ON CONFLICT DO UPDATE SET transactionCount = transactionCount + 1,
-    ${joinFigures(name => `${name} = ${name} + excluded.${name}`)};`;
-
-const IS_OLD_DAY = `(${DAILY_TOTAL_KEY}) = (${formatDailyTotalKey('old')})`;
-
-const SUBTRACT_OLD_ROW = `
-  UPDATE dailyTotals SET transactionCount = transactionCount - 1,
-    ${joinFigures(name => `${name} = ${name} - old.${name}`)}
-  WHERE ${IS_OLD_DAY};
-  DELETE FROM dailyTotals WHERE ${IS_OLD_DAY} AND transactionCount = 0;`;
+const SUBTRACT_OLD_ROW = TOTALS_TABLES.map(formatSubtraction).join('');
 
 const INDEX_NEW_TEXT = `
   INSERT INTO transactionSearch (rowid, searchText) VALUES (new.sequence, new.searchText);`;
@@ -34,16 +18,7 @@ const UNINDEX_OLD_TEXT = `
 
 /** Tables that only triggers write. They make sums and search independent of row count. */
 export const derivedTableStatements = [
-  `CREATE TABLE dailyTotals (
-    businessId TEXT NOT NULL,
-    date TEXT NOT NULL,
-    type TEXT NOT NULL,
-    status TEXT NOT NULL,
-    isDeductible INTEGER NOT NULL,
-    transactionCount INTEGER NOT NULL,
-    ${joinFigures(name => `${name} INTEGER NOT NULL`)},
-    PRIMARY KEY (${DAILY_TOTAL_KEY})
-  ) STRICT, WITHOUT ROWID`,
+  ...TOTALS_TABLES.map(formatCreateTable),
 
   `CREATE VIRTUAL TABLE transactionSearch USING fts5 (
     searchText, content = transactions, content_rowid = sequence,
