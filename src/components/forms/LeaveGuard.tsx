@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { RefObject } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../modals/useConfirm';
+import { useConfirmDiscard } from '../modals/useConfirmDiscard';
 
 interface LeaveGuardProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -14,22 +13,12 @@ export function LeaveGuard<Values extends FieldValues>({
   control,
   isLeavingRef,
 }: LeaveGuardProps<Values>) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const { isDirty } = useFormState({ control });
 
   usePreventRemove(isDirty, async ({ data }) => {
-    const canLeave =
-      isLeavingRef.current ||
-      (await confirm({
-        title: t('common.unsaved.title'),
-        message: t('common.unsaved.message'),
-        confirmLabel: t('common.unsaved.discard'),
-        cancelLabel: t('common.unsaved.keep'),
-        isDestructive: true,
-      }));
-    if (canLeave) {
+    if (isLeavingRef.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });

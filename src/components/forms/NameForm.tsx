@@ -1,7 +1,7 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
 import { TextField } from './TextField';
+import { useSheetForm } from './useSheetForm';
 import { useSubmit } from './useSubmit';
 
 interface NameFormProps {
@@ -11,7 +11,7 @@ interface NameFormProps {
 /** Asks only for a name, to create a record without leaving the current form. */
 export function NameForm({ onSubmit }: NameFormProps) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: { name: '' } });
+  const form = useSheetForm({ name: '' });
   const handleSubmit = useSubmit(form, ({ name }) => onSubmit(name));
   return (
     <>

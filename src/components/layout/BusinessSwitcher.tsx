@@ -5,6 +5,7 @@ import { useBusinesses, useScope } from '../../state/scope';
 import { useUpdateSettings } from '../../state/settings';
 import { sizes } from '../../theme/scales';
 import { ALL_BUSINESSES, toBusinessOption } from '../forms/recordOptions';
+import { MenuRow } from '../lists/MenuRow';
 import { PickerSheet } from '../modals/PickerSheet';
 import { withErrorToast } from '../modals/toast';
 import { useDisclosure } from '../modals/useDisclosure';
@@ -13,7 +14,13 @@ import type { Option } from '../ui/option';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export const BusinessSwitcher = memo(function BusinessSwitcher() {
+interface BusinessSwitcherProps {
+  onAddBusiness?: () => void;
+}
+
+export const BusinessSwitcher = memo(function BusinessSwitcher({
+  onAddBusiness,
+}: BusinessSwitcherProps) {
   const { t } = useTranslation();
   const businesses = useBusinesses();
   const { activeBusiness, isAllBusinesses } = useScope();
@@ -55,6 +62,18 @@ export const BusinessSwitcher = memo(function BusinessSwitcher() {
         options={[allOption, ...businesses.map(toBusinessOption)]}
         value={selected.value}
         onSelect={handleSelect}
+        footer={
+          onAddBusiness && (
+            <MenuRow
+              icon="plus"
+              label={t('common.addBusiness')}
+              onPress={() => {
+                sheet.close();
+                onAddBusiness();
+              }}
+            />
+          )
+        }
       />
     </>
   );

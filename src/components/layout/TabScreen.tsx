@@ -17,6 +17,8 @@ interface TabScreenProps extends PropsWithChildren {
   toolbar?: ReactNode;
   /** By default the switcher shows only when there are several businesses. */
   hasBusinessSwitcher?: boolean;
+  /** Adds an "Add business" row to the switcher. */
+  onAddBusiness?: () => void;
 }
 
 /** The first screen of a tab, with a plain large title. */
@@ -25,6 +27,7 @@ export function TabScreen({
   action,
   toolbar,
   hasBusinessSwitcher,
+  onAddBusiness,
   children,
 }: TabScreenProps) {
   const insets = useSafeAreaInsets();
@@ -35,7 +38,9 @@ export function TabScreen({
         <Title variant="title" role="heading">
           {title}
         </Title>
-        {(hasBusinessSwitcher ?? hasSeveralBusinesses) && <BusinessSwitcher />}
+        {(hasBusinessSwitcher ?? hasSeveralBusinesses) && (
+          <BusinessSwitcher onAddBusiness={onAddBusiness} />
+        )}
         {action && <IconButton {...action} />}
       </Header>
       {toolbar && <Toolbar>{toolbar}</Toolbar>}

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Option } from '../ui/option';
 import { OptionRow, type OptionRowProps } from './OptionRow';
@@ -19,6 +20,8 @@ interface PickerSheetProps<Value>
   options: readonly Option<Value>[];
   value?: Value;
   createAction?: CreateOptionAction;
+  /** A row after the options that takes no search text, unlike `createAction`. */
+  footer?: ReactElement;
 }
 
 export function PickerSheet<Value>({
@@ -27,6 +30,7 @@ export function PickerSheet<Value>({
   onSelect,
   describeOption,
   createAction,
+  footer,
   ...sheetProps
 }: PickerSheetProps<Value>) {
   const { title, onClose } = sheetProps;
@@ -53,7 +57,10 @@ export function PickerSheet<Value>({
   if (isShortList && !createAction) {
     return (
       <Sheet {...sheetProps}>
-        <View>{options.map(renderOption)}</View>
+        <View>
+          {options.map(renderOption)}
+          {footer}
+        </View>
       </Sheet>
     );
   }
@@ -64,6 +71,7 @@ export function PickerSheet<Value>({
         options={options}
         renderOption={renderOption}
         createAction={createAction}
+        footer={footer}
         onClose={onClose}
       />
     </SheetFrame>

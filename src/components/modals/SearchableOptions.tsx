@@ -23,6 +23,7 @@ interface SearchableOptionsProps<Value> {
   options: readonly Option<Value>[];
   renderOption: (option: Option<Value>) => ReactElement;
   createAction?: CreateOptionAction;
+  footer?: ReactElement;
   onClose: () => void;
 }
 
@@ -31,6 +32,7 @@ export function SearchableOptions<Value>({
   options,
   renderOption,
   createAction,
+  footer,
   onClose,
 }: SearchableOptionsProps<Value>) {
   const { t } = useTranslation();
@@ -76,7 +78,7 @@ export function SearchableOptions<Value>({
         data={matches}
         keyExtractor={option => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
-        ListFooterComponent={name ? createRow || null : null}
+        ListFooterComponent={name && createRow ? createRow : footer}
         ListHeaderComponent={name ? null : createRow || null}
         ListEmptyComponent={emptyMessage || null}
         initialNumToRender={14}

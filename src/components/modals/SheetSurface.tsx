@@ -29,6 +29,8 @@ export interface SheetSurfaceProps extends DisclosureProps, PropsWithChildren {
   title: string;
   /** Full height, for a long list. Otherwise the sheet fits its content. */
   isTall?: boolean;
+  /** A swipe calls `onClose` only after the sheet has closed, too late to ask. */
+  canSwipeToClose?: boolean;
 }
 
 export function SheetSurface({
@@ -36,6 +38,7 @@ export function SheetSurface({
   isOpen,
   onClose,
   isTall = false,
+  canSwipeToClose = true,
   children,
 }: SheetSurfaceProps) {
   const id = useId();
@@ -75,7 +78,7 @@ export function SheetSurface({
         topInset={insets.top + spacing.xxxl}
         snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
         enableDynamicSizing={!isTall}
-        enablePanDownToClose
+        enablePanDownToClose={canSwipeToClose}
         keyboardBlurBehavior="restore"
         backgroundComponent={SheetBackground}
         handleComponent={null}

@@ -10,3 +10,8 @@ export const SheetStackContext = createContext<SheetStack | null>(null);
 
 /** The state of the sheet around a component. Null outside a sheet. */
 export const SheetStateContext = createContext<'opening' | 'open' | null>(null);
+
+/** Reports to the enclosing `Sheet` whether its form has unsaved input. */
+export const SheetGuardContext = createContext<
+  ((isDirty: boolean) => void) | null
+>(null);

@@ -88,6 +88,7 @@ export function DashboardScreen() {
     <TabScreen
       title={t('common.tabs.Dashboard')}
       hasBusinessSwitcher
+      onAddBusiness={() => navigation.navigate('BusinessEditor', {})}
       action={{
         icon: 'view-dashboard-edit-outline',
         label: t('dashboard.editor.title'),

@@ -15,9 +15,10 @@ import { useBusiness } from '../../../state/scope';
 import { ContentCard } from './ContentCard';
 import { DraftNotices } from './DraftNotices';
 import { HistoryCard } from './HistoryCard';
-import { PaymentForm, type PaymentAction } from './PaymentForm';
+import { PaymentForm } from './PaymentForm';
 import { SummaryCard } from './SummaryCard';
-import { useInvoiceActions } from './useInvoiceActions';
+import { type SheetAction, useInvoiceActions } from './useInvoiceActions';
+import { WriteOffForm } from './WriteOffForm';
 
 interface InvoiceViewProps {
   details: InvoiceDetails;
@@ -29,13 +30,13 @@ export function InvoiceView({ details, paymentCategoryId }: InvoiceViewProps) {
   const { invoice } = details;
   const business = useBusiness(invoice.businessId);
   const menu = useDisclosure();
-  const paymentSheet = useDisclosure();
-  const [paymentAction, setPaymentAction] = useState<PaymentAction>('markPaid');
+  const sheet = useDisclosure();
+  const [sheetAction, setSheetAction] = useState<SheetAction>('markPaid');
   const { nextAction, secondaryAction, menuActions } = useInvoiceActions(
     details,
     action => {
-      setPaymentAction(action);
-      paymentSheet.open();
+      setSheetAction(action);
+      sheet.open();
     },
   );
 
@@ -76,16 +77,21 @@ export function InvoiceView({ details, paymentCategoryId }: InvoiceViewProps) {
         actions={menuActions}
       />
       <Sheet
-        title={t(`invoices.actions.${paymentAction}`)}
-        isOpen={paymentSheet.isOpen}
-        onClose={paymentSheet.close}
+        title={t(`invoices.actions.${sheetAction}`)}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
       >
-        <PaymentForm
-          action={paymentAction}
-          invoice={invoice}
-          defaultCategoryId={paymentCategoryId}
-          onDone={paymentSheet.close}
-        />
+        {sheetAction === 'writeOff' ? (
+          <WriteOffForm invoice={invoice} onDone={sheet.close} />
+        ) : (
+          <PaymentForm
+            action={sheetAction}
+            invoice={invoice}
+            defaultCategoryId={paymentCategoryId}
+            onPartPayment={() => setSheetAction('recordPayment')}
+            onDone={sheet.close}
+          />
+        )}
       </Sheet>
     </StackScreen>
   );

@@ -1,10 +1,10 @@
-import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CategoryField } from '../../../components/forms/CategoryField';
 import { DateField } from '../../../components/forms/DateField';
 import { ExchangeRateField } from '../../../components/forms/ExchangeRateField';
 import { MoneyField } from '../../../components/forms/MoneyField';
+import { useSheetForm } from '../../../components/forms/useSheetForm';
 import { useSubmit } from '../../../components/forms/useSubmit';
 import { Row } from '../../../components/layout/Row';
 import { showToast } from '../../../components/modals/toast';
@@ -14,12 +14,13 @@ import { Chip } from '../../../components/ui/Chip';
 import { ValueRow } from '../../../components/ui/ValueRow';
 import type { Invoice } from '../../../domain/invoices/invoice';
 import type { PaymentInput } from '../../../domain/invoices/invoiceInput';
-import { toMajorText } from '../../../domain/money/money';
+import { prorateAmount, toMajorText } from '../../../domain/money/money';
 import { useRecordPayment } from '../../../state/invoices';
 import { useBusiness } from '../../../state/scope';
 import { useFormatters } from '../../../state/services';
 import { useRememberedRates } from '../../../state/settings';
 import { useToday } from '../../../state/today';
+import { useInitialBalanceText } from './useInitialBalanceText';
 
 /** `markPaid` books the whole balance. `recordPayment` asks for an amount. */
 export type PaymentAction = 'markPaid' | 'recordPayment';
@@ -28,6 +29,7 @@ interface PaymentFormProps {
   action: PaymentAction;
   invoice: Invoice;
   defaultCategoryId: string | null;
+  onPartPayment: () => void;
   onDone: () => void;
 }
 
@@ -35,6 +37,7 @@ export function PaymentForm({
   action,
   invoice,
   defaultCategoryId,
+  onPartPayment,
   onDone,
 }: PaymentFormProps) {
   const { t } = useTranslation();
@@ -44,20 +47,17 @@ export function PaymentForm({
   const getRememberedRate = useRememberedRates();
   const recordPayment = useRecordPayment();
   const feeField = useDisclosure();
-  // The opening balance stays on display while the sheet closes after the payment.
-  const [balanceText] = useState(formatMoney(invoice.balance, currency));
+  const balanceText = useInitialBalanceText(invoice);
 
-  const form = useForm<Required<PaymentInput>>({
-    defaultValues: {
-      invoiceId: invoice.id,
-      amount:
-        action === 'markPaid' ? toMajorText(invoice.balance, currency) : null,
-      fee: null,
-      date: useToday(),
-      categoryId: defaultCategoryId,
-      fxRateToBase:
-        getRememberedRate(currency, baseCurrency) ?? invoice.fxRateToBase,
-    },
+  const form = useSheetForm<Required<PaymentInput>>({
+    invoiceId: invoice.id,
+    amount:
+      action === 'markPaid' ? toMajorText(invoice.balance, currency) : null,
+    fee: null,
+    date: useToday(),
+    categoryId: defaultCategoryId,
+    fxRateToBase:
+      getRememberedRate(currency, baseCurrency) ?? invoice.fxRateToBase,
   });
   const { control } = form;
   const amount = useWatch({ control, name: 'amount' });
@@ -72,6 +72,19 @@ export function PaymentForm({
     onDone();
   });
 
+  function switchToPartPayment() {
+    form.setValue('amount', null);
+    onPartPayment();
+  }
+
+  function fillHalfBalance() {
+    const halfBalance = prorateAmount(invoice.balance, 1, 2);
+    form.setValue('amount', toMajorText(halfBalance, currency), {
+      shouldValidate: true,
+    });
+    onPartPayment();
+  }
+
   return (
     <>
       {action === 'markPaid' ? (
@@ -85,6 +98,17 @@ export function PaymentForm({
           currency={currency}
           autoFocus
         />
+      )}
+      {invoice.total > 0 && (
+        <Row>
+          <Chip label={t('invoices.payment.half')} onPress={fillHalfBalance} />
+          {action === 'markPaid' && (
+            <Chip
+              label={t('invoices.payment.otherAmount')}
+              onPress={switchToPartPayment}
+            />
+          )}
+        </Row>
       )}
       <DateField
         control={control}

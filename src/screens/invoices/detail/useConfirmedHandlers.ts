@@ -7,9 +7,7 @@ import {
   useReturnInvoiceToSent,
   useVoidCreditNote,
   useVoidInvoice,
-  useWriteOffInvoice,
 } from '../../../state/invoices';
-import { useToday } from '../../../state/today';
 import { useAppNavigation } from '../../navigation';
 import { useConfirmedAction } from './useConfirmedAction';
 
@@ -17,13 +15,11 @@ import { useConfirmedAction } from './useConfirmedAction';
 export function useConfirmedHandlers({ invoice, settlements }: InvoiceDetails) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const today = useToday();
   const runConfirmed = useConfirmedAction(invoice);
   const deleteDraft = useDeleteDraft();
   const returnInvoiceToSent = useReturnInvoiceToSent();
   const voidCreditNote = useVoidCreditNote();
   const voidInvoice = useVoidInvoice();
-  const writeOffInvoice = useWriteOffInvoice();
   const { id, number } = invoice;
   const lastSettlement = findLastPaymentOrWriteOff(settlements);
 
@@ -31,10 +27,6 @@ export function useConfirmedHandlers({ invoice, settlements }: InvoiceDetails) {
     correct: () =>
       runConfirmed('correct', () =>
         navigation.navigate('InvoiceEditor', { id }),
-      ),
-    writeOff: () =>
-      runConfirmed('writeOff', () =>
-        writeOffInvoice({ invoiceId: id, date: today }),
       ),
     returnToSent: () =>
       runConfirmed(

@@ -1,7 +1,4 @@
 import without from 'lodash/without';
-import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { showErrorToast } from '../../../components/modals/toast';
 import { getInvoiceStatus } from '../../../domain/invoices/invoice';
 import {
   getNextAction,
@@ -13,33 +10,31 @@ import { useToday } from '../../../state/today';
 import { useAppNavigation } from '../../navigation';
 import { ACTION_STYLES } from './actionStyles';
 import type { PaymentAction } from './PaymentForm';
+import { useActionRunner } from './useActionRunner';
 import { useConfirmedHandlers } from './useConfirmedHandlers';
 import { useQuoteHandlers } from './useQuoteHandlers';
 import { useSendHandlers } from './useSendHandlers';
 
+export type SheetAction = PaymentAction | 'writeOff';
+
 /** Splits a document's actions between the two pinned buttons and the menu. */
 export function useInvoiceActions(
   details: InvoiceDetails,
-  openPaymentSheet: (action: PaymentAction) => void,
+  openSheet: (action: SheetAction) => void,
 ) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
   const { invoice } = details;
   const { id } = invoice;
   const { isSendUnconfirmed, ...sendHandlers } = useSendHandlers(invoice);
-  const [runningName, setRunningName] = useState<InvoiceActionName | null>(
-    null,
-  );
-  // A ref, because a double tap can arrive before the next render.
-  const isRunningRef = useRef(false);
 
-  const handlers: Record<InvoiceActionName, () => unknown> = {
+  const { toAction, toButton } = useActionRunner<InvoiceActionName>({
     ...sendHandlers,
     ...useQuoteHandlers(details),
     ...useConfirmedHandlers(details),
-    markPaid: () => openPaymentSheet('markPaid'),
-    recordPayment: () => openPaymentSheet('recordPayment'),
+    markPaid: () => openSheet('markPaid'),
+    recordPayment: () => openSheet('recordPayment'),
+    writeOff: () => openSheet('writeOff'),
     preview: () =>
       navigation.navigate('DocumentPreview', {
         request: { kind: 'invoice', id },
@@ -50,34 +45,7 @@ export function useInvoiceActions(
     duplicate: () =>
       navigation.navigate('InvoiceEditor', { id, intent: 'duplicate' }),
     repeat: () => navigation.navigate('RecurrenceEditor', { invoiceId: id }),
-  };
-
-  async function runAction(name: InvoiceActionName) {
-    if (isRunningRef.current) {
-      return;
-    }
-    isRunningRef.current = true;
-    setRunningName(name);
-    try {
-      await handlers[name]();
-    } catch (error) {
-      showErrorToast(error);
-    } finally {
-      isRunningRef.current = false;
-      setRunningName(null);
-    }
-  }
-
-  function toAction(name: InvoiceActionName) {
-    return {
-      label: t(`invoices.actions.${name}`),
-      onPress: () => runAction(name),
-    };
-  }
-
-  function toButton(name: InvoiceActionName) {
-    return { ...toAction(name), isBusy: name === runningName };
-  }
+  });
 
   function getSecondaryName(): InvoiceActionName {
     if (invoice.status === 'draft' && isSendUnconfirmed) {

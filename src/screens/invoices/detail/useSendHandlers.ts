@@ -13,7 +13,7 @@ import {
  * Neither platform reports a share reliably. Android calls many sent e-mails
  * dismissed and iOS calls Copy completed, so the owner can overrule both.
  */
-export function useSendHandlers({ id, number }: Invoice) {
+export function useSendHandlers({ id, number }: Invoice, onSent?: () => void) {
   const { t } = useTranslation();
   const shareDocument = useShareDocument();
   const markInvoiceSent = useMarkInvoiceSent();
@@ -30,6 +30,7 @@ export function useSendHandlers({ id, number }: Invoice) {
         onPress: withErrorToast(() => returnInvoiceToDraft({ id })),
       },
     });
+    onSent?.();
   }
 
   async function markReminded() {

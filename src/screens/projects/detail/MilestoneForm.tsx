@@ -1,7 +1,7 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/forms/DateField';
 import { TextField } from '../../../components/forms/TextField';
+import { useSheetForm } from '../../../components/forms/useSheetForm';
 import { useSubmit } from '../../../components/forms/useSubmit';
 import { showToast, withErrorToast } from '../../../components/modals/toast';
 import { Button } from '../../../components/ui/Button';
@@ -26,15 +26,15 @@ export function MilestoneForm({
   const { t } = useTranslation();
   const saveMilestone = useSaveMilestone();
   const deleteMilestone = useDeleteMilestone();
-  const form = useForm<Milestone>({
-    defaultValues: saved ?? {
+  const form = useSheetForm<Milestone>(
+    saved ?? {
       id: createId(),
       projectId,
       title: '',
       dueDate: null,
       isDone: false,
     },
-  });
+  );
 
   const handleSave = useSubmit(form, async values => {
     await saveMilestone(values);

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import type { StatementRequest } from '../../../services/documents/statement/renderStatement';
-import { useShareDocument } from '../../../state/documents';
+import { ShareStatementButton } from '../../documents/ShareStatementButton';
 import { useAppNavigation } from '../../navigation';
-import { useShareAction } from '../../reports/shared/useShareAction';
 
 interface StatementActionsProps {
   request: StatementRequest;
@@ -13,8 +12,6 @@ interface StatementActionsProps {
 export function StatementActions({ request }: StatementActionsProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const shareDocument = useShareDocument();
-  const { isSharing, share } = useShareAction(() => shareDocument(request));
 
   return (
     <ButtonRow>
@@ -24,12 +21,7 @@ export function StatementActions({ request }: StatementActionsProps) {
         label={t('receivables.statement.preview')}
         onPress={() => navigation.navigate('DocumentPreview', { request })}
       />
-      <Button
-        icon="send-outline"
-        label={t('receivables.statement.send')}
-        isBusy={isSharing}
-        onPress={share}
-      />
+      <ShareStatementButton request={request} />
     </ButtonRow>
   );
 }

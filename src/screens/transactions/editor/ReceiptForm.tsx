@@ -1,7 +1,7 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/forms/DateField';
 import { ExchangeRateField } from '../../../components/forms/ExchangeRateField';
+import { useSheetForm } from '../../../components/forms/useSheetForm';
 import { useSubmit } from '../../../components/forms/useSubmit';
 import { showToast } from '../../../components/modals/toast';
 import { Button } from '../../../components/ui/Button';
@@ -23,13 +23,11 @@ export function ReceiptForm({ income, onDone }: ReceiptFormProps) {
   const { baseCurrency } = useBusiness(income.businessId);
   const getRememberedRate = useRememberedRates();
   const markIncomeReceived = useMarkIncomeReceived();
-  const form = useForm<ReceiptInput>({
-    defaultValues: {
-      id: income.id,
-      date: useToday(),
-      fxRateToBase:
-        getRememberedRate(income.currency, baseCurrency) ?? income.fxRateToBase,
-    },
+  const form = useSheetForm<ReceiptInput>({
+    id: income.id,
+    date: useToday(),
+    fxRateToBase:
+      getRememberedRate(income.currency, baseCurrency) ?? income.fxRateToBase,
   });
   const handleConfirm = useSubmit(form, async values => {
     await markIncomeReceived(values);

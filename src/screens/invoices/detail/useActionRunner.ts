@@ -1,0 +1,44 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showErrorToast } from '../../../components/modals/toast';
+import type { InvoiceActionName } from '../../../domain/invoices/invoiceActions';
+
+/** Builds menu and button props that run one of `handlers` at a time. */
+export function useActionRunner<Name extends InvoiceActionName>(
+  handlers: Record<Name, () => unknown>,
+) {
+  const { t } = useTranslation();
+  const [runningName, setRunningName] = useState<Name | null>(null);
+  // A ref, because a double tap can arrive before the next render.
+  const isRunningRef = useRef(false);
+
+  async function runAction(name: Name) {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
+    setRunningName(name);
+    try {
+      await handlers[name]();
+    } catch (error) {
+      showErrorToast(error);
+    } finally {
+      isRunningRef.current = false;
+      setRunningName(null);
+    }
+  }
+
+  function getLabel(name: InvoiceActionName) {
+    return t(`invoices.actions.${name}`);
+  }
+
+  function toAction(name: Name) {
+    return { label: getLabel(name), onPress: () => runAction(name) };
+  }
+
+  function toButton(name: Name) {
+    return { ...toAction(name), isBusy: name === runningName };
+  }
+
+  return { toAction, toButton };
+}
