@@ -215,3 +215,20 @@ test('an export that no app can receive is an error, and leaves no files', async
   );
   expect(await services.files.list('cache/export')).toEqual([]);
 });
+
+test.each([
+  ['income', false, '19.00'],
+  ['income', true, '-19.00'],
+  ['expense', false, '-19.00'],
+  ['expense', true, '19.00'],
+])(
+  'the tax in %s (refund: %s) is written as %s',
+  async (type, isRefund, expected) => {
+    const books = await createTestBooks();
+    await books.addIncome('119', { type, isRefund, taxAmount: '19' });
+
+    expect(await exportRows(books.services)).toMatchObject([
+      { tax_amount: expected, base_tax_amount: expected },
+    ]);
+  },
+);

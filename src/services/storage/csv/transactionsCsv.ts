@@ -11,12 +11,22 @@ import {
 } from './cells';
 import { createLinkColumns, type CsvTable } from './csvTable';
 
+const IS_MONEY_OUT = sql`(transactions.type = 'income') = transactions.isRefund`;
+
 /** Positive for money in, and negative for money out. `column` is never negative. */
 function formatCashFlow(column: string, currencyColumn: string): Cell {
   const { pattern, values } = formatMoney(column, currencyColumn);
-  const isMoneyOut = sql`(transactions.type = 'income') = transactions.isRefund`;
-  const sign = sql`iif(${isMoneyOut} AND ${sql.ref(column)} > 0, '-', NULL)`;
+  const sign = sql`iif(${IS_MONEY_OUT} AND ${sql.ref(column)} > 0, '-', NULL)`;
   return { pattern: `%s${pattern}`, values: [sign, ...values] };
+}
+
+/** Takes the amount's sign, so that a refund lowers the column's sum. `column` can be negative. */
+function formatSignedTax(column: string, currencyColumn: string): Cell {
+  const tax = sql.ref(column);
+  return formatMoney(
+    sql`iif(${IS_MONEY_OUT}, -${tax}, ${tax})`,
+    currencyColumn,
+  );
 }
 
 export function createTransactionsCsv(today: IsoDate): CsvTable {
@@ -45,11 +55,14 @@ export function createTransactionsCsv(today: IsoDate): CsvTable {
         'businesses.baseCurrency',
       ),
       base_currency: formatPlain('businesses.baseCurrency'),
-      tax_amount: formatMoney(
+      tax_amount: formatSignedTax(
         'transactions.taxAmount',
         'transactions.currency',
       ),
-      base_tax_amount: formatBaseMoney('transactions.baseTaxAmount'),
+      base_tax_amount: formatSignedTax(
+        'transactions.baseTaxAmount',
+        'businesses.baseCurrency',
+      ),
       cost_of_goods: formatBaseMoney('transactions.costOfGoods'),
       ...createLinkColumns('category', 'categories'),
       outside_profit: formatBoolean(
