@@ -23,6 +23,7 @@ import {
 } from '../services/commands/invoices/undoSettlement';
 import {
   findPaymentCategoryId,
+  listLastCurrencies,
   listLastTaxTerms,
 } from '../services/storage/repositories/invoiceDefaults';
 import { getInvoiceDetails } from '../services/storage/repositories/invoiceDetails';
@@ -85,6 +86,12 @@ export function useInvoiceEditorData(id: string | undefined) {
     creditedLines: id ? await listCreditedLines(db, id) : [],
     lastTaxTerms: await listLastTaxTerms(db),
   }));
+}
+
+export function useLastCurrencies() {
+  return useInitialQuery(['lastCurrencies'], ({ db }) =>
+    listLastCurrencies(db),
+  );
 }
 
 export const useSaveInvoice = () => useCommand(saveInvoice);

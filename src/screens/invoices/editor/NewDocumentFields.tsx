@@ -5,6 +5,7 @@ import { ChoiceField } from '../../../components/forms/ChoiceField';
 import type { LastTaxTerms } from '../../../domain/invoices/invoice';
 import { useBusinesses } from '../../../state/scope';
 import { getBusinessDefaults, type InvoiceValues } from './editorValues';
+import { useClientCurrency } from './useClientCurrency';
 
 const KINDS = ['invoice', 'quote'] as const;
 
@@ -17,6 +18,7 @@ export function NewDocumentFields({ lastTaxTerms }: NewDocumentFieldsProps) {
   const { t } = useTranslation();
   const businesses = useBusinesses();
   const { control, getValues, reset } = useFormContext<InvoiceValues>();
+  useClientCurrency();
 
   function applyBusiness(businessId: string) {
     const business = businesses.find(({ id }) => id === businessId);

@@ -2,7 +2,11 @@ import {
   createLine,
   createTestBooks,
 } from '../../../../test/support/testBooks';
-import { findPaymentCategoryId, listLastTaxTerms } from './invoiceDefaults';
+import {
+  findPaymentCategoryId,
+  listLastCurrencies,
+  listLastTaxTerms,
+} from './invoiceDefaults';
 
 const LINES = [createLine('1', '100')];
 
@@ -22,6 +26,14 @@ test('the tax terms come from the invoice that was written last', async () => {
   expect(await listLastTaxTerms(books.db)).toMatchObject([
     { taxPct: '19', isTaxIncluded: true },
   ]);
+});
+
+test("a client's currency comes from the invoice that was written last", async () => {
+  await books.addDraft(LINES);
+  await books.addDraft(LINES, { currency: 'EUR', fxRateToBase: '1.1' });
+  expect(await listLastCurrencies(books.db)).toEqual({
+    [books.client.id]: 'EUR',
+  });
 });
 
 test('the first payment defaults to the sales category', async () => {
