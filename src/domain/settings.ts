@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isDecimalText } from './money/decimal';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
@@ -15,6 +16,8 @@ export const DASHBOARD_CARD_KEYS = [
 export type DashboardCardKey = (typeof DASHBOARD_CARD_KEYS)[number];
 
 const timeSchema = z.iso.time({ precision: -1 });
+
+const taxRateSchema = z.string().refine(isDecimalText);
 
 const dashboardCardSchema = z.object({
   key: z.enum(DASHBOARD_CARD_KEYS),
@@ -47,6 +50,10 @@ export const settingsSchema = z.object({
   firstChangeSinceBackupAt: z.iso.datetime().nullable().catch(null),
   /** The last rate used, keyed by `getRatePairKey`. */
   exchangeRates: z.record(z.string(), z.string()).catch({}),
+  /** The tax rates of each business's latest transactions, newest first. */
+  recentTaxRates: z.record(z.string(), z.array(taxRateSchema)).catch({}),
+  /** The last tax rate used with each category and item. */
+  lastTaxRates: z.record(z.string(), taxRateSchema).catch({}),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

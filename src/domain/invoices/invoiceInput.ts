@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { exchangeRateSchema, optionalAmountSchema } from '../money/amountInput';
+import {
+  exchangeRateSchema,
+  optionalAmountSchema,
+  taxPctSchema,
+} from '../money/amountInput';
 import { Decimal, hasAtMostDecimals, MAX_DECIMALS } from '../money/decimal';
 import {
   allowNull,
@@ -14,13 +18,6 @@ import {
 } from '../validation';
 
 const MAX_LINE_COUNT = 1000;
-
-const taxPctSchema = allowNull(
-  createDecimalSchema('nonNegative', MAX_DECIMALS.taxRate).refine(
-    taxPct => Decimal(taxPct).lte(100),
-    'invoices.errors.taxAbove100',
-  ),
-);
 
 function isStockQuantity(text: string): boolean {
   const quantity = Decimal(text);

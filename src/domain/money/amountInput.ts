@@ -24,6 +24,13 @@ export const exchangeRateSchema = allowNull(
   createDecimalSchema('positive', MAX_DECIMALS.exchangeRate),
 );
 
+export const taxPctSchema = allowNull(
+  createDecimalSchema('nonNegative', MAX_DECIMALS.taxRate).refine(
+    taxPct => Decimal(taxPct).lte(100),
+    'money.errors.taxAbove100',
+  ),
+);
+
 /** Converts the input at `field` without rounding. Null is zero. */
 export function readAmount(
   field: string,

@@ -24,6 +24,7 @@ export function toTransactionInput({
     type: transaction.type,
     isRefund: transaction.isRefund,
     amount: toMajorText(amount, currency),
+    taxPct: null,
     taxAmount: taxAmount === 0 ? null : toMajorText(taxAmount, currency),
     currency,
     fxRateToBase: transaction.fxRateToBase,

@@ -6,6 +6,7 @@ import {
   exchangeRateSchema,
   optionalAmountSchema,
   readAmount,
+  taxPctSchema,
 } from '../money/amountInput';
 import type { DecimalText } from '../money/decimal';
 import { attachmentsSchema } from '../storedFile';
@@ -18,6 +19,7 @@ import {
   notesSchema,
   optionalIdSchema,
 } from '../validation';
+import { calculateIncludedTax, type IncludedTax } from './includedTax';
 import { STORED_INCOME_STATUSES, TRANSACTION_TYPES } from './transaction';
 
 const MAX_SOLD_LINE_COUNT = 500;
@@ -34,6 +36,8 @@ export const moneyMovementSchema = z.object({
   /** Defaults to the base currency. */
   currency: currencySchema.optional(),
   fxRateToBase: exchangeRateSchema,
+  taxPct: taxPctSchema,
+  /** Ignored when `taxPct` is given. */
   taxAmount: optionalAmountSchema,
   date: dateSchema,
   contactId: optionalIdSchema,
@@ -84,11 +88,14 @@ export function assertDateWithinOneYear(
 }
 
 export function readAmountAndTax(
-  input: { amount: DecimalText; taxAmount: DecimalText | null },
+  input: IncludedTax & { amount: DecimalText },
   currency: string,
 ) {
   const amount = readAmount('amount', input.amount, currency);
-  const taxAmount = readAmount('taxAmount', input.taxAmount, currency);
+  const taxAmount =
+    input.taxPct === null
+      ? readAmount('taxAmount', input.taxAmount, currency)
+      : calculateIncludedTax(input.amount, input.taxPct, currency);
   if (taxAmount > amount) {
     throw new ValidationError({
       field: 'taxAmount',

@@ -36,7 +36,10 @@ export function TransactionEditorScreen({
       return createBlankValues(params, business, recentCategories, today);
     }
     const values = toTransactionInput(details);
-    return params.isDuplicate ? createDuplicateValues(values, today) : values;
+    const isRefund = params.isRefund ?? values.isRefund;
+    return params.isDuplicate
+      ? createDuplicateValues({ ...values, isRefund }, today)
+      : values;
   }
 
   return (

@@ -1,10 +1,11 @@
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AttachmentsField } from '../../../components/forms/AttachmentsField';
 import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { ContactField } from '../../../components/forms/ContactField';
-import { MoneyField } from '../../../components/forms/MoneyField';
 import { TextField } from '../../../components/forms/TextField';
+import { TaxInputFields } from '../../transactions/tax/TaxInputFields';
+import { useRecentTaxRates } from '../../transactions/tax/useRecentTaxRates';
 import type { RestockValues } from './restockValues';
 
 interface RestockDetailFieldsProps {
@@ -18,7 +19,7 @@ export function RestockDetailFields({
 }: RestockDetailFieldsProps) {
   const { t } = useTranslation();
   const { control } = useFormContext<RestockValues>();
-  const currency = useWatch({ control, name: 'currency' });
+  const hasTaxChips = useRecentTaxRates(businessId).length > 0;
   const { contactId, taxAmount, notes, attachments } = initialValues;
 
   return (
@@ -26,7 +27,7 @@ export function RestockDetailFields({
       title={t('common.moreDetails')}
       summary={t('inventory.restock.detailsSummary')}
       control={control}
-      fieldNames={['taxAmount', 'notes', 'attachments']}
+      fieldNames={['taxPct', 'taxAmount', 'notes', 'attachments']}
       isInitiallyOpen={Boolean(
         contactId || taxAmount || notes || attachments.length,
       )}
@@ -39,13 +40,7 @@ export function RestockDetailFields({
         isClearable
       />
       <AttachmentsField control={control} name="attachments" />
-      <MoneyField
-        control={control}
-        name="taxAmount"
-        label={t('money.taxIncluded')}
-        hint={t('inventory.restock.taxHint')}
-        currency={currency}
-      />
+      {!hasTaxChips && <TaxInputFields hint={t('inventory.restock.taxHint')} />}
       <TextField
         control={control}
         name="notes"

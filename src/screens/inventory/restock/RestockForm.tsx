@@ -1,17 +1,19 @@
 import { useEffect } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useEditorForm } from '../../../components/forms/useEditorForm';
 import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
+import { getRestockTaxSubject } from '../../../domain/transactions/taxRateHistory';
 import type { TransactionDetails } from '../../../domain/transactions/transactionDetails';
 import { useSaveRestock } from '../../../state/items';
 import { useBusiness } from '../../../state/scope';
 import { useToday } from '../../../state/today';
 import { AmountFields } from '../../transactions/editor/AmountFields';
 import { DeleteTransactionButton } from '../../transactions/editor/DeleteTransactionButton';
+import { TaxChipsField } from '../../transactions/tax/TaxChipsField';
 import { RestockDetailFields } from './RestockDetailFields';
 import { RestockItemFields } from './RestockItemFields';
 import {
@@ -40,6 +42,7 @@ export function RestockForm({ saved, params }: RestockFormProps) {
     t('inventory.restock.saved'),
   );
   const { control, getValues, reset } = form;
+  const chosenItemId = useWatch({ control, name: 'itemId' });
 
   // Applied as changes instead of defaults, so that the leave guard protects them.
   useEffect(() => {
@@ -60,6 +63,12 @@ export function RestockForm({ saved, params }: RestockFormProps) {
           <AmountFields
             baseCurrency={baseCurrency}
             label={t('inventory.restock.totalCost')}
+          />
+          <TaxChipsField
+            subject={getRestockTaxSubject(businessId)}
+            itemLines={
+              chosenItemId ? [{ itemId: chosenItemId, quantity: 1 }] : []
+            }
           />
           <DateField control={control} name="date" label={t('common.date')} />
         </Card>

@@ -27,6 +27,7 @@ export function createBlankRestock(
     itemId,
     quantity: null,
     amount: null,
+    taxPct: null,
     taxAmount: null,
     currency,
     fxRateToBase: null,

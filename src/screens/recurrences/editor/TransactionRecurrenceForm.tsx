@@ -10,6 +10,7 @@ import { AmountFields } from '../../transactions/editor/AmountFields';
 import { CategoryChipsField } from '../../transactions/editor/CategoryChipsField';
 import { DetailFields } from '../../transactions/editor/DetailFields';
 import { SoldItemsCard } from '../../transactions/editor/SoldItemsCard';
+import { TransactionTaxField } from '../../transactions/editor/TransactionTaxField';
 import { TypeFields } from '../../transactions/editor/TypeFields';
 import type { TransactionRecurrenceValues } from './initialValues';
 import { RecurrenceFormFrame } from './RecurrenceFormFrame';
@@ -49,6 +50,7 @@ export function TransactionRecurrenceForm({
               baseCurrency={business.baseCurrency}
               autoFocus={initialValues.amount === null}
             />
+            <TransactionTaxField />
             <CategoryChipsField recentCategories={recentCategories} />
             <TextField
               control={control}

@@ -4,15 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { AttachmentsField } from '../../../components/forms/AttachmentsField';
 import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { ContactField } from '../../../components/forms/ContactField';
-import { MoneyField } from '../../../components/forms/MoneyField';
 import { ProjectField } from '../../../components/forms/ProjectField';
 import { SwitchField } from '../../../components/forms/SwitchField';
+import { TaxInputFields } from '../tax/TaxInputFields';
+import { useRecentTaxRates } from '../tax/useRecentTaxRates';
 import type { TransactionValues } from './initialValues';
 
-function hasDetails(values: TransactionValues): boolean {
+function hasDetails(values: TransactionValues, hasTaxChips: boolean): boolean {
   const { contactId, projectId, taxAmount, isRefund, attachments } = values;
   return Boolean(
-    contactId || projectId || taxAmount || isRefund || size(attachments),
+    contactId ||
+    projectId ||
+    (taxAmount && !hasTaxChips) ||
+    isRefund ||
+    size(attachments),
   );
 }
 
@@ -27,17 +32,20 @@ export function DetailFields({
 }: DetailFieldsProps) {
   const { t } = useTranslation();
   const { control, getValues } = useFormContext<TransactionValues>();
-  const [businessId, type, currency] = useWatch({
+  const [businessId, type] = useWatch({
     control,
-    name: ['businessId', 'type', 'currency'],
+    name: ['businessId', 'type'],
   });
+  const hasTaxChips = useRecentTaxRates(businessId).length > 0;
   return (
     <CollapsibleCard
       title={t('common.moreDetails')}
       summary={summary ?? t(`transactions.editor.detailsSummary.${type}`)}
       control={control}
-      fieldNames={['taxAmount', 'attachments']}
-      isInitiallyOpen={hasDetails(getValues())}
+      fieldNames={
+        hasTaxChips ? ['attachments'] : ['taxPct', 'taxAmount', 'attachments']
+      }
+      isInitiallyOpen={hasDetails(getValues(), hasTaxChips)}
     >
       <ContactField
         control={control}
@@ -54,13 +62,7 @@ export function DetailFields({
       {hasAttachments && (
         <AttachmentsField control={control} name="attachments" />
       )}
-      <MoneyField
-        control={control}
-        name="taxAmount"
-        label={t('money.taxIncluded')}
-        hint={t('money.taxIncludedHint')}
-        currency={currency}
-      />
+      {!hasTaxChips && <TaxInputFields />}
       {type === 'expense' && (
         <SwitchField
           control={control}

@@ -28,7 +28,7 @@ export function LinkedAmountCard({
       />
       {taxAmount !== 0 && (
         <ValueRow
-          label={t('money.taxIncluded')}
+          label={t('money.tax.included', { label: t('documents.tax') })}
           value={formatMoney(taxAmount, currency)}
         />
       )}

@@ -18,6 +18,7 @@ export function SavedTransactionActions({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id } = transaction;
+  const canRefund = !transaction.isRefund && transaction.status !== 'pending';
   return (
     <ButtonRow>
       <Button
@@ -38,6 +39,21 @@ export function SavedTransactionActions({
           navigation.replace('RecurrenceEditor', { transactionId: id })
         }
       />
+      {canRefund && (
+        <Button
+          variant="soft"
+          tone="neutral"
+          icon="undo-variant"
+          label={t('transactions.editor.recordRefund')}
+          onPress={() =>
+            navigation.replace('TransactionEditor', {
+              id,
+              isDuplicate: true,
+              isRefund: true,
+            })
+          }
+        />
+      )}
       <DeleteTransactionButton
         transaction={transaction}
         onDeleted={leaveEditor}

@@ -22,7 +22,9 @@ import { RestockOffer } from './RestockOffer';
 import { SavedTransactionActions } from './SavedTransactionActions';
 import { SoldItemsCard } from './SoldItemsCard';
 import { StatusFields } from './StatusFields';
+import { TransactionTaxField } from './TransactionTaxField';
 import { TypeFields } from './TypeFields';
+import { useDateRollover } from './useDateRollover';
 
 interface TransactionFormProps {
   initialValues: TransactionValues;
@@ -43,13 +45,14 @@ export function TransactionForm({
   const form = useForm({ defaultValues: initialValues });
   const { control } = form;
   const saved = details?.transaction;
-  const [type, businessId] = useWatch({
+  const [type, businessId, isRefund] = useWatch({
     control,
-    name: ['type', 'businessId'],
+    name: ['type', 'businessId', 'isRefund'],
   });
   const business = useBusiness(businessId);
   const leaveEditor = useLeaveGuard(control);
   const saveTransaction = useSaveTransaction();
+  useDateRollover(form);
 
   async function saveValues(values: TransactionValues) {
     const { amount, currency } = await saveTransaction(values);
@@ -75,7 +78,9 @@ export function TransactionForm({
   return (
     <FormProvider {...form}>
       <FormScreen
-        title={t(`transactions.editor.${saved ? 'edit' : 'add'}.${type}`)}
+        title={t(
+          `transactions.editor.${saved ? 'edit' : 'add'}.${isRefund ? 'refund' : type}`,
+        )}
         subtitle={business.name}
         onSave={handleSave}
         footerAccessory={
@@ -97,6 +102,7 @@ export function TransactionForm({
             baseCurrency={business.baseCurrency}
             autoFocus={!saved}
           />
+          <TransactionTaxField />
           <CategoryChipsField recentCategories={recentCategories} />
           <DateField
             control={control}

@@ -33,6 +33,8 @@ export function TypeFields({ isNew, recentCategories }: TypeFieldsProps) {
     resetCategoryAndContact();
     setValue('projectId', null);
     setValue('soldItems', []);
+    setValue('taxPct', null);
+    setValue('taxAmount', null);
     setValue('currency', business.baseCurrency);
     setValue('fxRateToBase', null);
   }

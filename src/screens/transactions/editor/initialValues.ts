@@ -11,6 +11,8 @@ export interface TransactionEditorParams {
   /** The transaction to edit or, with `isDuplicate`, to copy. */
   id?: string;
   isDuplicate?: boolean;
+  /** Makes the copy a refund of the original. */
+  isRefund?: boolean;
   type?: TransactionType;
   businessId?: string;
   contactId?: string | null;
@@ -48,6 +50,7 @@ export function createBlankValues(
     type,
     isRefund: false,
     amount: null,
+    taxPct: null,
     taxAmount: null,
     currency: business.baseCurrency,
     fxRateToBase: null,
@@ -81,6 +84,7 @@ export function createNextValues(saved: TransactionValues): TransactionValues {
     ...createDuplicateValues(saved, saved.date),
     isRefund: false,
     amount: null,
+    taxPct: null,
     taxAmount: null,
     contactId: null,
     notes: null,

@@ -1,6 +1,7 @@
 import pick from 'lodash/pick';
 import { createId } from '../../../domain/ids';
 import { priceDocument } from '../../../domain/invoices/pricing';
+import { toMajorText } from '../../../domain/money/money';
 import type {
   InvoiceRecurrence,
   RecurrenceFields,
@@ -80,7 +81,11 @@ export const saveTransactionRecurrence = defineCommand(
       categoryId: category.id,
       paymentTermsDays: isIncome ? input.paymentTermsDays : null,
       template: {
-        ...pick(input, 'taxAmount', 'isDeductible'),
+        taxAmount:
+          occurrence.taxAmount === 0
+            ? null
+            : toMajorText(occurrence.taxAmount, currency),
+        isDeductible: input.isDeductible,
         soldItems: isIncome ? input.soldItems : [],
       },
     };

@@ -9,6 +9,7 @@ import {
   calculateAverageUnitCost,
   calculateUnitCost,
 } from '../../../domain/stock/unitCost';
+import { getRestockTaxSubject } from '../../../domain/transactions/taxRateHistory';
 import {
   assertDateWithinOneYear,
   readAmountAndTax,
@@ -24,6 +25,7 @@ import { ensureSystemCategory } from '../categories';
 import { defineCommand } from '../defineCommand';
 import { rememberRate } from '../rememberRate';
 import { replaceAttachments } from '../storeFiles';
+import { storeLastTaxRate } from '../storeLastTaxRate';
 import {
   storeTransaction,
   toCategoryFields,
@@ -100,6 +102,10 @@ export const saveRestock = defineCommand(
     }
     await replaceAttachments(context, id, input.attachments);
     await rememberRate(context, baseCurrency, transaction, existing);
+    if (!existing) {
+      const subject = getRestockTaxSubject(businessId);
+      await storeLastTaxRate(context, subject, [itemId], input.taxPct);
+    }
     return transaction;
   },
 );

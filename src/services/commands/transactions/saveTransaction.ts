@@ -14,6 +14,7 @@ import { type CommandContext, defineCommand } from '../defineCommand';
 import { rememberRate } from '../rememberRate';
 import { planSale, storeSale } from '../stock/sales';
 import { replaceAttachments } from '../storeFiles';
+import { storeLastTaxRate } from '../storeLastTaxRate';
 import { storeTransaction, toCategoryFields } from './storeTransaction';
 
 type ValidInput = z.output<typeof transactionInputSchema>;
@@ -100,6 +101,10 @@ export const saveTransaction = defineCommand(
       await replaceAttachments(context, id, input.attachments);
     }
     await rememberRate(context, baseCurrency, transaction, existing);
+    if (!existing) {
+      const itemIds = input.soldItems.map(line => line.itemId);
+      await storeLastTaxRate(context, input, itemIds, input.taxPct);
+    }
     return transaction;
   },
 );
