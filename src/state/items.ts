@@ -5,10 +5,7 @@ import {
 } from '../services/commands/stock/items';
 import { saveRestock } from '../services/commands/stock/saveRestock';
 import { getItemDetails } from '../services/storage/repositories/itemDetails';
-import {
-  hasItems,
-  listLowStockItems,
-} from '../services/storage/repositories/items';
+import { listLowStockItems } from '../services/storage/repositories/items';
 import { listMovementPage } from '../services/storage/repositories/movementPages';
 import { getTransactionDetails } from '../services/storage/repositories/transactionDetails';
 import { useBooksQuery, usePagedQuery } from './useBooksQuery';
@@ -20,13 +17,6 @@ export function useLowStockItems(businessIds: string[]) {
   return useBooksQuery(['lowStockItems', businessIds], ({ db }) =>
     listLowStockItems(db, businessIds),
   );
-}
-
-export function useHasPhysicalItems(businessId: string): boolean {
-  const query = useBooksQuery(['hasPhysicalItems', businessId], ({ db }) =>
-    hasItems(db, businessId, ['physical']),
-  );
-  return query.data ?? false;
 }
 
 export function useItemDetails(id: string) {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { isAssignableCategory } from '../domain/category';
+import type { ItemKind } from '../domain/stock/item';
 import type { TransactionType } from '../domain/transactions/transaction';
 import { listCategories } from '../services/storage/repositories/categories';
 import {
@@ -83,9 +84,9 @@ export function useItemsById(ids: string[]) {
   return useBooksQuery(['itemsById', ids], ({ db }) => listItemsById(db, ids));
 }
 
-export function useHasItems(businessId: string): boolean {
-  const query = useBooksQuery(['hasItems', businessId], ({ db }) =>
-    hasItems(db, businessId),
+export function useHasItems(businessId: string, kinds?: ItemKind[]): boolean {
+  const query = useBooksQuery(['hasItems', businessId, kinds], ({ db }) =>
+    hasItems(db, businessId, kinds),
   );
   return query.data ?? false;
 }

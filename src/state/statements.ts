@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { StatementImport } from '../domain/statementImport';
 import { importStatement } from '../services/commands/statements/importStatement';
 import { undoImport } from '../services/commands/statements/undoImport';
+import type { ProgressListener } from '../services/concurrency/progress';
 import type { PickedFile } from '../services/device/pickers';
 import {
   buildDraft,
@@ -10,7 +11,6 @@ import {
   openDraft,
 } from '../services/statements/importDraft';
 import { MAX_STATEMENT_BYTES } from '../services/statements/reading/limits';
-import type { ProgressListener } from '../services/statements/reading/types';
 import { countEditedRows } from '../services/storage/repositories/importUndo';
 import { listStatementImports } from '../services/storage/repositories/statementImports';
 import { useServices } from './services';

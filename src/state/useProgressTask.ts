@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { ProgressListener } from '../services/statements/reading/types';
+import type { ProgressListener } from '../services/concurrency/progress';
 
 const PERCENT = 100;
 

@@ -1,6 +1,7 @@
 import { expect, test } from './support';
 import { addTransaction, createFirstBusiness } from './support/books';
 import {
+  fillTextboxes,
   answerDialog,
   chooseOption,
   getAlert,
@@ -14,11 +15,7 @@ import {
   openTab,
   saveForm,
 } from './support/controls';
-import {
-  addBusiness,
-  fillTextboxes,
-  openBusinessEditor,
-} from './support/records';
+import { addBusiness, openBusinessEditor } from './support/records';
 
 test.beforeEach(({ page }) => createFirstBusiness(page));
 

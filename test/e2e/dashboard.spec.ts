@@ -12,6 +12,7 @@ import {
   getTransactionRows,
 } from './support/books';
 import {
+  getGroup,
   chooseOption,
   getButton,
   getHeading,
@@ -22,12 +23,7 @@ import {
   openTab,
   saveForm,
 } from './support/controls';
-import {
-  getCard,
-  getFigure,
-  switchBusiness,
-  tapChart,
-} from './support/dashboard';
+import { getFigure, switchBusiness, tapChart } from './support/dashboard';
 import { addSentInvoice, getInvoiceRows } from './support/invoices';
 import { addBusiness, openBusinessEditor } from './support/records';
 
@@ -114,7 +110,7 @@ test.describe('with entries in May and June', () => {
       page.getByRole('img', { name: 'May 2026: Income $70.00' }),
       0.52,
     );
-    const readout = getCard(page, 'June 2026');
+    const readout = getGroup(page, 'June 2026');
     await expect(getFigure(readout, 'Income')).toContainText('$500.00');
     await getFigure(readout, 'Expenses').click();
     await expect(getTransactionRows(page)).toHaveText([/-\$120\.00/]);
@@ -129,7 +125,7 @@ test.describe('with entries in May and June', () => {
   test('nothing mentions stock, tax, projects or late invoices', async ({
     page,
   }) => {
-    await expect(getCard(page, 'Top categories')).toBeVisible();
+    await expect(getGroup(page, 'Top categories')).toBeVisible();
     await expect(
       getVisibleText(page, /stock|tax|goods|top projects|overdue/i),
     ).toHaveCount(0);
@@ -157,7 +153,7 @@ test.describe('with an overdue invoice and pending income', () => {
   });
 
   test('the overdue card leads to the late invoice', async ({ page }) => {
-    const card = getCard(page, 'Overdue invoices');
+    const card = getGroup(page, 'Overdue invoices');
     await expect(getButton(card, matchStart('Acme'))).toContainText(
       '10 days late',
     );
@@ -187,6 +183,6 @@ test('"All businesses" shows each currency apart', async ({ page }) => {
   await switchBusiness(page, 'All businesses');
   await expect(getFigure(page, 'Profit')).toHaveText([/\$500\.00/, /€30\.00/]);
   await expect(
-    getCard(page, 'Income versus expenses').getByRole('img'),
+    getGroup(page, 'Income versus expenses').getByRole('img'),
   ).toHaveCount(2);
 });

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, reopenApp, test } from './support';
 import { addTransaction, createFirstBusiness } from './support/books';
-import { getButton, openTab } from './support/controls';
-import { getCard } from './support/dashboard';
+import { getGroup, getButton, openTab } from './support/controls';
 import { addProject } from './support/records';
 
 function getHandle(page: Page, cardName: string) {
@@ -37,7 +36,7 @@ test.beforeEach(async ({ page }) => {
 test('acceptance 11: dashboard customisation', async ({ page }) => {
   await addProject(page, { name: 'Website' });
   await openTab(page, 'Dashboard');
-  await expect(getCard(page, 'Top projects')).toBeVisible();
+  await expect(getGroup(page, 'Top projects')).toBeVisible();
 
   await getButton(page, 'Edit dashboard').click();
   const toggle = page.getByRole('switch', { name: 'Top projects' });
@@ -45,8 +44,8 @@ test('acceptance 11: dashboard customisation', async ({ page }) => {
   await expect(toggle).not.toBeChecked();
   await reopenApp(page);
 
-  await expect(getCard(page, 'Top categories')).toBeVisible();
-  await expect(getCard(page, 'Top projects')).toBeHidden();
+  await expect(getGroup(page, 'Top categories')).toBeVisible();
+  await expect(getGroup(page, 'Top projects')).toBeHidden();
 });
 
 test('a card dragged to the top stays there after a restart', async ({

@@ -5,12 +5,13 @@ import {
   getTransactionRows,
 } from './support/books';
 import {
+  getGroup,
   getButton,
   getHeading,
   openFromMore,
   saveForm,
 } from './support/controls';
-import { addSentInvoice, getGroup, markPaid } from './support/invoices';
+import { addSentInvoice, markPaid } from './support/invoices';
 
 test.beforeEach(({ page }) => createFirstBusiness(page));
 

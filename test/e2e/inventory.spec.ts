@@ -6,6 +6,7 @@ import {
   openNewTransaction,
 } from './support/books';
 import {
+  fillTextboxes,
   answerDialog,
   getAlert,
   getButton,
@@ -18,12 +19,7 @@ import {
   openTab,
   saveForm,
 } from './support/controls';
-import {
-  addItem,
-  addSoldItem,
-  fillTextboxes,
-  sellItem,
-} from './support/records';
+import { addItem, addSoldItem, sellItem } from './support/records';
 
 test.beforeEach(async ({ page }) => {
   await createFirstBusiness(page);

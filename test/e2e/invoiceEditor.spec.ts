@@ -1,6 +1,7 @@
 import { expect, test } from './support';
 import { createFirstBusiness } from './support/books';
 import {
+  getGroup,
   chooseDate,
   chooseOption,
   getAlert,
@@ -17,7 +18,6 @@ import {
   addDraft,
   chooseInvoiceAction,
   fillNewInvoice,
-  getGroup,
   getInvoiceSummary,
 } from './support/invoices';
 import { addItem } from './support/records';

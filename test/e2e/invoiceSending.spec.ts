@@ -7,6 +7,7 @@ import {
 } from './support';
 import { createFirstBusiness, getTransactionRows } from './support/books';
 import {
+  getGroup,
   answerDialog,
   getAlert,
   getButton,
@@ -20,7 +21,6 @@ import {
   addDraft,
   addSentInvoice,
   chooseInvoiceAction,
-  getGroup,
   getInvoiceRows,
   getInvoiceSummary,
   markPaid,

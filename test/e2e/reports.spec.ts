@@ -13,6 +13,7 @@ import {
   getTransactionRows,
 } from './support/books';
 import {
+  getGroup,
   chooseDate,
   getAlert,
   getButton,
@@ -21,12 +22,7 @@ import {
   matchStart,
   openFromMore,
 } from './support/controls';
-import {
-  getCard,
-  getFigure,
-  switchBusiness,
-  tapChart,
-} from './support/dashboard';
+import { getFigure, switchBusiness, tapChart } from './support/dashboard';
 import { addSentInvoice } from './support/invoices';
 import { addBusiness } from './support/records';
 
@@ -47,7 +43,7 @@ test.describe('with two months of entries', () => {
   test('growth compares the same days of the month before', async ({
     page,
   }) => {
-    const card = getCard(page, 'Growth');
+    const card = getGroup(page, 'Growth');
     await expect(card).toContainText('May 1 – May 15, 2026');
     await expect(card).toContainText('Income+25%$500.00was $400.00');
   });
@@ -62,7 +58,7 @@ test.describe('with two months of entries', () => {
 
   test('a ranked category opens its entries', async ({ page }) => {
     await getButton(
-      getCard(page, 'Top expense categories'),
+      getGroup(page, 'Top expense categories'),
       'Travel $90.00 75%',
     ).click();
     await expect(getTransactionRows(page)).toHaveText([/-\$90\.00/]);
@@ -80,7 +76,7 @@ test.describe('with two months of entries', () => {
     await chooseDate(page, 'To', '2026-06-03');
     await getButton(page, 'Show report').click();
     await expect(
-      getFigure(getCard(page, 'Profit and loss'), 'Profit'),
+      getFigure(getGroup(page, 'Profit and loss'), 'Profit'),
     ).toContainText('$370.00');
   });
 
@@ -101,7 +97,7 @@ test.describe('with two months of entries', () => {
 test('an empty period says what to do', async ({ page }) => {
   await openFromMore(page, 'Reports');
   await expect(getHeading(page, 'Nothing in this period')).toBeVisible();
-  await expect(getCard(page, 'Monthly trend')).toContainText(
+  await expect(getGroup(page, 'Monthly trend')).toContainText(
     'Nothing was earned or spent',
   );
 });
@@ -118,7 +114,7 @@ test('the tax on an unpaid invoice is owed only by invoice date', async ({
 }) => {
   await addSentInvoice(page, { taxPct: '19' });
   await openFromMore(page, 'Reports');
-  const card = getCard(page, 'Tax summary');
+  const card = getGroup(page, 'Tax summary');
   await expect(card).toContainText('Tax still owed$0.00');
   await getRadio(card, 'By invoice date').click();
   await expect(card).toContainText('Tax still owed$19.00');
@@ -130,11 +126,11 @@ test('businesses are added up and compared by profit', async ({ page }) => {
   await addTransaction(page, 'Income', '300');
   await openFromMore(page, 'Reports');
   await switchBusiness(page, 'All businesses');
-  await expect(getFigure(getCard(page, 'Summary'), 'Profit')).toContainText(
+  await expect(getFigure(getGroup(page, 'Summary'), 'Profit')).toContainText(
     '$260.00',
   );
   await expect(
-    getCard(page, 'Business comparison').getByRole('button'),
+    getGroup(page, 'Business comparison').getByRole('button'),
   ).toHaveText([
     matchStart('Market stall$300.00'),
     matchStart('Oak Studio-$40.00'),

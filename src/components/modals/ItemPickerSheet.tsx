@@ -49,7 +49,7 @@ export function ItemPickerSheet({
         item.sku,
         formatUnitPrice(item.salePrice, baseCurrency),
         item.kind === 'digital'
-          ? t('common.items.digital')
+          ? t('inventory.kinds.digital')
           : t('common.items.inStock', {
               quantity: formatNumber(item.quantity),
             }),

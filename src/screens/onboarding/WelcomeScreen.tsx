@@ -59,7 +59,7 @@ export function WelcomeScreen() {
             control={form.control}
             name="name"
             kind="name"
-            label={t('onboarding.businessName')}
+            label={t('businesses.name')}
             placeholder={t('onboarding.namePlaceholder')}
           />
           <SelectField

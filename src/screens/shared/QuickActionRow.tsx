@@ -27,7 +27,7 @@ const ACTIONS = [
   },
   {
     handlerName: 'onOpenStatement',
-    labelKey: 'contacts.statement',
+    labelKey: 'receivables.statement.title',
     icon: 'text-box',
     tone: 'warning',
   },

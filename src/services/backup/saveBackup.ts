@@ -1,9 +1,9 @@
 import noop from 'lodash/noop';
 import { toIsoDate } from '../../domain/dates/isoDate';
 import { createId } from '../../domain/ids';
+import type { ProgressListener } from '../concurrency/progress';
 import type { FilePath } from '../device/files';
 import type { Services } from '../services';
-import type { ProgressListener } from '../statements/reading/types';
 import { writeBackup } from './writeBackup';
 
 /** Writes a backup and opens the system's save dialog. Only a confirmed save counts. */

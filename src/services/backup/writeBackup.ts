@@ -2,10 +2,12 @@ import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import without from 'lodash/without';
 import type { IsoDateTime } from '../../domain/dates/isoDate';
+import {
+  type ProgressListener,
+  createProgressCounter,
+} from '../concurrency/progress';
 import type { FilePath, FileStore } from '../device/files';
-import { createProgressCounter } from '../progressCounter';
 import type { Services } from '../services';
-import type { ProgressListener } from '../statements/reading/types';
 import { getDatabaseSize, withReadTransaction } from '../storage/connections';
 import { formatJsonRow } from '../storage/jsonRows';
 import { readSchemaVersion } from '../storage/migrations/applyMigrations';

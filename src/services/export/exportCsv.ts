@@ -6,10 +6,12 @@ import { UserError } from '../../domain/errors';
 import { createId } from '../../domain/ids';
 import { i18n } from '../../i18n/i18n';
 import { assertFreeSpace } from '../backup/freeSpace';
+import {
+  type ProgressListener,
+  createProgressCounter,
+} from '../concurrency/progress';
 import type { FilePath } from '../device/files';
-import { createProgressCounter } from '../progressCounter';
 import type { Services } from '../services';
-import type { ProgressListener } from '../statements/reading/types';
 import { getDatabaseSize, withReadTransaction } from '../storage/connections';
 import { visitCsvPages } from '../storage/csv/csvTable';
 import { listCsvTables } from '../storage/csv/csvTables';

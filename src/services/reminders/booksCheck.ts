@@ -1,5 +1,5 @@
-import { coalesceCalls } from '../coalesceCalls';
 import { addDueOccurrences } from '../commands/recurrences/addDueOccurrences';
+import { coalesceCalls } from '../concurrency/coalesceCalls';
 import type { Diagnostics } from '../diagnostics/diagnostics';
 import type { Services } from '../services';
 import {

@@ -1,4 +1,5 @@
 import type { DecimalText } from '../../domain/money/decimal';
+import { type ProgressListener, scaleProgress } from '../concurrency/progress';
 import type { PickedFile } from '../device/pickers';
 import type { Services } from '../services';
 import { getBusiness } from '../storage/repositories/businesses';
@@ -8,12 +9,7 @@ import { planImport } from './planning/planImport';
 import { listRequiredRates, type RequiredRate } from './planning/rates';
 import type { ImportPlan } from './planning/types';
 import { readStatement } from './reading/readStatement';
-import { scaleProgress } from './reading/timeSlicing';
-import type {
-  ProgressListener,
-  Statement,
-  StatementSource,
-} from './reading/types';
+import type { Statement, StatementSource } from './reading/types';
 
 type DraftServices = Pick<Services, 'db' | 'clock' | 'files'>;
 

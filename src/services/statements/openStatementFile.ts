@@ -1,10 +1,11 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { assertFileSize } from '../../domain/fileSize';
+import type { ProgressListener } from '../concurrency/progress';
 import type { FileStore } from '../device/files';
 import type { PickedFile } from '../device/pickers';
 import { MAX_STATEMENT_BYTES } from './reading/limits';
 import { openStatement } from './reading/openStatement';
-import type { ProgressListener, StatementSource } from './reading/types';
+import type { StatementSource } from './reading/types';
 
 /** Small enough to decode without a visible pause. */
 const CHUNK_BYTES = 512 * 1024;

@@ -1,4 +1,4 @@
-import type { ProgressListener } from '../statements/reading/types';
+import type { ProgressListener } from '../concurrency/progress';
 import { AMOUNT_INVARIANTS } from './invariants/amounts';
 import { DERIVED_INVARIANTS } from './invariants/derived';
 import { LINK_INVARIANTS } from './invariants/links';

@@ -27,6 +27,11 @@ export function getHeading(scope: Scope, name: Name) {
   return scope.getByRole('heading', { name, exact: true });
 }
 
+/** A card, an open line, or a label with its value, such as `Total $132.00`. */
+export function getGroup(scope: Scope, name: Name) {
+  return scope.getByRole('group', { name, exact: true }).first();
+}
+
 export function getDialog(page: Page, name: Name) {
   return page.getByRole('dialog', { name, exact: true });
 }
@@ -46,6 +51,18 @@ export function getVisibleText(page: Page, text: Name) {
 /** A select or date field. Its accessible name is `label: value`. */
 export function getSelect(scope: Scope, label: string) {
   return getButton(scope, matchStart(`${label}: `));
+}
+
+/** Fills each text box, by label, whose value is defined. */
+export async function fillTextboxes(
+  page: Page,
+  valuesByLabel: Record<string, string | undefined>,
+) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    if (value !== undefined) {
+      await getTextbox(page, label).fill(value);
+    }
+  }
 }
 
 export async function chooseOption(

@@ -1,10 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp';
-import { getButton, getDialog, getRadio, getSelect, matchStart } from './controls';
-
-export function getCard(scope: Page | Locator, title: string) {
-  return scope.getByRole('group', { name: title, exact: true });
-}
+import {
+  getButton,
+  getDialog,
+  getRadio,
+  getSelect,
+  matchStart,
+} from './controls';
 
 /** A tile or row whose accessible name is its label followed by an amount. */
 export function getFigure(scope: Page | Locator, label: string) {

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import {
+  fillTextboxes,
+  getGroup,
   chooseDate,
   chooseOption,
   createOption,
@@ -9,7 +11,6 @@ import {
   openTab,
   saveForm,
 } from './controls';
-import { fillTextboxes } from './records';
 import { finishShare } from './sharing';
 
 interface LineFields {
@@ -136,11 +137,6 @@ export async function recordPartPayment(
     await getTextbox(page, 'Bank fee').fill(fee);
   }
   await confirmPayment(page);
-}
-
-/** A card, an open line, or a label with its value, such as `Total $132.00`. */
-export function getGroup(page: Page, name: string) {
-  return page.getByRole('group', { name, exact: true }).first();
 }
 
 /** The status and the leading amount of the document in view. */

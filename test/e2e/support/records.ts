@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { openNewTransaction } from './books';
 import {
+  fillTextboxes,
   chooseOption,
   getButton,
   getDialog,
@@ -11,18 +12,6 @@ import {
   openTab,
   saveForm,
 } from './controls';
-
-/** Fills each text box, by label, whose value is defined. */
-export async function fillTextboxes(
-  page: Page,
-  valuesByLabel: Record<string, string | undefined>,
-) {
-  for (const [label, value] of Object.entries(valuesByLabel)) {
-    if (value !== undefined) {
-      await getTextbox(page, label).fill(value);
-    }
-  }
-}
 
 /** The new business becomes the active one. */
 export async function addBusiness(

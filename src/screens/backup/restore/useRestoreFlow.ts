@@ -6,8 +6,8 @@ import {
   discardStagingArea,
   type StagedRestore,
 } from '../../../services/backup/restore/stagingArea';
+import type { ProgressListener } from '../../../services/concurrency/progress';
 import type { DeviceServices } from '../../../services/device/deviceServices';
-import type { ProgressListener } from '../../../services/statements/reading/types';
 import type { Snapshot } from '../../../services/storage/snapshots';
 import { useProgressTask } from '../../../state/useProgressTask';
 

@@ -2,7 +2,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { LeaveEditor } from '../../../components/forms/useLeaveGuard';
 import { Notice } from '../../../components/ui/Notice';
-import { useHasPhysicalItems } from '../../../state/items';
+import { useHasItems } from '../../../state/lookups';
 import { useAppNavigation } from '../../navigation';
 import type { TransactionValues } from './initialValues';
 
@@ -17,7 +17,7 @@ export function RestockOffer({ businessId, leaveEditor }: RestockOfferProps) {
   const navigation = useAppNavigation();
   const { control, getValues } = useFormContext<TransactionValues>();
   const isRefund = useWatch({ control, name: 'isRefund' });
-  const canRestock = useHasPhysicalItems(businessId) && !isRefund;
+  const canRestock = useHasItems(businessId, ['physical']) && !isRefund;
 
   function switchToRestock() {
     leaveEditor(() =>

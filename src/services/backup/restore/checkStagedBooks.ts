@@ -1,7 +1,7 @@
 import { UserError } from '../../../domain/errors';
 import { i18n } from '../../../i18n/i18n';
+import type { ProgressListener } from '../../concurrency/progress';
 import type { FileStore } from '../../device/files';
-import type { ProgressListener } from '../../statements/reading/types';
 import { getDatabaseSize } from '../../storage/connections';
 import { listViolatedInvariants } from '../../storage/invariants';
 import {

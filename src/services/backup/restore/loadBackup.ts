@@ -1,6 +1,6 @@
 import { UserError } from '../../../domain/errors';
+import type { ProgressListener } from '../../concurrency/progress';
 import type { FilePath, FileStore } from '../../device/files';
-import type { ProgressListener } from '../../statements/reading/types';
 import type { Database } from '../../storage/schema';
 import { listSourceTables, type SourceTable } from '../../storage/sourceTables';
 import { type BackupHeader, backupHeaderSchema } from '../backupFormat';

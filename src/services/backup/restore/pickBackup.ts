@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
+import type { ProgressListener } from '../../concurrency/progress';
 import type { DeviceServices } from '../../device/deviceServices';
-import type { ProgressListener } from '../../statements/reading/types';
 import { stageBackup } from './stageBackup';
 
 /** Stages the file that the owner picks. Resolves to null when they pick none. */

@@ -1,6 +1,6 @@
 import { UserError } from '../../../domain/errors';
+import type { ProgressListener } from '../../concurrency/progress';
 import type { FilePath, FileStore } from '../../device/files';
-import type { ProgressListener } from '../../statements/reading/types';
 import { BACKUP_APP_NAME, backupHeaderSchema } from '../backupFormat';
 import { type BackupValue, readJsonValues } from './readJsonValues';
 

@@ -4,9 +4,11 @@ import attempt from 'lodash/attempt';
 import isError from 'lodash/isError';
 import { UserError } from '../../../domain/errors';
 import { BYTES_PER_MEGABYTE } from '../../../domain/fileSize';
+import {
+  type ProgressListener,
+  createProgressCounter,
+} from '../../concurrency/progress';
 import type { FilePath, FileStore } from '../../device/files';
-import { createProgressCounter } from '../../progressCounter';
-import type { ProgressListener } from '../../statements/reading/types';
 import { backupHeaderSchema } from '../backupFormat';
 import { listByteRanges } from '../byteRanges';
 

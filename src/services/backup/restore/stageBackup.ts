@@ -1,6 +1,8 @@
+import {
+  type ProgressListener,
+  scaleProgress,
+} from '../../concurrency/progress';
 import type { FilePath } from '../../device/files';
-import { scaleProgress } from '../../statements/reading/timeSlicing';
-import type { ProgressListener } from '../../statements/reading/types';
 import { setPragmas, withDatabase } from '../../storage/connections';
 import { applyMigrations } from '../../storage/migrations/applyMigrations';
 import { MIGRATIONS } from '../../storage/migrations/migrations';

@@ -1,6 +1,8 @@
 import { UserError } from '../../../domain/errors';
-import { scaleProgress } from '../../statements/reading/timeSlicing';
-import type { ProgressListener } from '../../statements/reading/types';
+import {
+  type ProgressListener,
+  scaleProgress,
+} from '../../concurrency/progress';
 import {
   copyDatabase,
   getDatabaseSize,

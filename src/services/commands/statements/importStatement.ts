@@ -11,9 +11,9 @@ import {
   type TransactionFields,
 } from '../../../domain/transactions/buildTransaction';
 import type { Transaction } from '../../../domain/transactions/transaction';
+import type { ProgressListener } from '../../concurrency/progress';
 import { isImportedRow } from '../../statements/planning/summarizePlan';
 import type { ImportPlan, PlannedRow } from '../../statements/planning/types';
-import type { ProgressListener } from '../../statements/reading/types';
 import { insertImportBatch } from '../../storage/repositories/importedRows';
 import { convertToTransfers } from '../../storage/repositories/importedTransfers';
 import {

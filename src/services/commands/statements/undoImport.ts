@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import type { ProgressListener } from '../../statements/reading/types';
+import type { ProgressListener } from '../../concurrency/progress';
 import { getBusiness } from '../../storage/repositories/businesses';
 import { revertTransfers } from '../../storage/repositories/importedTransfers';
 import {

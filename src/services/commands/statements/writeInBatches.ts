@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
-import { yieldToEventLoop } from '../../statements/reading/timeSlicing';
-import type { ProgressListener } from '../../statements/reading/types';
+import type { ProgressListener } from '../../concurrency/progress';
+import { yieldToEventLoop } from '../../concurrency/timeSlicing';
 
 const BATCH_SIZE = 500;
 

@@ -3,8 +3,8 @@ import {
   isOutsideProfit,
   type TransactionType,
 } from '../../../domain/transactions/transaction';
+import { visitInSlices } from '../../concurrency/timeSlicing';
 import { listCategories } from '../../storage/repositories/categories';
-import { visitInSlices } from '../reading/timeSlicing';
 import type { SumleafFields } from '../reading/types';
 import { loadCategoryHistory } from './categoryHistory';
 import {

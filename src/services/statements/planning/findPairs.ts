@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import type { IsoDate } from '../../../domain/dates/isoDate';
-import { visitInSlices } from '../reading/timeSlicing';
+import { visitInSlices } from '../../concurrency/timeSlicing';
 import type { PlannedRow } from './types';
 
 const MS_PER_DAY = 86_400_000;

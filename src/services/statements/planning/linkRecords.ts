@@ -4,9 +4,9 @@ import { createId } from '../../../domain/ids';
 import { type Project, projectInputSchema } from '../../../domain/project';
 import { foldText } from '../../../domain/text';
 import { MAX_NAME_LENGTH } from '../../../domain/validation';
+import { visitInSlices } from '../../concurrency/timeSlicing';
 import { listContacts } from '../../storage/repositories/contacts';
 import { listProjects } from '../../storage/repositories/projects';
-import { visitInSlices } from '../reading/timeSlicing';
 import { listWordRuns, toPayeeKey } from './payeeWords';
 import type { PlanningContext } from './types';
 

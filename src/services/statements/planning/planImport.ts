@@ -1,9 +1,12 @@
 import { toIsoDate } from '../../../domain/dates/isoDate';
+import {
+  type ProgressListener,
+  scaleProgress,
+} from '../../concurrency/progress';
+import { yieldToEventLoop } from '../../concurrency/timeSlicing';
 import type { Services } from '../../services';
 import { getBusiness } from '../../storage/repositories/businesses';
 import { listStatementImports } from '../../storage/repositories/statementImports';
-import { scaleProgress, yieldToEventLoop } from '../reading/timeSlicing';
-import type { ProgressListener } from '../reading/types';
 import { classifyRows } from './classifyRows';
 import { markDuplicates } from './duplicates';
 import { linkRecords } from './linkRecords';

@@ -5,14 +5,11 @@ import { readExchangeRate } from '../../../domain/money/amountInput';
 import { isCurrencyCode } from '../../../domain/money/currencies';
 import { Decimal, type DecimalText } from '../../../domain/money/decimal';
 import { toMinorUnits } from '../../../domain/money/money';
+import type { ProgressListener } from '../../concurrency/progress';
+import { visitInSlices } from '../../concurrency/timeSlicing';
 import { toKeywords } from '../reading/cells/textCell';
 import { toExcerptText } from '../reading/rows/rowExcerpt';
-import { visitInSlices } from '../reading/timeSlicing';
-import type {
-  ProgressListener,
-  SkipReason,
-  StatementRow,
-} from '../reading/types';
+import type { SkipReason, StatementRow } from '../reading/types';
 import { toPayeeKey } from './payeeWords';
 import { findStatedRate, getRowCurrency } from './rates';
 import type { ImportRequest, PlannedRow } from './types';

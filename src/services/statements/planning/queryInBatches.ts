@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 import { addDays, type DateRange } from '../../../domain/dates/isoDate';
-import { yieldToEventLoop } from '../reading/timeSlicing';
+import { yieldToEventLoop } from '../../concurrency/timeSlicing';
 import type { PlannedRow } from './types';
 
 const BATCH_SIZE = 5000;

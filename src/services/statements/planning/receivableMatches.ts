@@ -1,9 +1,9 @@
 import type { MatchCandidate } from '../../../domain/statementImport';
+import { visitInSlices } from '../../concurrency/timeSlicing';
 import {
   listPendingIncome,
   listUnpaidInvoices,
 } from '../../storage/repositories/matchCandidates';
-import { visitInSlices } from '../reading/timeSlicing';
 import { isTransferCategory } from './classification';
 import { createReceivableLedger } from './receivableLedger';
 import { isPendingRow } from './transactionMatches';

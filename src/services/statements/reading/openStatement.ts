@@ -1,13 +1,17 @@
 import { UserError } from '../../../domain/errors';
 import { assertFileSize } from '../../../domain/fileSize';
+import {
+  type ProgressListener,
+  scaleProgress,
+} from '../../concurrency/progress';
+import { yieldToEventLoop } from '../../concurrency/timeSlicing';
 import { parseCamt } from './formats/camt';
 import { parseCsv } from './formats/csv';
 import { decodeFile } from './formats/decodeFile';
 import { parseOfx } from './formats/ofx';
 import { parseQif } from './formats/qif';
 import { MAX_STATEMENT_BYTES } from './limits';
-import { scaleProgress, yieldToEventLoop } from './timeSlicing';
-import type { ProgressListener, StatementSource } from './types';
+import type { StatementSource } from './types';
 
 const HEAD_LENGTH = 4096;
 // eslint-disable-next-line no-control-regex -- Text files do not hold these characters.

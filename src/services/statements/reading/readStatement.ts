@@ -1,13 +1,15 @@
 import uniq from 'lodash/uniq';
+import {
+  type ProgressListener,
+  scaleProgress,
+} from '../../concurrency/progress';
 import { createColumnReader } from './rows/columnReader';
 import { interpretRows } from './rows/interpretRows';
 import { parseRows } from './rows/parseRows';
 import { toExcerptText, toSkippedRow } from './rows/rowExcerpt';
 import { AMOUNT_ROLES } from './rows/skipReasons';
-import { scaleProgress } from './timeSlicing';
 import type {
   ColumnRole,
-  ProgressListener,
   ReadSettings,
   Statement,
   StatementColumn,

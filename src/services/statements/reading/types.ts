@@ -62,9 +62,6 @@ export interface ReadSettings {
   roles?: ColumnRole[];
 }
 
-/** Receives the completed fraction, from 0 to 1. Throwing from it aborts the call. */
-export type ProgressListener = (fraction: number) => void;
-
 /** Fields that only Sumleaf's own transactions CSV has. */
 export interface SumleafFields {
   type: 'income' | 'expense';

@@ -1,7 +1,7 @@
+import { visitInSlices } from '../../../concurrency/timeSlicing';
 import { negateSign, type Sign } from '../cells/flagCell';
 import { traceBalance } from '../columns/runningBalance';
 import type { ParsedRow } from '../rows/parseRows';
-import { visitInSlices } from '../timeSlicing';
 import {
   askDirection,
   isAssetBalance,

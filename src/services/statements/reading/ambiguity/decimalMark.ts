@@ -3,6 +3,7 @@ import {
   isCurrencyCode,
 } from '../../../../domain/money/currencies';
 import type { DecimalMark } from '../../../../domain/money/parseNumber';
+import { visitInSlices } from '../../../concurrency/timeSlicing';
 import {
   getOtherMark,
   getProvenDecimalMark,
@@ -10,7 +11,6 @@ import {
   parseAmountCell,
 } from '../cells/amountCell';
 import type { ParsedRow } from '../rows/parseRows';
-import { visitInSlices } from '../timeSlicing';
 import type { StatementFormat } from '../types';
 import type { QuestionLog } from './questionLog';
 

@@ -1,5 +1,5 @@
+import { yieldToEventLoop } from '../../../concurrency/timeSlicing';
 import type { ParsedRow } from '../rows/parseRows';
-import { yieldToEventLoop } from '../timeSlicing';
 import type { ColumnRole } from '../types';
 import { OUTGOING_TYPE } from '../vocabulary/cellWords';
 import { resolveBalanceDirections } from './balanceDirection';

@@ -1,7 +1,7 @@
+import { visitInSlices } from '../../../concurrency/timeSlicing';
 import { getFlagSign, negateSign, type Sign } from '../cells/flagCell';
 import { isMajority } from '../counting';
 import type { ParsedRow } from '../rows/parseRows';
-import { visitInSlices } from '../timeSlicing';
 import type { ColumnRole } from '../types';
 import {
   askDirection,

@@ -1,9 +1,9 @@
 import range from 'lodash/range';
+import { visitInSlices } from '../../../concurrency/timeSlicing';
 import { type AmountCell, parseAmountCell } from '../cells/amountCell';
 import { isDateCell } from '../cells/dateCell';
 import { isBlankCell, toKeywords } from '../cells/textCell';
 import { countMatches } from '../counting';
-import { visitInSlices } from '../timeSlicing';
 import type { TableRow } from '../types';
 
 /** What one column holds in a sample of the rows. */

@@ -1,4 +1,5 @@
 import type { DecimalMark } from '../../../../domain/money/parseNumber';
+import { visitInSlices } from '../../../concurrency/timeSlicing';
 import {
   type AmountCell,
   parseAmountCell,
@@ -6,7 +7,6 @@ import {
 } from '../cells/amountCell';
 import { getFlagSign, type Sign } from '../cells/flagCell';
 import { countMatches } from '../counting';
-import { visitInSlices } from '../timeSlicing';
 
 interface BalanceStep {
   amount: AmountCell | null;

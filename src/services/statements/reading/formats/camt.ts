@@ -1,4 +1,5 @@
-import type { ProgressListener, StatementSource, TableRow } from '../types';
+import type { ProgressListener } from '../../../concurrency/progress';
+import type { StatementSource, TableRow } from '../types';
 import { type CamtEntry, listEntryRows } from './camtEntry';
 import { appendFieldRow, createFieldSource } from './fieldTable';
 import { visitMarkup } from './markup';

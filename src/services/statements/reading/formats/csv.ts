@@ -1,9 +1,10 @@
 import { UserError } from '../../../../domain/errors';
+import type { ProgressListener } from '../../../concurrency/progress';
+import { yieldToEventLoop } from '../../../concurrency/timeSlicing';
 import { type ColumnProfile, profileColumns } from '../columns/columnProfile';
 import { detectRoles } from '../columns/detectRoles';
 import { assertRowCount } from '../limits';
-import { yieldToEventLoop } from '../timeSlicing';
-import type { ProgressListener, StatementSource } from '../types';
+import type { StatementSource } from '../types';
 import { detectDelimiter, splitTable } from './csvLayout';
 import { parseCsvRows } from './csvRows';
 import { getSumleafRoles, isSumleafHeader } from './sumleafCsv';

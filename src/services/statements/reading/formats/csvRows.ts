@@ -2,13 +2,14 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import range from 'lodash/range';
 import Papa from 'papaparse';
 import { UserError } from '../../../../domain/errors';
+import type { ProgressListener } from '../../../concurrency/progress';
+import { visitInSlices } from '../../../concurrency/timeSlicing';
 import {
   assertRowCount,
   MAX_COLUMN_COUNT,
   MAX_TITLE_ROW_COUNT,
 } from '../limits';
-import { visitInSlices } from '../timeSlicing';
-import type { ProgressListener, TableRow } from '../types';
+import type { TableRow } from '../types';
 import { createLineCounter } from './lineCounter';
 
 interface CsvRecord {

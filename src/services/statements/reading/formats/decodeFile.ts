@@ -2,7 +2,7 @@ import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 import range from 'lodash/range';
 import { type ErrorKey, UserError } from '../../../../domain/errors';
-import { visitInSlices } from '../timeSlicing';
+import { visitInSlices } from '../../../concurrency/timeSlicing';
 
 const BLOCK_BYTES = 512;
 const MAX_SAMPLE_BYTES = 8192;

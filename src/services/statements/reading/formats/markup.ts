@@ -1,8 +1,8 @@
 import { Parser } from 'htmlparser2';
 import range from 'lodash/range';
 import { UserError } from '../../../../domain/errors';
-import { visitInSlices } from '../timeSlicing';
-import type { ProgressListener } from '../types';
+import type { ProgressListener } from '../../../concurrency/progress';
+import { visitInSlices } from '../../../concurrency/timeSlicing';
 import { createLineCounter } from './lineCounter';
 
 /** Element names are in lower case, without a namespace prefix. */

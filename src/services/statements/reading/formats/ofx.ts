@@ -1,4 +1,5 @@
-import type { ProgressListener, StatementSource, TableRow } from '../types';
+import type { ProgressListener } from '../../../concurrency/progress';
+import type { StatementSource, TableRow } from '../types';
 import {
   appendFieldRow,
   createFieldSource,

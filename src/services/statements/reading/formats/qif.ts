@@ -1,5 +1,6 @@
-import { visitInSlices } from '../timeSlicing';
-import type { ProgressListener, StatementSource, TableRow } from '../types';
+import type { ProgressListener } from '../../../concurrency/progress';
+import { visitInSlices } from '../../../concurrency/timeSlicing';
+import type { StatementSource, TableRow } from '../types';
 import {
   appendFieldRow,
   createFieldSource,

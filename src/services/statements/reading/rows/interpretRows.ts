@@ -1,10 +1,13 @@
+import type { ProgressListener } from '../../../concurrency/progress';
+import {
+  visitInSlices,
+  yieldToEventLoop,
+} from '../../../concurrency/timeSlicing';
 import { resolveDateOrder } from '../ambiguity/dateOrder';
 import { resolveDecimalMark } from '../ambiguity/decimalMark';
 import { resolveDirections } from '../ambiguity/direction';
 import { type Ambiguity, QuestionLog } from '../ambiguity/questionLog';
-import { visitInSlices, yieldToEventLoop } from '../timeSlicing';
 import type {
-  ProgressListener,
   ReadSettings,
   SkippedRow,
   StatementQuestion,

@@ -1,4 +1,6 @@
 import memoize from 'lodash/memoize';
+import type { ProgressListener } from '../../../concurrency/progress';
+import { visitInSlices } from '../../../concurrency/timeSlicing';
 import {
   type AmountCell,
   isNonZero,
@@ -7,14 +9,7 @@ import {
 import { parseCurrencyCell, parseHeaderCurrency } from '../cells/currencyCell';
 import { type DateCell, parseDateCell, removeTime } from '../cells/dateCell';
 import { isBlankCell } from '../cells/textCell';
-import { visitInSlices } from '../timeSlicing';
-import type {
-  ColumnRole,
-  ProgressListener,
-  SkippedRow,
-  SkipReason,
-  TableRow,
-} from '../types';
+import type { ColumnRole, SkippedRow, SkipReason, TableRow } from '../types';
 import { BALANCE_ROW, TURNOVER_ROW } from '../vocabulary/cellWords';
 import type { ColumnReader } from './columnReader';
 import { toSkippedRow } from './rowExcerpt';

@@ -1,4 +1,4 @@
-import { createMutex } from './mutex';
+import { createMutex } from '../mutex';
 
 /** Runs `task` one call at a time. Calls that arrive during a run share one further run. */
 export function coalesceCalls(task: () => Promise<void>): () => Promise<void> {

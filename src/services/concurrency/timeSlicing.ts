@@ -1,4 +1,4 @@
-import type { ProgressListener } from './types';
+import type { ProgressListener } from './progress';
 
 const TIME_SLICE_MS = 20;
 
@@ -23,13 +23,4 @@ export async function visitInSlices<Item>(
       deadline = Date.now() + TIME_SLICE_MS;
     }
   }
-}
-
-/** Maps one step's progress onto the range `start` to `end` of the whole task. */
-export function scaleProgress(
-  onProgress: ProgressListener | undefined,
-  start: number,
-  end: number,
-): ProgressListener {
-  return fraction => onProgress?.(start + fraction * (end - start));
 }
