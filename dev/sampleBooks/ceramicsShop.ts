@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy';
 import { addDays, ALL_TIME, getWeekday } from '../../src/domain/dates/isoDate';
 import { Decimal, roundDecimal } from '../../src/domain/money/decimal';
 import { toMajorText } from '../../src/domain/money/money';
@@ -127,7 +128,8 @@ export async function createCeramicsShop(
   }
 
   async function addSale(context: CommandContext, notes: string) {
-    const item = random.pickItem(items);
+    const lowItems = await listLowStockItems(context.db, [businessId]);
+    const item = random.pickItem(differenceBy(items, lowItems, 'id'));
     const quantity = random.pickInteger(2, 6);
     await shop.addTransaction(context, 'Sales', {
       ...withIncludedTax(Decimal(item.salePrice).times(quantity)),
