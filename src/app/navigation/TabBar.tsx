@@ -28,9 +28,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
+// The border separates the bar from cards of the same color. Its sides are off screen.
 const Bar = styled.View<{ $bottomInset: number }>`
   flex-direction: row;
   padding: 0 ${spacing.xs}px ${({ $bottomInset }) => $bottomInset}px;
+  margin: 0 -1px;
+  border-width: 1px;
+  border-bottom-width: 0;
+  border-color: ${getColor('border')};
   border-top-left-radius: ${radii.tabBar}px;
   border-top-right-radius: ${radii.tabBar}px;
   background-color: ${getColor('card')};

@@ -44,10 +44,10 @@ export function RecurrenceRow({ recurrence }: RecurrenceRowProps) {
       iconColor={isInvoice ? 'info' : (recurrence.categoryColor ?? 'neutral')}
       title={title}
       subtitle={joinDetails([
-        hasSeveralBusinesses && business.name,
         detail !== title && detail,
         recurrence.kind === 'invoice' &&
           recurrence.template.lines[0]?.description,
+        hasSeveralBusinesses && business.name,
       ])}
       badges={<RecurrenceStatusBadge recurrence={recurrence} />}
       value={formatSignedMoney(signedAmount, currency)}
