@@ -13,7 +13,7 @@ export const emptyAppStops = [
   createStop('Welcome', pressButton('Create business')),
   createStop('Welcome: currency picker', pressButton(/^Base currency/)),
   createStop('Restore: new phone', closeSheet, pressButton('Restore a backup')),
-  createStop('Dashboard: empty', pressBack, completeOnboarding),
+  createStop('Dashboard: empty', pressBack, createFirstBusiness),
   createStop('Transactions: empty', pressTab('Transactions')),
   createStop('TransactionEditor: first entry', pressButton('Add transaction')),
   createStop('Projects: empty', pressBack, pressTab('Projects')),

@@ -27,7 +27,7 @@ async function openBackupSummary(page) {
 export const setupStops = [
   createStop(
     'Businesses',
-    completeOnboarding,
+    createFirstBusiness,
     pressMoreRow('Business profile'),
   ),
   createStop(

@@ -13,7 +13,7 @@ const CSV_FILE = createStatementFile([
 ]);
 
 export const statementStops = [
-  createStop('StatementReview: unreadable file', completeOnboarding, page =>
+  createStop('StatementReview: unreadable file', createFirstBusiness, page =>
     chooseStatement(page, PDF_FILE),
   ),
   createStop('StatementReview: question', pressBack, page =>
