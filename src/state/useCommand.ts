@@ -1,4 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
+import { MutationObserver, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import type { Services } from '../services/services';
 import { useServices } from './services';
 
@@ -7,6 +8,15 @@ export function useCommand<Input, Result>(
   command: (services: Services, input: Input) => Promise<Result>,
 ): (input: Input) => Promise<Result> {
   const services = useServices();
-  return useMutation({ mutationFn: (input: Input) => command(services, input) })
-    .mutateAsync;
+  const queryClient = useQueryClient();
+  return useCallback(
+    input => {
+      // `useMutation` would re-render the calling form at each change of status.
+      const observer = new MutationObserver(queryClient, {
+        mutationFn: () => command(services, input),
+      });
+      return observer.mutate().finally(() => observer.reset());
+    },
+    [command, services, queryClient],
+  );
 }
