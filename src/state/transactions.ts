@@ -1,4 +1,3 @@
-import uniq from 'lodash/uniq';
 import type { TransactionFilter } from '../domain/transactions/transactionFilter';
 import { updateInvoiceTransaction } from '../services/commands/invoices/updateInvoiceTransaction';
 import { deleteTransaction } from '../services/commands/transactions/deleteTransaction';
@@ -10,10 +9,7 @@ import {
   listTransactionPage,
   type TransactionCursor,
 } from '../services/storage/repositories/transactionPages';
-import {
-  listDayTotals,
-  listFilterTotals,
-} from '../services/storage/repositories/transactionTotals';
+import { listFilterTotals } from '../services/storage/repositories/transactionTotals';
 import { useToday } from './today';
 import { useBooksQuery, useInitialQuery, usePagedQuery } from './useBooksQuery';
 import { useCommand } from './useCommand';
@@ -22,12 +18,8 @@ export function useTransactionPages(filter: TransactionFilter) {
   const today = useToday();
   return usePagedQuery(
     ['transactionPages', filter, today],
-    async ({ db }, cursor: TransactionCursor | null) => {
-      const page = await listTransactionPage(db, filter, today, cursor);
-      const dates = uniq(page.rows.map(row => row.date));
-      const dayTotals = await listDayTotals(db, filter, today, dates);
-      return { ...page, dayTotals };
-    },
+    ({ db }, cursor: TransactionCursor | null) =>
+      listTransactionPage(db, filter, today, cursor),
   );
 }
 
