@@ -1,3 +1,4 @@
+import { createFirstBusiness } from '../support/books';
 import { reopenApp } from '../support';
 import { executeOnBooks } from '../support/backup';
 import {

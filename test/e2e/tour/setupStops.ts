@@ -1,3 +1,4 @@
+import { createFirstBusiness } from '../support/books';
 import { chooseBackupFile, saveBackupFile } from '../support/backup';
 import {
   closeSheet,

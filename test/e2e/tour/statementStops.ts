@@ -1,3 +1,4 @@
+import { createFirstBusiness } from '../support/books';
 import { getTextbox } from '../support/controls';
 import { chooseStatement, createStatementFile } from '../support/statements';
 import { closeSheet, createStop, pressBack, pressButton } from './tour';
