@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
 import { TODAY } from '../../../test/standIns/nodeDevice';
+import { seedLargeBooks } from '../../../test/support/largeBooks';
 import { createLine, createTestBooks } from '../../../test/support/testBooks';
+import { listBusinesses } from '../storage/repositories/businesses';
+import { countRows } from '../storage/sourceTables';
 import { addBusiness, deleteBusiness, saveBusiness } from './businesses';
 import { issueCreditNote } from './invoices/issueCreditNote';
 import { saveMilestone, saveProject } from './projects';
@@ -165,4 +168,20 @@ describe('deleting a business that holds every kind of record', () => {
     await deleteBusiness(books.services, await createFullBusiness());
     expect(await countRowsByTable()).toEqual(expectedRowCounts);
   });
+});
+
+test('deleting a business larger than one batch keeps only the other business’s transactions', async () => {
+  await seedLargeBooks(books.services, {
+    attachmentCount: 0,
+    transactionCount: 10_001,
+  });
+  await books.addExpense('5');
+  const [, largeBusiness] = await listBusinesses(books.db);
+
+  await deleteBusiness(books.services, { id: largeBusiness.id });
+
+  expect(await countRows(books.db, ['transactions'])).toEqual({
+    transactions: 1,
+  });
+  expect(await books.getFigures()).toMatchObject({ expenses: 5_00 });
 });

@@ -16,7 +16,7 @@ const CONNECTION_PRAGMAS = [
   'fullfsync = ON',
   'foreign_keys = ON',
   // In KiB. The default of 2 MB is smaller than the indexes that an import updates.
-  'cache_size = -16000',
+  'cache_size = -32000',
   // Android gives SQLite no directory for temporary files.
   'temp_store = MEMORY',
 ];
