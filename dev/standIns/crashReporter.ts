@@ -4,7 +4,7 @@ import { createStoredValue } from './support/storedValue';
 
 const MAX_REPORT_COUNT = 100;
 
-export interface DiagnosticReport {
+interface DiagnosticReport {
   kind: 'error' | 'message';
   text: string;
   receivedAt: string;

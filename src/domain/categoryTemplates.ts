@@ -1,7 +1,7 @@
 import type { Category, SystemCategoryKey } from './category';
 import { SWATCHES } from './swatches';
 
-export type CategoryTemplate = Pick<Category, 'type' | 'icon' | 'color'> &
+type CategoryTemplate = Pick<Category, 'type' | 'icon' | 'color'> &
   Partial<Pick<Category, 'treatment' | 'isDeductibleByDefault'>>;
 
 const INCOME = { type: 'income' } as const;

@@ -22,7 +22,7 @@ export interface ProjectSummary extends Project {
 
 export type BudgetLevel = 'within' | 'near' | 'over';
 
-export interface BudgetUse {
+interface BudgetUse {
   level: BudgetLevel;
   /** Actual cost divided by budget. Null for a budget of zero. */
   ratio: number | null;

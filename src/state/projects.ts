@@ -1,4 +1,3 @@
-import type { DateRange } from '../domain/dates/isoDate';
 import {
   deleteMilestone,
   deleteProject,
@@ -17,10 +16,9 @@ import { useBooksQuery } from './useBooksQuery';
 import { useCommand } from './useCommand';
 import { useSavedRecord } from './useSavedRecord';
 
-/** `range` limits the figures, and defaults to all time. */
-export function useProjectSummaries(businessIds: string[], range?: DateRange) {
-  return useBooksQuery(['projectSummaries', businessIds, range], ({ db }) =>
-    listProjectSummaries(db, businessIds, range),
+export function useProjectSummaries(businessIds: string[]) {
+  return useBooksQuery(['projectSummaries', businessIds], ({ db }) =>
+    listProjectSummaries(db, businessIds),
   );
 }
 

@@ -17,7 +17,7 @@ export function useUpdateSettings() {
 }
 
 /** Returns a lookup of the last rate used for a currency pair. */
-export function useRememberedRates() {
+export function useLastRates() {
   const exchangeRates = useSetting('exchangeRates');
   return (currency: string, baseCurrency: string) =>
     exchangeRates[getRatePairKey(currency, baseCurrency)] ?? null;

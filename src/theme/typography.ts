@@ -1,5 +1,5 @@
 /** One family for each weight, because Android cannot pick a weight from a font asset. */
-export const fonts = {
+const fonts = {
   regular: 'Roboto-Regular',
   medium: 'Roboto-Medium',
   bold: 'Roboto-Bold',

@@ -1,6 +1,7 @@
 import { expect, finishShare, test } from './support';
 import { createFirstBusiness } from './support/books';
 import {
+  getGroup,
   answerDialog,
   chooseDate,
   createOption,
@@ -19,7 +20,6 @@ import {
   addDraft,
   addSentInvoice,
   chooseInvoiceAction,
-  getGroup,
   getInvoiceSummary,
 } from './support/invoices';
 import { addItem } from './support/records';

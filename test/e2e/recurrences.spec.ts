@@ -7,6 +7,7 @@ import {
   getTransactionRows,
 } from './support/books';
 import {
+  getGroup,
   answerDialog,
   chooseDate,
   getAlert,
@@ -112,4 +113,19 @@ test('a repeated invoice is added as a draft with its edited price', async ({
   await expect(getHeading(page, /INV-0002/)).toBeVisible();
   await expect(getInvoiceSummary(page)).toContainText('Draft');
   await expect(getInvoiceSummary(page)).toContainText('$132.00');
+});
+
+test('a repeated invoice saves without its blank last line', async ({
+  page,
+}) => {
+  await addDraft(page);
+  await chooseInvoiceAction(page, 'Repeat');
+  await getButton(page, 'Add line').click();
+  await expect(getGroup(page, 'Line 2')).toBeVisible();
+  await saveForm(page);
+
+  await setClock(page, '2026-07-15T10:00');
+  await getButton(getAlert(page, '1 draft invoice'), 'View').click();
+  await expect(getHeading(page, /INV-0002/)).toBeVisible();
+  await expect(getInvoiceSummary(page)).toContainText('$100.00');
 });

@@ -1,9 +1,8 @@
+import { Mutex } from 'async-mutex';
 import memoize from 'lodash/memoize';
 import type { SqlConnection } from '../../../src/services/device/sql';
-import { createMutex } from '../../../src/services/mutex';
 
-const getMutex =
-  memoize<(path: string) => ReturnType<typeof createMutex>>(createMutex);
+const getMutex = memoize<(path: string) => Mutex>(() => new Mutex());
 
 /**
  * Callers that open the same `path` share one SQLite connection. This makes
@@ -19,7 +18,7 @@ export function isolateTransactions(
   function releaseLock() {
     if (isInTransaction) {
       isInTransaction = false;
-      mutex.unlock();
+      mutex.release();
     }
   }
 
@@ -27,7 +26,7 @@ export function isolateTransactions(
     async execute(sql, parameters) {
       const runStatement = () => connection.execute(sql, parameters);
       if (!isInTransaction && sql.startsWith('BEGIN')) {
-        await mutex.lock();
+        await mutex.acquire();
         isInTransaction = true;
         return runStatement().catch(error => {
           releaseLock();

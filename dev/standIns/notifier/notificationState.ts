@@ -2,7 +2,7 @@ import type { PermissionState } from '../../../src/services/device/notifier';
 import { clock } from '../clock';
 import { createStoredValue, type StoredValue } from '../support/storedValue';
 
-export interface LocalNotification {
+interface LocalNotification {
   id: string;
   /** As `Date.toISOString` prints it. */
   fireAt: string;

@@ -2,7 +2,7 @@ import { useFormContext, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { DecimalText } from '../../domain/money/decimal';
-import { useRememberedRates } from '../../state/settings';
+import { useLastRates } from '../../state/settings';
 import { sizes, spacing } from '../../theme/scales';
 import { PickerSheet } from '../modals/PickerSheet';
 import { useDisclosure } from '../modals/useDisclosure';
@@ -25,7 +25,7 @@ export function CurrencyButton({ baseCurrency }: CurrencyButtonProps) {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<CurrencyValues>();
   const { field } = useController({ control, name: 'currency' });
-  const getRememberedRate = useRememberedRates();
+  const getLastRate = useLastRates();
   const options = useCurrencyOptions(baseCurrency);
   const sheet = useDisclosure();
   return (
@@ -48,7 +48,7 @@ export function CurrencyButton({ baseCurrency }: CurrencyButtonProps) {
         onSelect={currency => {
           if (currency !== field.value) {
             field.onChange(currency);
-            setValue('fxRateToBase', getRememberedRate(currency, baseCurrency));
+            setValue('fxRateToBase', getLastRate(currency, baseCurrency));
           }
         }}
       />

@@ -1,6 +1,10 @@
 import type { Business } from '../../domain/business';
 import type { Category } from '../../domain/category';
-import { isOutsideProfit } from '../../domain/transactions/transaction';
+import {
+  type TransactionType,
+  TRANSACTION_TYPES,
+  isOutsideProfit,
+} from '../../domain/transactions/transaction';
 import { i18n } from '../../i18n/i18n';
 import type { Option } from '../ui/option';
 
@@ -34,4 +38,19 @@ export function toCategoryOption(category: Category): Option {
     icon: category.icon,
     color: category.color,
   };
+}
+
+export function createAllBusinessesOption(): Option {
+  return {
+    value: ALL_BUSINESSES,
+    label: i18n.t('common.allBusinesses'),
+    icon: 'view-grid-outline',
+  };
+}
+
+export function listTransactionTypeOptions(): Option<TransactionType>[] {
+  return TRANSACTION_TYPES.map(value => ({
+    value,
+    label: i18n.t(`common.${value}`),
+  }));
 }

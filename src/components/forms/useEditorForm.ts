@@ -7,14 +7,20 @@ import { useSubmit } from './useSubmit';
 export function useEditorForm<Values extends FieldValues>(
   initialValues: DefaultValues<Values>,
   save: (values: Values) => Promise<unknown>,
-  savedMessage: string,
+  savedMessage?: string,
 ) {
   const form = useForm<Values>({ defaultValues: initialValues });
   const leaveEditor = useLeaveGuard(form.control);
   const handleSave = useSubmit(form, async values => {
     await save(values);
-    showToast(savedMessage);
+    if (savedMessage) {
+      showToast(savedMessage);
+    }
     leaveEditor();
   });
   return { form, leaveEditor, handleSave };
 }
+
+export type EditorForm<Values extends FieldValues> = ReturnType<
+  typeof useEditorForm<Values>
+>;

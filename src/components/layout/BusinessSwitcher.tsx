@@ -4,13 +4,16 @@ import styled from 'styled-components/native';
 import { useBusinesses, useScope } from '../../state/scope';
 import { useUpdateSettings } from '../../state/settings';
 import { sizes } from '../../theme/scales';
-import { ALL_BUSINESSES, toBusinessOption } from '../forms/recordOptions';
+import {
+  createAllBusinessesOption,
+  ALL_BUSINESSES,
+  toBusinessOption,
+} from '../forms/recordOptions';
 import { MenuRow } from '../lists/MenuRow';
 import { PickerSheet } from '../modals/PickerSheet';
 import { withErrorToast } from '../modals/toast';
 import { useDisclosure } from '../modals/useDisclosure';
 import { Icon } from '../ui/Icon';
-import type { Option } from '../ui/option';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -27,11 +30,7 @@ export const BusinessSwitcher = memo(function BusinessSwitcher({
   const updateSettings = useUpdateSettings();
   const sheet = useDisclosure();
 
-  const allOption: Option = {
-    value: ALL_BUSINESSES,
-    label: t('common.allBusinesses'),
-    icon: 'view-grid-outline',
-  };
+  const allOption = createAllBusinessesOption();
   const selected = isAllBusinesses
     ? allOption
     : toBusinessOption(activeBusiness);

@@ -15,7 +15,7 @@ import { getColor, resolveColor, type ThemeColor } from '../../theme/theme';
 import { type TextVariant, typography } from '../../theme/typography';
 import { SheetStateContext } from '../modals/sheetContexts';
 
-export interface InputBoxProps extends TextInputProps {
+interface InputBoxProps extends TextInputProps {
   'aria-label': string;
   ref?: Ref<TextInput>;
   variant?: TextVariant;

@@ -5,10 +5,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export interface TouchableProps extends Omit<
-  PressableProps,
-  'style' | 'onPress'
-> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }

@@ -1,7 +1,7 @@
 import type { SellerDetails } from '../business';
 import { type Money, toMajorText } from '../money/money';
 
-export interface PaymentCode {
+interface PaymentCode {
   scheme: 'sepa' | 'upi' | 'link';
   /** The text that the QR code holds. */
   payload: string;

@@ -13,7 +13,7 @@ import {
 } from './receivable';
 
 /** The base amount of one client's receivables of one kind and age. */
-export type AgingRow = Required<ReceivableCriteria> & { amount: MinorUnits };
+type AgingRow = Required<ReceivableCriteria> & { amount: MinorUnits };
 
 export interface ClientBalance {
   /** Null, like `name`, for the receivables that have no client. */

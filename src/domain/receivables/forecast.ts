@@ -1,5 +1,5 @@
-import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
+import { splitRange } from '../dates/intervals';
 import {
   addDays,
   type DateRange,
@@ -14,7 +14,6 @@ import {
 } from './expectedPayments';
 
 const FORECAST_DAY_COUNT = 90;
-const DAYS_PER_WEEK = 7;
 
 interface CashTotals {
   moneyIn: MinorUnits;
@@ -45,14 +44,6 @@ function calculateCashTotals(payments: ExpectedPayment[]): CashTotals {
   return { moneyIn, moneyOut: moneyIn - net, net };
 }
 
-/** Weeks count from today, and the last one is shorter. */
-function listWeekRanges(today: IsoDate): DateRange[] {
-  return range(0, FORECAST_DAY_COUNT, DAYS_PER_WEEK).map(offset => {
-    const nextOffset = Math.min(offset + DAYS_PER_WEEK, FORECAST_DAY_COUNT);
-    return { from: addDays(today, offset), to: addDays(today, nextOffset - 1) };
-  });
-}
-
 export function buildForecast(
   sources: ForecastSources,
   currency: string,
@@ -61,7 +52,7 @@ export function buildForecast(
   const period = { from: today, to: addDays(today, FORECAST_DAY_COUNT - 1) };
   const allPayments = sortBy(listExpectedPayments(sources, period), 'date');
   let runningNet = 0;
-  const weeks = listWeekRanges(today).map(week => {
+  const weeks = splitRange(period, 'week').map(week => {
     const payments = allPayments.filter(({ date }) => isInRange(date, week));
     const totals = calculateCashTotals(payments);
     runningNet = sumAmounts([runningNet, totals.net]);

@@ -63,7 +63,7 @@ export type RecurrenceDetails = Recurrence & {
   missingItemIds: string[];
 };
 
-export type RecurrenceProblem = 'client' | 'category' | 'item';
+type RecurrenceProblem = 'client' | 'category' | 'item';
 
 /** The deleted record that stops `recurrence` until the owner edits it. */
 export function findProblem(

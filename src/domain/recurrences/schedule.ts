@@ -14,7 +14,7 @@ export const FREQUENCIES = [
 ] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
 
-export interface RepeatRule {
+interface RepeatRule {
   frequency: Frequency;
   /** Every occurrence is counted from this date, so a short month shifts no later one. */
   startDate: IsoDate;

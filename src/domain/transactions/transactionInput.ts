@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { addMonths, type IsoDate } from '../dates/isoDate';
+import { MONTHS_PER_UNIT } from '../dates/period';
 import { ValidationError } from '../errors';
 import {
   amountSchema,
@@ -77,12 +78,17 @@ export const invoiceTransactionInputSchema = receiptInputSchema.extend({
   attachments: attachmentsSchema,
 });
 
+/** No transaction can be dated later. */
+export function getLatestAllowedDate(today: IsoDate): IsoDate {
+  return addMonths(today, MONTHS_PER_UNIT.year);
+}
+
 export function assertDateWithinOneYear(
   date: IsoDate,
   today: IsoDate,
   field = 'date',
 ) {
-  if (date > addMonths(today, 12)) {
+  if (date > getLatestAllowedDate(today)) {
     throw new ValidationError({ field, key: 'common.errors.dateTooFar' });
   }
 }

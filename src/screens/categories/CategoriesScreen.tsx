@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listTransactionTypeOptions } from '../../components/forms/recordOptions';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { RecordListScreen } from '../../components/layout/RecordListScreen';
 import { CardList } from '../../components/lists/CardList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import {
-  TRANSACTION_TYPES,
-  type TransactionType,
-} from '../../domain/transactions/transaction';
+import type { TransactionType } from '../../domain/transactions/transaction';
 import { useCategories } from '../../state/lookups';
 import { useScope } from '../../state/scope';
 import { useAppNavigation } from '../navigation';
@@ -26,10 +24,7 @@ export function CategoriesScreen() {
       toolbar={
         <SegmentedControl
           label={t('transactions.type')}
-          options={TRANSACTION_TYPES.map(value => ({
-            value,
-            label: t(`common.${value}`),
-          }))}
+          options={listTransactionTypeOptions()}
           value={type}
           onChange={setType}
         />

@@ -4,16 +4,16 @@ import { BusinessField } from '../../components/forms/BusinessField';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { ColorField } from '../../components/forms/ColorField';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { toCategoryOption } from '../../components/forms/recordOptions';
+import {
+  listTransactionTypeOptions,
+  toCategoryOption,
+} from '../../components/forms/recordOptions';
 import { TextField } from '../../components/forms/TextField';
 import { useEditorForm } from '../../components/forms/useEditorForm';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { type Category, hasFixedTreatment } from '../../domain/category';
-import {
-  TRANSACTION_TYPES,
-  type TransactionType,
-} from '../../domain/transactions/transaction';
+import type { TransactionType } from '../../domain/transactions/transaction';
 import { useDeleteCategory, useSaveCategory } from '../../state/categories';
 import { useAssignableCategories } from '../../state/lookups';
 import { useBusiness, useScope } from '../../state/scope';
@@ -64,10 +64,7 @@ export function CategoryForm({ saved, initialType }: CategoryFormProps) {
           name="type"
           label={t('transactions.type')}
           isLabelHidden
-          options={TRANSACTION_TYPES.map(value => ({
-            value,
-            label: t(`common.${value}`),
-          }))}
+          options={listTransactionTypeOptions()}
         />
       )}
       <Card>

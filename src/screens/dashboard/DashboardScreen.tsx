@@ -6,9 +6,9 @@ import { TabScreen } from '../../components/layout/TabScreen';
 import { useDashboard } from '../../state/dashboard';
 import { useScope } from '../../state/scope';
 import { useSetting } from '../../state/settings';
-import { BackupNudge } from '../backup/BackupNudge';
+import { BackupDueNotice } from '../backup/BackupDueNotice';
 import { useAppNavigation } from '../navigation';
-import { PeriodSelector } from '../reports/period/PeriodSelector';
+import { PeriodStepper } from '../reports/period/PeriodStepper';
 import { usePeriodSelection } from '../reports/period/usePeriodSelection';
 import type { DashboardCardProps } from './cards/cardProps';
 import { IncomeVersusExpensesCard } from './cards/IncomeVersusExpensesCard';
@@ -30,13 +30,13 @@ const IMMEDIATE_BLOCK_COUNT = 5;
 /** The `memo` comparison for a block that does not read `sections`. */
 const ignoreProps = () => true;
 
-// Memoized, so that the selector answers a tap before the new figures arrive.
+// Memoized, so that the stepper answers a tap before the new figures arrive.
 const BLOCK_COMPONENTS: Record<
-  Exclude<DashboardBlock, 'periodSelector'>,
+  Exclude<DashboardBlock, 'periodStepper'>,
   ComponentType<DashboardCardProps>
 > = {
   quickActions: memo(QuickActions, ignoreProps),
-  backupNudge: memo(BackupNudge, ignoreProps),
+  backupDueNotice: memo(BackupDueNotice, ignoreProps),
   todayProfit: memo(TodayProfitCard),
   profitAndLoss: memo(PeriodFiguresCard),
   incomeVersusExpenses: memo(IncomeVersusExpensesCard),
@@ -55,9 +55,9 @@ export function DashboardScreen() {
   const cardKeys = useSetting('dashboardCards')
     .filter(card => card.isVisible)
     .map(card => card.key);
-  const periodSelector = (
-    <PeriodSelector
-      key="periodSelector"
+  const periodStepper = (
+    <PeriodStepper
+      key="periodStepper"
       selection={selection}
       units={PERIOD_UNITS}
     />
@@ -68,14 +68,14 @@ export function DashboardScreen() {
       return (
         <>
           <NoEntriesCard />
-          <BackupNudge />
+          <BackupDueNotice />
           {cardKeys.includes('lowStock') && <LowStockCard />}
         </>
       );
     }
     return listDashboardBlocks(cardKeys).map((block, index) => {
-      if (block === 'periodSelector') {
-        return periodSelector;
+      if (block === 'periodStepper') {
+        return periodStepper;
       }
       const Block = BLOCK_COMPONENTS[block];
       const blockSections =
@@ -97,7 +97,7 @@ export function DashboardScreen() {
     >
       <ScrollBody>
         {/* A period whose total is too large must not trap the owner in it. */}
-        {query.error && periodSelector}
+        {query.error && periodStepper}
         <QueryContent query={query}>{renderBlocks}</QueryContent>
       </ScrollBody>
     </TabScreen>

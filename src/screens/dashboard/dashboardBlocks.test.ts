@@ -6,14 +6,22 @@ test("the quick actions follow today's profit when that comes first", () => {
 });
 
 test('the quick actions come before any other first card', () => {
-  expect(listDashboardBlocks(['topCategories', 'todayProfit'])[0]).toBe('quickActions');
+  expect(listDashboardBlocks(['topCategories', 'todayProfit'])[0]).toBe(
+    'quickActions',
+  );
 });
 
 test('the period selector sits above the first card that it changes', () => {
   const blocks = listDashboardBlocks(['lowStock', 'topProjects']);
-  expect(blocks.slice(-3)).toEqual(['lowStock', 'periodSelector', 'topProjects']);
+  expect(blocks.slice(-3)).toEqual([
+    'lowStock',
+    'periodStepper',
+    'topProjects',
+  ]);
 });
 
 test('the period selector is left out when no card depends on it', () => {
-  expect(listDashboardBlocks(['todayProfit', 'lowStock'])).not.toContain('periodSelector');
+  expect(listDashboardBlocks(['todayProfit', 'lowStock'])).not.toContain(
+    'periodStepper',
+  );
 });

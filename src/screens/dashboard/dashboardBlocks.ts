@@ -1,7 +1,7 @@
 import type { DashboardCardKey } from '../../domain/settings';
 
 export type DashboardBlock =
-  DashboardCardKey | 'quickActions' | 'backupNudge' | 'periodSelector';
+  DashboardCardKey | 'quickActions' | 'backupDueNotice' | 'periodStepper';
 
 const PERIOD_CARD_KEYS: DashboardBlock[] = [
   'profitAndLoss',
@@ -20,13 +20,13 @@ export function listDashboardBlocks(
   const blocks: DashboardBlock[] = [...cardKeys];
   const periodIndex = blocks.findIndex(key => PERIOD_CARD_KEYS.includes(key));
   if (periodIndex !== -1) {
-    blocks.splice(periodIndex, 0, 'periodSelector');
+    blocks.splice(periodIndex, 0, 'periodStepper');
   }
   blocks.splice(
     blocks[0] === 'todayProfit' ? 1 : 0,
     0,
     'quickActions',
-    'backupNudge',
+    'backupDueNotice',
   );
   return blocks;
 }

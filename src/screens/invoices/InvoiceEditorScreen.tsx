@@ -4,7 +4,7 @@ import { toInvoiceInput } from '../../domain/invoices/copyInvoice';
 import { getUncreditedContent } from '../../domain/invoices/creditNote';
 import { useInvoiceEditorData } from '../../state/invoices';
 import { useBusiness, useScope } from '../../state/scope';
-import { useRememberedRates } from '../../state/settings';
+import { useLastRates } from '../../state/settings';
 import { useToday } from '../../state/today';
 import type { ScreenProps } from '../navigation';
 import {
@@ -24,7 +24,7 @@ export function InvoiceEditorScreen({
 }: ScreenProps<'InvoiceEditor'>) {
   const { t } = useTranslation();
   const today = useToday();
-  const getRememberedRate = useRememberedRates();
+  const getLastRate = useLastRates();
   const { activeBusiness } = useScope();
   const query = useInvoiceEditorData(params.id);
   const business = useBusiness(
@@ -49,7 +49,7 @@ export function InvoiceEditorScreen({
     }
     const { invoice, lines } = details;
     if (params.intent === 'duplicate') {
-      const rate = getRememberedRate(invoice.currency, business.baseCurrency);
+      const rate = getLastRate(invoice.currency, business.baseCurrency);
       return {
         mode: NEW_DRAFT,
         initialValues: createDuplicateValues(details, business, rate, today),

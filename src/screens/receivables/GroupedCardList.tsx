@@ -5,7 +5,7 @@ import { CardList } from '../../components/lists/CardList';
 import { Text } from '../../components/ui/Text';
 import { spacing } from '../../theme/scales';
 
-export interface Section<Item> {
+interface Section<Item> {
   title: string;
   value?: string;
   items: Item[];

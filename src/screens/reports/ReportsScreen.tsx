@@ -8,6 +8,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { Sheet } from '../../components/modals/Sheet';
 import { useDisclosure } from '../../components/modals/useDisclosure';
+import { Button } from '../../components/ui/Button';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import type { ReportSection } from '../../services/reports/readReport';
 import { describeRange } from '../../services/reports/reportLabels';
@@ -15,9 +16,8 @@ import { useReport, useShareReport } from '../../state/reports';
 import { useScope } from '../../state/scope';
 import { useFormatters } from '../../state/services';
 import { useToday } from '../../state/today';
-import { Button } from '../../components/ui/Button';
-import { useShareAction } from './shared/useShareAction';
-import { PeriodSelector } from './period/PeriodSelector';
+import { useShareAction } from '../shared/useShareAction';
+import { PeriodStepper } from './period/PeriodStepper';
 import { RangeForm } from './period/RangeForm';
 import { usePeriodSelection } from './period/usePeriodSelection';
 import { ReportCards } from './ReportCards';
@@ -34,7 +34,7 @@ export function ReportsScreen() {
   const { period } = selection;
   const request = { groups, period, yearStart, today: useToday() };
   const query = useReport(request);
-const { isSharing, share } = useShareAction(useShareReport(request));
+  const { isSharing, share } = useShareAction(useShareReport(request));
 
   function renderSections(sections: ReportSection[]) {
     const section =
@@ -68,9 +68,15 @@ const { isSharing, share } = useShareAction(useShareReport(request));
       <ScrollBody>
         <Controls gap="md">
           <BusinessSwitcher />
-          <Button variant="soft" icon="export-variant" label={t('reports.exportPdf')} isBusy={isSharing} onPress={share} />
+          <Button
+            variant="soft"
+            icon="export-variant"
+            label={t('reports.exportPdf')}
+            isBusy={isSharing}
+            onPress={share}
+          />
         </Controls>
-        <PeriodSelector
+        <PeriodStepper
           selection={selection}
           units={PERIOD_UNITS}
           onEditRange={rangeSheet.open}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listTransactionTypeOptions } from '../../components/forms/recordOptions';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { TabScreen } from '../../components/layout/TabScreen';
@@ -70,8 +71,7 @@ export function TransactionsScreen() {
             onChange={setType}
             options={[
               { value: undefined, label: t('common.all') },
-              { value: 'income', label: t('common.income') },
-              { value: 'expense', label: t('common.expense') },
+              ...listTransactionTypeOptions(),
             ]}
           />
         </>

@@ -1,6 +1,6 @@
 import type { Services } from '../services';
 
-/** Starts the backup nudge's countdown, unless an earlier change already has. */
+/** Starts the backup interval, unless an earlier change already has. */
 export async function recordChange({
   settings,
   clock,

@@ -8,7 +8,7 @@ import {
   createTestDevice,
   openTestServices,
 } from '../../../test/support/testServices';
-import { isBackupDue } from '../../domain/backupNudge';
+import { hasBackupIntervalElapsed } from '../../domain/backupInterval';
 import { recordChange } from './recordChange';
 import { saveBackup } from './saveBackup';
 
@@ -101,6 +101,10 @@ test('a backup is due 30 days after the first change, whatever changes follow', 
   await recordChange(services);
 
   const { firstChangeSinceBackupAt } = services.settings.getSettings();
-  expect(isBackupDue(firstChangeSinceBackupAt, '2026-07-14')).toBe(false);
-  expect(isBackupDue(firstChangeSinceBackupAt, '2026-07-15')).toBe(true);
+  expect(hasBackupIntervalElapsed(firstChangeSinceBackupAt, '2026-07-14')).toBe(
+    false,
+  );
+  expect(hasBackupIntervalElapsed(firstChangeSinceBackupAt, '2026-07-15')).toBe(
+    true,
+  );
 });

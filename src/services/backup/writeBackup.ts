@@ -35,7 +35,7 @@ const BASE64_EXPANSION = 4 / 3;
 // Weighs rows against file content in the progress bar.
 const TYPICAL_ROW_BYTES = 600;
 
-export interface BackupResult {
+interface BackupResult {
   createdAt: IsoDateTime;
   /** Attachments and logos that have a record but no content. */
   missingFileNames: string[];

@@ -20,7 +20,7 @@ export interface CommandContext extends CommandServices {
   today: IsoDate;
 }
 
-export type Command<Input, Result> = (
+type Command<Input, Result> = (
   services: CommandServices,
   input: Input,
 ) => Promise<Result>;

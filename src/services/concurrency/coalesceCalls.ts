@@ -1,8 +1,8 @@
-import { createMutex } from '../mutex';
+import { Mutex } from 'async-mutex';
 
 /** Runs `task` one call at a time. Calls that arrive during a run share one further run. */
 export function coalesceCalls(task: () => Promise<void>): () => Promise<void> {
-  const mutex = createMutex();
+  const mutex = new Mutex();
   let queuedRun: Promise<void> | null = null;
   return () => {
     queuedRun ??= mutex.runExclusive(() => {

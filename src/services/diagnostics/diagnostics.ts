@@ -1,6 +1,6 @@
+import { Mutex } from 'async-mutex';
 import noop from 'lodash/noop';
 import { UserError } from '../../domain/errors';
-import { createMutex } from '../mutex';
 import type { Services } from '../services';
 import { type EventName, parseQueue, trimQueue } from './events';
 import { type ErrorSource, redactError } from './redactError';
@@ -25,7 +25,7 @@ export function createDiagnostics({
   Services,
   'crashReporter' | 'keyValues' | 'settings' | 'clock'
 >): Diagnostics {
-  const mutex = createMutex();
+  const mutex = new Mutex();
   const runSilently = (task: () => Promise<void>) =>
     mutex.runExclusive(task).catch(noop);
   const isEnabled = () => settings.getSettings().isAnalyticsEnabled;

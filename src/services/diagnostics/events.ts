@@ -30,7 +30,7 @@ const queueSchema = z
   .catch([]);
 
 /** Oldest first. */
-export type EventQueue = z.output<typeof queueSchema>;
+type EventQueue = z.output<typeof queueSchema>;
 
 /** A missing or unreadable queue is empty. */
 export function parseQueue(json: string | null): EventQueue {

@@ -21,7 +21,7 @@ export interface PageFrame {
   footer?: string | null;
 }
 
-export interface PageBody {
+interface PageBody {
   /** A constant Mustache template. User text belongs in `view`, which is escaped. */
   template: string;
   /** Constant CSS, added to the shared styles. */

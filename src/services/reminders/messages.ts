@@ -12,7 +12,7 @@ import {
   type Subject,
 } from './notification';
 
-export interface FollowUp {
+interface FollowUp {
   invoice: UnpaidInvoice;
   overdueDayCount: number;
 }

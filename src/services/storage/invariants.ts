@@ -13,7 +13,7 @@ const INVARIANTS = {
   ...DERIVED_INVARIANTS,
 };
 
-export type InvariantName = keyof typeof INVARIANTS;
+type InvariantName = keyof typeof INVARIANTS;
 
 /** Empty when the books are consistent. */
 export async function listViolatedInvariants(

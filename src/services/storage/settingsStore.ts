@@ -1,8 +1,8 @@
+import { Mutex } from 'async-mutex';
 import attempt from 'lodash/attempt';
 import isPlainObject from 'lodash/isPlainObject';
 import { type Settings, settingsSchema } from '../../domain/settings';
 import type { KeyValueStore } from '../device/deviceServices';
-import { createMutex } from '../mutex';
 
 const SETTINGS_KEY = 'settings';
 
@@ -26,7 +26,7 @@ export async function loadSettingsStore(
 ): Promise<SettingsStore> {
   let settings = parseSettings(await keyValues.getItem(SETTINGS_KEY));
   const listeners = new Set<() => void>();
-  const mutex = createMutex();
+  const mutex = new Mutex();
 
   return {
     getSettings: () => settings,

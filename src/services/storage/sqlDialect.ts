@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import {
   type CompiledQuery,
   type DatabaseConnection,
@@ -10,7 +11,6 @@ import {
 } from 'kysely';
 import noop from 'lodash/noop';
 import type { SqlConnection, SqlValue } from '../device/sql';
-import { createMutex } from '../mutex';
 
 // SQLite has no boolean type, so the column name marks a 0 or 1 as one.
 export const BOOLEAN_COLUMN = /^(is|has)[A-Z]/;
@@ -48,15 +48,15 @@ function wrapConnection(connection: SqlConnection): DatabaseConnection {
 /** The mutex keeps other queries from joining an open transaction. */
 function createDriver(connection: SqlConnection): Driver {
   const wrappedConnection = wrapConnection(connection);
-  const mutex = createMutex();
+  const mutex = new Mutex();
   return {
     async init() {},
     async acquireConnection() {
-      await mutex.lock();
+      await mutex.acquire();
       return wrappedConnection;
     },
     async releaseConnection() {
-      mutex.unlock();
+      mutex.release();
     },
     async beginTransaction() {
       // Taking the write lock first lets `busy_timeout` wait for another connection.

@@ -4,7 +4,7 @@ import type { Database } from './schema';
 
 const PAGE_ROW_COUNT = 4000;
 
-export interface TextPageQuery {
+interface TextPageQuery {
   table: string;
   /** LEFT JOIN clauses that match at most one row each. */
   joins?: Expression<unknown>[];

@@ -10,7 +10,7 @@ import {
 
 type Action = (page: Page) => Promise<unknown>;
 
-export interface Stop {
+interface Stop {
   /** The route in view, then the sheet, dialog or state that it shows. */
   name: `${keyof RouteParams | 'Welcome' | 'Recovery'}${'' | `: ${string}`}`;
   /** These start from the previous stop. */

@@ -103,7 +103,7 @@ export function pickRate(random: Random): string | null {
     : pickDecimal(random, 3, random.pickItem([6, 10]));
 }
 
-export function pickConversion(model: Model, random: Random, identity) {
+function pickConversion(model: Model, random: Random, identity) {
   return {
     currency: random.pickBoolean(0.4)
       ? pickCurrency(random)

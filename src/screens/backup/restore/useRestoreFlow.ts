@@ -12,7 +12,7 @@ import type { Snapshot } from '../../../services/storage/snapshots';
 import { useProgressTask } from '../../../state/useProgressTask';
 
 /** What the restore replaces. */
-export type RestoreTarget = 'books' | 'empty' | 'unreadable';
+type RestoreTarget = 'books' | 'empty' | 'unreadable';
 
 export type RestoreFlow = ReturnType<typeof useRestoreFlow>;
 

@@ -18,7 +18,7 @@ import { prorateAmount, toMajorText } from '../../../domain/money/money';
 import { useRecordPayment } from '../../../state/invoices';
 import { useBusiness } from '../../../state/scope';
 import { useFormatters } from '../../../state/services';
-import { useRememberedRates } from '../../../state/settings';
+import { useLastRates } from '../../../state/settings';
 import { useToday } from '../../../state/today';
 import { useInitialBalanceText } from './useInitialBalanceText';
 
@@ -44,7 +44,7 @@ export function PaymentForm({
   const { formatMoney } = useFormatters();
   const { businessId, currency } = invoice;
   const { baseCurrency } = useBusiness(businessId);
-  const getRememberedRate = useRememberedRates();
+  const getLastRate = useLastRates();
   const recordPayment = useRecordPayment();
   const feeField = useDisclosure();
   const balanceText = useInitialBalanceText(invoice);
@@ -56,8 +56,7 @@ export function PaymentForm({
     fee: null,
     date: useToday(),
     categoryId: defaultCategoryId,
-    fxRateToBase:
-      getRememberedRate(currency, baseCurrency) ?? invoice.fxRateToBase,
+    fxRateToBase: getLastRate(currency, baseCurrency) ?? invoice.fxRateToBase,
   });
   const { control } = form;
   const amount = useWatch({ control, name: 'amount' });

@@ -81,7 +81,7 @@ export function createBlankValues(
 export function createDuplicateValues(
   { invoice, lines }: InvoiceDetails,
   { paymentTermsDays }: Business,
-  rememberedRate: DecimalText | null,
+  lastRate: DecimalText | null,
   today: IsoDate,
 ): InvoiceValues {
   return {
@@ -91,7 +91,7 @@ export function createDuplicateValues(
       paymentTermsDays,
     ),
     id: createId(),
-    fxRateToBase: rememberedRate ?? invoice.fxRateToBase,
+    fxRateToBase: lastRate ?? invoice.fxRateToBase,
   };
 }
 
@@ -115,7 +115,9 @@ export function isBlankLine(line: LineInput | undefined): boolean {
 }
 
 /** Omits the blank lines at the end. Earlier ones stay, so that error paths match the form. */
-export function dropTrailingBlankLines(values: InvoiceValues): InvoiceValues {
+export function dropTrailingBlankLines<Values extends { lines: LineInput[] }>(
+  values: Values,
+): Values {
   const lines = dropRightWhile(
     values.lines,
     (line, index) => index > 0 && isBlankLine(line),

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useLastCurrencies } from '../../../state/invoices';
 import { useBusiness } from '../../../state/scope';
-import { useRememberedRates } from '../../../state/settings';
+import { useLastRates } from '../../../state/settings';
 import type { InvoiceValues } from './editorValues';
 
 /** Follows the client's last currency, until the owner chooses a currency or types a price. */
@@ -14,7 +14,7 @@ export function useClientCurrency() {
   });
   const { baseCurrency } = useBusiness(businessId);
   const { data: lastCurrencies } = useLastCurrencies();
-  const getRememberedRate = useRememberedRates();
+  const getLastRate = useLastRates();
   const clientCurrency = lastCurrencies?.[contactId ?? ''] ?? baseCurrency;
   const appliedCurrencyRef = useRef(baseCurrency);
 
@@ -29,7 +29,7 @@ export function useClientCurrency() {
     ) {
       appliedCurrencyRef.current = clientCurrency;
       setValue('currency', clientCurrency);
-      setValue('fxRateToBase', getRememberedRate(clientCurrency, baseCurrency));
+      setValue('fxRateToBase', getLastRate(clientCurrency, baseCurrency));
     }
   });
   useEffect(() => applyClientCurrency(), [clientCurrency]);

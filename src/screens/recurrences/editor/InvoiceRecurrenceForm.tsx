@@ -1,14 +1,15 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { ContactField } from '../../../components/forms/ContactField';
 import { ProjectField } from '../../../components/forms/ProjectField';
 import { SwitchField } from '../../../components/forms/SwitchField';
 import { TextField } from '../../../components/forms/TextField';
+import { useEditorForm } from '../../../components/forms/useEditorForm';
 import { Card } from '../../../components/ui/Card';
 import type { RecurrenceDetails } from '../../../domain/recurrences/recurrence';
 import { useSaveInvoiceRecurrence } from '../../../state/recurrences';
 import { useBusiness } from '../../../state/scope';
+import { dropTrailingBlankLines } from '../../invoices/editor/editorValues';
 import { LinesCard } from '../../invoices/editor/LinesCard';
 import { TotalsCard } from '../../invoices/editor/TotalsCard';
 import type { InvoiceRecurrenceValues } from './initialValues';
@@ -24,17 +25,21 @@ export function InvoiceRecurrenceForm({
   saved,
 }: InvoiceRecurrenceFormProps) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: initialValues });
-  const { control } = form;
-  const business = useBusiness(initialValues.businessId);
   const saveRecurrence = useSaveInvoiceRecurrence();
+  const editor = useEditorForm<InvoiceRecurrenceValues>(
+    initialValues,
+    values => saveRecurrence(dropTrailingBlankLines(values)),
+    t('recurrences.editor.saved'),
+  );
+  const { control } = editor.form;
+  const business = useBusiness(initialValues.businessId);
+
   return (
     <RecurrenceFormFrame
-      form={form}
+      editor={editor}
       kind="invoice"
       businessName={business.name}
       saved={saved}
-      saveValues={saveRecurrence}
     >
       <Card>
         <ContactField

@@ -1,14 +1,8 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import {
-  type FieldValues,
-  FormProvider,
-  type UseFormReturn,
-} from 'react-hook-form';
+import { type FieldValues, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { useLeaveGuard } from '../../../components/forms/useLeaveGuard';
-import { useSubmit } from '../../../components/forms/useSubmit';
-import { showToast } from '../../../components/modals/toast';
+import type { EditorForm } from '../../../components/forms/useEditorForm';
 import { Notice } from '../../../components/ui/Notice';
 import {
   findProblem,
@@ -21,35 +15,26 @@ import { ScheduleCard } from './ScheduleCard';
 interface RecurrenceFormFrameProps<
   Values extends FieldValues,
 > extends PropsWithChildren {
-  form: UseFormReturn<Values>;
+  editor: EditorForm<Values>;
   kind: RecurrenceKind;
   businessName: string;
   saved?: RecurrenceDetails;
   /** Shown before the schedule. The children follow it. */
   leadingFields?: ReactNode;
-  saveValues: (values: Values) => Promise<unknown>;
 }
 
 /** What the transaction and invoice forms share: notices, the schedule and the actions. */
 export function RecurrenceFormFrame<Values extends FieldValues>({
-  form,
+  editor: { form, leaveEditor, handleSave },
   kind,
   businessName,
   saved,
   leadingFields,
-  saveValues,
   children,
 }: RecurrenceFormFrameProps<Values>) {
   const { t } = useTranslation();
   const [recurrence, setRecurrence] = useState(saved);
-  const leaveEditor = useLeaveGuard(form.control);
   const problem = recurrence && findProblem(recurrence);
-
-  const handleSave = useSubmit(form, async values => {
-    await saveValues(values);
-    showToast(t('recurrences.editor.saved'));
-    leaveEditor();
-  });
 
   return (
     <FormProvider {...form}>

@@ -1,6 +1,7 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/forms/TextField';
+import { useEditorForm } from '../../../components/forms/useEditorForm';
 import { Card } from '../../../components/ui/Card';
 import type { Category } from '../../../domain/category';
 import type { RecurrenceDetails } from '../../../domain/recurrences/recurrence';
@@ -27,21 +28,25 @@ export function TransactionRecurrenceForm({
   recentCategories,
 }: TransactionRecurrenceFormProps) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: initialValues });
-  const { control } = form;
+  const editor = useEditorForm<TransactionRecurrenceValues>(
+    initialValues,
+    useSaveTransactionRecurrence(),
+    t('recurrences.editor.saved'),
+  );
+  const { control } = editor.form;
   const [type, businessId] = useWatch({
     control,
     name: ['type', 'businessId'],
   });
   const business = useBusiness(businessId);
-  const saveRecurrence = useSaveTransactionRecurrence();
+
   return (
     <RecurrenceFormFrame
-      form={form}
+      editor={editor}
       kind={type}
       businessName={business.name}
       saved={saved}
-      saveValues={saveRecurrence}
+
       leadingFields={
         <>
           {!saved && <TypeFields isNew recentCategories={recentCategories} />}

@@ -11,7 +11,7 @@ import type { PlannedRow } from '../../../services/statements/planning/types';
 
 export type RowChoice = RowKind | 'match' | 'excluded';
 
-export interface RowValues {
+interface RowValues {
   choice: RowChoice;
   categoryId: string | null;
   matchId: string | null;

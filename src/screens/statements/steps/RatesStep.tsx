@@ -12,7 +12,7 @@ import {
   type RatesInput,
   ratesInputSchema,
 } from '../../../services/statements/planning/rates';
-import { useRememberedRates } from '../../../state/settings';
+import { useLastRates } from '../../../state/settings';
 import type { StepProps } from './stepProps';
 
 interface RatesStepProps extends StepProps {
@@ -22,12 +22,12 @@ interface RatesStepProps extends StepProps {
 export function RatesStep({ draft, action, onAnswer }: RatesStepProps) {
   const { t } = useTranslation();
   const { requiredRates, baseCurrency } = draft;
-  const getRememberedRate = useRememberedRates();
+  const getLastRate = useLastRates();
   const form = useForm<RatesInput>({
     defaultValues: Object.fromEntries(
       requiredRates.map(({ currency }) => [
         currency,
-        draft.rates[currency] ?? getRememberedRate(currency, baseCurrency),
+        draft.rates[currency] ?? getLastRate(currency, baseCurrency),
       ]),
     ),
   });

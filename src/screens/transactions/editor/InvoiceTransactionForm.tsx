@@ -1,4 +1,3 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AttachmentsField } from '../../../components/forms/AttachmentsField';
 import { CategoryField } from '../../../components/forms/CategoryField';
@@ -6,8 +5,7 @@ import { DateField } from '../../../components/forms/DateField';
 import { ExchangeRateField } from '../../../components/forms/ExchangeRateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
-import { useLeaveGuard } from '../../../components/forms/useLeaveGuard';
-import { useSubmit } from '../../../components/forms/useSubmit';
+import { useEditorForm } from '../../../components/forms/useEditorForm';
 import { Card } from '../../../components/ui/Card';
 import {
   toTransactionInput,
@@ -17,6 +15,7 @@ import { useBusiness } from '../../../state/scope';
 import { useUpdateInvoiceTransaction } from '../../../state/transactions';
 import { useAppNavigation } from '../../navigation';
 import { DeleteTransactionButton } from './DeleteTransactionButton';
+import type { TransactionValues } from './initialValues';
 import { LinkedAmountCard } from './LinkedAmountCard';
 
 interface InvoiceTransactionFormProps {
@@ -34,15 +33,14 @@ export function InvoiceTransactionForm({
   const { transaction } = details;
   const business = useBusiness(transaction.businessId);
   const defaultValues = toTransactionInput(details);
-  const form = useForm({ defaultValues });
-  const { control } = form;
-  const leaveEditor = useLeaveGuard(control);
-  const updateTransaction = useUpdateInvoiceTransaction();
-
-  const handleSave = useSubmit(form, async values => {
-    await updateTransaction(values);
-    leaveEditor();
-  });
+  const {
+    form: { control },
+    leaveEditor,
+    handleSave,
+  } = useEditorForm<TransactionValues>(
+    defaultValues,
+    useUpdateInvoiceTransaction(),
+  );
 
   return (
     <FormScreen
@@ -54,7 +52,7 @@ export function InvoiceTransactionForm({
         transaction={transaction}
         message={t('transactions.linked.invoiceNotice')}
         action={{
-          label: t('transactions.linked.openInvoice'),
+          label: t('invoices.actions.openInvoice'),
           onPress: () => navigation.replace('InvoiceDetail', { id: invoiceId }),
         }}
       />

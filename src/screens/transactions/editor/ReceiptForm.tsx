@@ -7,7 +7,7 @@ import { showToast } from '../../../components/modals/toast';
 import { Button } from '../../../components/ui/Button';
 import type { ReceiptInput } from '../../../domain/transactions/transactionInput';
 import { useBusiness } from '../../../state/scope';
-import { useRememberedRates } from '../../../state/settings';
+import { useLastRates } from '../../../state/settings';
 import { useToday } from '../../../state/today';
 import { useMarkIncomeReceived } from '../../../state/transactions';
 import type { TransactionValues } from './initialValues';
@@ -21,13 +21,13 @@ interface ReceiptFormProps {
 export function ReceiptForm({ income, onDone }: ReceiptFormProps) {
   const { t } = useTranslation();
   const { baseCurrency } = useBusiness(income.businessId);
-  const getRememberedRate = useRememberedRates();
+  const getLastRate = useLastRates();
   const markIncomeReceived = useMarkIncomeReceived();
   const form = useSheetForm<ReceiptInput>({
     id: income.id,
     date: useToday(),
     fxRateToBase:
-      getRememberedRate(income.currency, baseCurrency) ?? income.fxRateToBase,
+      getLastRate(income.currency, baseCurrency) ?? income.fxRateToBase,
   });
   const handleConfirm = useSubmit(form, async values => {
     await markIncomeReceived(values);

@@ -34,7 +34,7 @@ export function RestockOffer({ businessId, leaveEditor }: RestockOfferProps) {
         icon="package-variant-closed"
         message={t('transactions.editor.restockOffer')}
         action={{
-          label: t('transactions.editor.restock'),
+          label: t('inventory.restock.action'),
           onPress: switchToRestock,
         }}
       />

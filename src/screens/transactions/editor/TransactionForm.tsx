@@ -1,9 +1,9 @@
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
-import { useLeaveGuard } from '../../../components/forms/useLeaveGuard';
+import { useEditorForm } from '../../../components/forms/useEditorForm';
 import { useSubmit } from '../../../components/forms/useSubmit';
 import { showToast } from '../../../components/modals/toast';
 import { Button } from '../../../components/ui/Button';
@@ -42,7 +42,10 @@ export function TransactionForm({
 }: TransactionFormProps) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
-  const form = useForm({ defaultValues: initialValues });
+  const { form, leaveEditor, handleSave } = useEditorForm<TransactionValues>(
+    initialValues,
+    saveValues,
+  );
   const { control } = form;
   const saved = details?.transaction;
   const [type, businessId, isRefund] = useWatch({
@@ -50,7 +53,6 @@ export function TransactionForm({
     name: ['type', 'businessId', 'isRefund'],
   });
   const business = useBusiness(businessId);
-  const leaveEditor = useLeaveGuard(control);
   const saveTransaction = useSaveTransaction();
   useDateRollover(form);
 
@@ -66,10 +68,6 @@ export function TransactionForm({
     );
   }
 
-  const handleSave = useSubmit(form, async values => {
-    await saveValues(values);
-    leaveEditor();
-  });
   const handleSaveAndAdd = useSubmit(form, async values => {
     await saveValues(values);
     onAddAnother(values);

@@ -2,6 +2,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BusinessField } from '../../../components/forms/BusinessField';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
+import { listTransactionTypeOptions } from '../../../components/forms/recordOptions';
 import type { Category } from '../../../domain/category';
 import { useBusinesses } from '../../../state/scope';
 import {
@@ -46,10 +47,7 @@ export function TypeFields({ isNew, recentCategories }: TypeFieldsProps) {
         name="type"
         label={t('transactions.type')}
         isLabelHidden
-        options={[
-          { value: 'income', label: t('common.income') },
-          { value: 'expense', label: t('common.expense') },
-        ]}
+        options={listTransactionTypeOptions()}
         onSelect={resetCategoryAndContact}
       />
       {isNew && (

@@ -81,10 +81,10 @@ export function FilterForm({ values, onApply }: FilterFormProps) {
         control={control}
         name="isDeductible"
         variant="chips"
-        label={t('transactions.filters.deductible')}
+        label={t('transactions.editor.deductible')}
         options={[
           anyOption,
-          { value: true, label: t('transactions.filters.deductible') },
+          { value: true, label: t('transactions.editor.deductible') },
           { value: false, label: t('transactions.filters.notDeductible') },
         ]}
       />

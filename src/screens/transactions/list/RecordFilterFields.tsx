@@ -1,7 +1,7 @@
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-  ALL_BUSINESSES,
+  createAllBusinessesOption,
   toBusinessOption,
   toCategoryOption,
   toNamedOption,
@@ -65,11 +65,7 @@ export function RecordFilterFields({
             isAllBusinesses ? t('common.allBusinesses') : activeBusiness.name
           }
           options={[
-            {
-              value: ALL_BUSINESSES,
-              label: t('common.allBusinesses'),
-              icon: 'view-grid-outline',
-            },
+            createAllBusinessesOption(),
             ...allBusinesses.map(toBusinessOption),
           ]}
           onSelect={() =>

@@ -14,7 +14,7 @@ import {
   type StagedRestore,
 } from './stagingArea';
 
-export interface RestoreOutcome {
+interface RestoreOutcome {
   /** False when the records are restored but the settings wait for the next launch. */
   isFinished: boolean;
 }

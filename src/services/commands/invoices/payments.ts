@@ -13,7 +13,7 @@ import { getBusiness } from '../../storage/repositories/businesses';
 import { upsertSettlement } from '../../storage/repositories/settlements';
 import { ensureSystemCategory, getAssignableCategory } from '../categories';
 import { type CommandContext, defineCommand } from '../defineCommand';
-import { rememberRate } from '../rememberRate';
+import { storeLastRate } from '../storeLastRate';
 import {
   storeTransaction,
   toCategoryFields,
@@ -117,7 +117,7 @@ async function storePaymentTransactions(
       parentId: income.id,
     });
   }
-  await rememberRate(context, baseCurrency, income);
+  await storeLastRate(context, baseCurrency, income);
   return income.id;
 }
 

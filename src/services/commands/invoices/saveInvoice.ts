@@ -17,7 +17,7 @@ import {
 import { listSettlements } from '../../storage/repositories/settlements';
 import { removeUnusedLogos } from '../../storage/repositories/storedFiles';
 import { type CommandContext, defineCommand } from '../defineCommand';
-import { rememberRate } from '../rememberRate';
+import { storeLastRate } from '../storeLastRate';
 import {
   assertItemsInBusiness,
   DRAFT_FIELDS,
@@ -88,7 +88,7 @@ export const saveInvoice = defineCommand(
     if (!existing) {
       await recordEvent(context, id, 'created');
     }
-    await rememberRate(context, baseCurrency, invoice, existing);
+    await storeLastRate(context, baseCurrency, invoice, existing);
     return invoice;
   },
 );

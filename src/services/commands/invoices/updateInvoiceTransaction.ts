@@ -14,8 +14,8 @@ import {
 } from '../../storage/repositories/transactions';
 import { getAssignableCategory } from '../categories';
 import { defineCommand } from '../defineCommand';
-import { rememberRate } from '../rememberRate';
 import { replaceAttachments } from '../storeFiles';
+import { storeLastRate } from '../storeLastRate';
 import {
   storeTransaction,
   toCategoryFields,
@@ -56,6 +56,6 @@ export const updateInvoiceTransaction = defineCommand(
       { previous: existing, current: transaction },
     );
     await reconcileInvoice(context, invoice);
-    await rememberRate(context, baseCurrency, transaction, existing);
+    await storeLastRate(context, baseCurrency, transaction, existing);
   },
 );

@@ -27,7 +27,7 @@ import {
   type CommandServices,
   runInTransaction,
 } from '../defineCommand';
-import { rememberRate } from '../rememberRate';
+import { storeLastRate } from '../storeLastRate';
 import { applyMatch } from './applyMatch';
 import {
   type RowEffect,
@@ -38,7 +38,7 @@ import {
 import { createNamedRecords } from './namedRecords';
 import { writeInBatches } from './writeInBatches';
 
-export interface ImportInput {
+interface ImportInput {
   plan: ImportPlan;
   /** Throwing from it rolls the import back. */
   onProgress?: ProgressListener;
@@ -97,7 +97,7 @@ async function importBatch(
   await insertImportBatch(context.db, transactions, importedRows);
 }
 
-async function rememberAnswers(context: CommandContext, plan: ImportPlan) {
+async function storeAnswers(context: CommandContext, plan: ImportPlan) {
   await upsertLayoutSettings(
     context.db,
     plan.layoutKey,
@@ -106,7 +106,7 @@ async function rememberAnswers(context: CommandContext, plan: ImportPlan) {
   // Sumleaf's CSV holds old rates, which must not replace the last one used.
   if (plan.file.format !== 'sumleaf') {
     for (const row of uniqBy(plan.rows, ({ currency }) => currency)) {
-      await rememberRate(context, plan.baseCurrency, row);
+      await storeLastRate(context, plan.baseCurrency, row);
     }
   }
 }
@@ -145,7 +145,7 @@ export function importStatement(
     if (plan.isConvertingEarlierTransfers) {
       await convertToTransfers(db, statementImport.id, plan.earlierTransferIds);
     }
-    await rememberAnswers(context, plan);
+    await storeAnswers(context, plan);
     return statementImport;
   });
 }

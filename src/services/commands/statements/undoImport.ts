@@ -24,7 +24,7 @@ import { storeTransaction } from '../transactions/storeTransaction';
 import { removeNamedRecords } from './namedRecords';
 import { writeInBatches } from './writeInBatches';
 
-export interface UndoImportInput {
+interface UndoImportInput {
   id: string;
   /** Leaves the transactions that `countEditedRows` counts as they are. */
   isKeepingEdited: boolean;

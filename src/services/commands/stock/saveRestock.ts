@@ -23,8 +23,8 @@ import {
 import { findTransaction } from '../../storage/repositories/transactions';
 import { ensureSystemCategory } from '../categories';
 import { defineCommand } from '../defineCommand';
-import { rememberRate } from '../rememberRate';
 import { replaceAttachments } from '../storeFiles';
+import { storeLastRate } from '../storeLastRate';
 import { storeLastTaxRate } from '../storeLastTaxRate';
 import {
   storeTransaction,
@@ -101,7 +101,7 @@ export const saveRestock = defineCommand(
       await recalculateUnitCost(context, itemId);
     }
     await replaceAttachments(context, id, input.attachments);
-    await rememberRate(context, baseCurrency, transaction, existing);
+    await storeLastRate(context, baseCurrency, transaction, existing);
     if (!existing) {
       const subject = getRestockTaxSubject(businessId);
       await storeLastTaxRate(context, subject, [itemId], input.taxPct);

@@ -6,7 +6,7 @@ import {
 import { getBusiness } from '../../storage/repositories/businesses';
 import { getTransaction } from '../../storage/repositories/transactions';
 import { defineCommand } from '../defineCommand';
-import { rememberRate } from '../rememberRate';
+import { storeLastRate } from '../storeLastRate';
 import { storeTransaction } from './storeTransaction';
 
 /** The day the money arrived becomes the date; the original one is kept as `saleDate`. */
@@ -26,7 +26,7 @@ export const markIncomeReceived = defineCommand(
       date,
       fxRateToBase,
     });
-    await rememberRate(context, baseCurrency, received);
+    await storeLastRate(context, baseCurrency, received);
     return received;
   },
 );

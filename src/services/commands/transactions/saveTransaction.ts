@@ -11,9 +11,9 @@ import { getBusiness } from '../../storage/repositories/businesses';
 import { findTransaction } from '../../storage/repositories/transactions';
 import { getAssignableCategory } from '../categories';
 import { type CommandContext, defineCommand } from '../defineCommand';
-import { rememberRate } from '../rememberRate';
 import { planSale, storeSale } from '../stock/sales';
 import { replaceAttachments } from '../storeFiles';
+import { storeLastRate } from '../storeLastRate';
 import { storeLastTaxRate } from '../storeLastTaxRate';
 import { storeTransaction, toCategoryFields } from './storeTransaction';
 
@@ -100,7 +100,7 @@ export const saveTransaction = defineCommand(
     if (existing || input.attachments.length > 0) {
       await replaceAttachments(context, id, input.attachments);
     }
-    await rememberRate(context, baseCurrency, transaction, existing);
+    await storeLastRate(context, baseCurrency, transaction, existing);
     if (!existing) {
       const itemIds = input.soldItems.map(line => line.itemId);
       await storeLastTaxRate(context, input, itemIds, input.taxPct);

@@ -1,8 +1,8 @@
 import { stat } from '@dr.pogodin/react-native-fs';
+import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { UserError } from '../../../domain/errors';
-import { createMutex } from '../../mutex';
 import {
   PAGE_MARGIN_POINTS,
   type PdfPrinter,
@@ -60,7 +60,7 @@ async function writePdf(request: PrintRequest): Promise<void> {
 }
 
 // An overlapping call rejects on Android and orphans the first promise on iOS.
-const mutex = createMutex();
+const mutex = new Mutex();
 
 export const pdfPrinter: PdfPrinter = {
   printToFile: request => mutex.runExclusive(() => writePdf(request)),

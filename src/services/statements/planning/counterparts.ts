@@ -21,7 +21,7 @@ const MAX_TRANSFER_DAYS = 5;
 const FUNDING_ORDER: AccountKind[] = ['bank', 'card', 'processor'];
 
 /** The part that the file's account has in a transfer. */
-export type TransferSide = 'funding' | 'funded';
+type TransferSide = 'funding' | 'funded';
 
 type Side = Pick<ImportedRow, 'hint' | 'keywords' | 'statedAmount'>;
 

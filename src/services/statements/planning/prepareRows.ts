@@ -1,10 +1,11 @@
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
-import { addMonths, type IsoDate } from '../../../domain/dates/isoDate';
+import type { IsoDate } from '../../../domain/dates/isoDate';
 import { readExchangeRate } from '../../../domain/money/amountInput';
 import { isCurrencyCode } from '../../../domain/money/currencies';
 import { Decimal, type DecimalText } from '../../../domain/money/decimal';
 import { toMinorUnits } from '../../../domain/money/money';
+import { getLatestAllowedDate } from '../../../domain/transactions/transactionInput';
 import type { ProgressListener } from '../../concurrency/progress';
 import { visitInSlices } from '../../concurrency/timeSlicing';
 import { toKeywords } from '../reading/cells/textCell';
@@ -76,7 +77,7 @@ export async function prepareRows(
 ) {
   const rows: PlannedRow[] = [];
   const skippedRows = [...request.statement.skippedRows];
-  const latestDate = addMonths(today, 12);
+  const latestDate = getLatestAllowedDate(today);
   const getPayeeKey = memoize(toPayeeKey);
 
   function prepareRow(source: StatementRow) {

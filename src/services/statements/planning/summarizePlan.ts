@@ -19,7 +19,7 @@ export type SectionName = (typeof SECTION_NAMES)[number];
 export type ReviewItem = PlannedRow | SkippedRow;
 
 /** `moneyIn` and `moneyOut` are unsigned, and before `fees`. */
-export interface CurrencyTotals {
+interface CurrencyTotals {
   currency: string;
   moneyIn: MinorUnits;
   moneyOut: MinorUnits;

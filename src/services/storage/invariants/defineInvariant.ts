@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../schema';
 
 /** Resolves to true when the books satisfy the invariant. */
-export type Invariant = (db: Database) => Promise<boolean>;
+type Invariant = (db: Database) => Promise<boolean>;
 
 /** An invariant that holds while none of `violationQueries` selects a row. */
 export function defineInvariant(

@@ -72,7 +72,7 @@ export async function listDailyFigures(
   return days.map(assertExactRow);
 }
 
-export interface Outstanding {
+interface Outstanding {
   pendingIncome: MinorUnits;
   unpaidInvoices: MinorUnits;
   total: MinorUnits;

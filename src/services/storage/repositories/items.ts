@@ -9,7 +9,7 @@ import { upsertRow, createNotFoundError } from '../sqlHelpers';
 
 type WritableItem = Omit<Item, 'quantity' | 'isLowStock'>;
 
-export function selectItems(db: Database) {
+function selectItems(db: Database) {
   return db
     .selectFrom('items')
     .select(['id', 'businessId', 'name', 'kind', 'sku', 'isArchived'])

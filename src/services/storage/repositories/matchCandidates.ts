@@ -61,7 +61,7 @@ function buildUnmatchedCondition({ format, accountKind }: FileKind) {
   )`;
 }
 
-export interface CandidateSearch extends FileKind {
+interface CandidateSearch extends FileKind {
   businessId: string;
   baseCurrency: string;
   range: DateRange;

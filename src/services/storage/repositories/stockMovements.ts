@@ -7,7 +7,7 @@ export interface MovementOwner {
   id: string;
 }
 
-export function selectMovements(db: Database) {
+function selectMovements(db: Database) {
   return db
     .selectFrom('stockMovements')
     .select(['id', 'businessId', 'itemId', 'kind', 'date'])

@@ -20,7 +20,7 @@ export interface Interpretation {
   multiplier: Sign | null;
 }
 
-export type RowBuilder = (
+type RowBuilder = (
   row: ParsedRow,
   interpretation: Interpretation,
 ) => StatementRow | SkipReason;

@@ -1,15 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/ui/Notice';
-import { isBackupDue } from '../../domain/backupNudge';
+import { hasBackupIntervalElapsed } from '../../domain/backupInterval';
 import { useSetting } from '../../state/settings';
 import { useToday } from '../../state/today';
 import { useAppNavigation } from '../navigation';
 
 /** Renders nothing until a backup is due. */
-export function BackupNudge() {
+export function BackupDueNotice() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  if (!isBackupDue(useSetting('firstChangeSinceBackupAt'), useToday())) {
+  if (
+    !hasBackupIntervalElapsed(
+      useSetting('firstChangeSinceBackupAt'),
+      useToday(),
+    )
+  ) {
     return null;
   }
   return (

@@ -8,7 +8,7 @@ import {
 const BACKUP_INTERVAL_DAYS = 30;
 
 /** `firstChangeAt` is the time of the oldest change that no backup holds. */
-export function isBackupDue(
+export function hasBackupIntervalElapsed(
   firstChangeAt: IsoDateTime | null,
   today: IsoDate,
 ): boolean {

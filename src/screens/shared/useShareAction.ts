@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast, withErrorToast } from '../../../components/modals/toast';
-import type { ShareOutcome } from '../../../services/device/sharer';
+import { showToast, withErrorToast } from '../../components/modals/toast';
+import type { ShareOutcome } from '../../services/device/sharer';
 
 /** The busy state and press handler of a button that shares a PDF. */
 export function useShareAction(sharePdf: () => Promise<ShareOutcome>) {

@@ -5,8 +5,8 @@ import { Chip } from '../../../components/ui/Chip';
 import { OptionalTouchable } from '../../../components/ui/OptionalTouchable';
 import { Stepper } from '../../../components/ui/Stepper';
 import { Text } from '../../../components/ui/Text';
-import { addMonths } from '../../../domain/dates/isoDate';
-import { MONTHS_PER_UNIT, type Period } from '../../../domain/dates/period';
+import type { Period } from '../../../domain/dates/period';
+import { getLatestAllowedDate } from '../../../domain/transactions/transactionInput';
 import { describeRange } from '../../../services/reports/reportLabels';
 import { useFormatters } from '../../../state/services';
 import { useToday } from '../../../state/today';
@@ -14,23 +14,22 @@ import { radii, shadows, sizes, spacing } from '../../../theme/scales';
 import { getColor } from '../../../theme/theme';
 import type { PeriodSelection } from './usePeriodSelection';
 
-interface PeriodSelectorProps {
+interface PeriodStepperProps {
   selection: PeriodSelection;
   units: readonly Period['unit'][];
   /** Called to choose the dates of the `custom` unit. */
   onEditRange?: () => void;
 }
 
-export function PeriodSelector({
+export function PeriodStepper({
   selection,
   units,
   onEditRange,
-}: PeriodSelectorProps) {
+}: PeriodStepperProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { period, isCurrent } = selection;
-  // No transaction can be dated later.
-  const latestDate = addMonths(useToday(), MONTHS_PER_UNIT.year);
+  const latestDate = getLatestAllowedDate(useToday());
 
   function getCaption(): { text: string; onPress?: () => void } {
     if (period.unit === 'custom') {

@@ -5,7 +5,7 @@ import type { CommandContext } from './defineCommand';
 type Conversion = Pick<Transaction, 'currency' | 'fxRateToBase'>;
 
 /** Saving an old record with its `previous` rate does not bring that rate back. */
-export async function rememberRate(
+export async function storeLastRate(
   { settings }: CommandContext,
   baseCurrency: string,
   { currency, fxRateToBase }: Conversion,
