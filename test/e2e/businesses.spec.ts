@@ -25,6 +25,14 @@ test('a new business becomes the active one', async ({ page }) => {
   await expect(getButton(page, 'Switch business: Elm Shop')).toBeVisible();
 });
 
+test("the dashboard's switcher adds a business", async ({ page }) => {
+  await getSelect(page, 'Switch business').click();
+  await getButton(page, 'Add business').click();
+  await getTextbox(page, 'Business name').fill('Elm Shop');
+  await saveForm(page);
+  await expect(getButton(page, 'Switch business: Elm Shop')).toBeVisible();
+});
+
 test('numbering continues from a raised number, with a preview', async ({
   page,
 }) => {

@@ -15,6 +15,22 @@ test.each([
   },
 );
 
+test.each([
+  [false, '20'],
+  [true, '23.8'],
+])(
+  '23.80 with 19 percent tax, where isTaxIncluded is %s, is %s',
+  (isTaxIncluded, expected) => {
+    const conversion = {
+      currency: 'EUR',
+      baseCurrency: 'EUR',
+      fxRateToBase: null,
+      isTaxIncluded,
+    };
+    expect(convertSalePrice('23.80', conversion, '19')).toBe(expected);
+  },
+);
+
 describe('with 5 in stock', () => {
   const item = { id: 'mug', kind: 'physical', quantity: 5 };
   const line = { itemId: 'mug', quantity: '3' };

@@ -19,25 +19,30 @@ interface Conversion {
   currency: string;
   baseCurrency: string;
   fxRateToBase: DecimalText | null;
+  isTaxIncluded: boolean;
 }
 
-/** An item's sale price in the document's currency. Null while a foreign one has no rate. */
+/**
+ * An item's sale price in the document's currency, without `includedTaxPct` if
+ * the document adds tax on top. Null while a foreign currency has no rate.
+ */
 export function convertSalePrice(
   salePrice: DecimalText,
-  { currency, baseCurrency, fxRateToBase }: Conversion,
+  { currency, baseCurrency, fxRateToBase, isTaxIncluded }: Conversion,
+  includedTaxPct: DecimalText | null = null,
 ): DecimalText | null {
-  if (currency === baseCurrency) {
-    return salePrice;
-  }
-  if (fxRateToBase === null || Decimal(fxRateToBase).lte(0)) {
+  const rate = Decimal(currency === baseCurrency ? 1 : (fxRateToBase ?? 0));
+  if (rate.lte(0)) {
     return null;
   }
+  const removedTaxPct = isTaxIncluded ? 0 : (includedTaxPct ?? 0);
+  const divisor = Decimal(removedTaxPct).div(100).plus(1).times(rate);
   const price = Decimal(salePrice);
   // A price such as 0.0875 would lose too much if it were rounded to cents.
   const decimals = hasAtMostDecimals(price, getCurrency(baseCurrency).decimals)
     ? getCurrency(currency).decimals
     : MAX_DECIMALS.unitPrice;
-  return toDecimalText(roundDecimal(price.div(fxRateToBase), decimals));
+  return toDecimalText(roundDecimal(price.div(divisor), decimals));
 }
 
 function countUnits(lines: StockLine[], itemId: string): number {

@@ -18,11 +18,23 @@ export function getRestockTaxSubject(businessId: string): TaxSubject {
   return { businessId, type: 'expense', categoryId: null };
 }
 
-function getRateKey(
+function getRateKey(type: TransactionType, ownerId: string) {
+  return `${type}/${ownerId}`;
+}
+
+function getSubjectKey(
   { businessId, type, categoryId }: TaxSubject,
   itemId?: string,
 ) {
-  return `${type}/${itemId ?? categoryId ?? businessId}`;
+  return getRateKey(type, itemId ?? categoryId ?? businessId);
+}
+
+/** The rate that the item's sale price included when it was last sold alone. */
+export function findSaleTaxRate(
+  lastTaxRates: TaxRateHistory['lastTaxRates'],
+  itemId: string,
+): DecimalText | null {
+  return lastTaxRates[getRateKey('income', itemId)] ?? null;
 }
 
 /** The last rate of `itemId`, or else of the subject's category. */
@@ -32,8 +44,8 @@ export function findLastTaxRate(
   itemId?: string,
 ): DecimalText | null {
   return (
-    lastTaxRates[getRateKey(subject, itemId)] ??
-    lastTaxRates[getRateKey(subject)] ??
+    lastTaxRates[getSubjectKey(subject, itemId)] ??
+    lastTaxRates[getSubjectKey(subject)] ??
     null
   );
 }
@@ -57,8 +69,8 @@ export function addTaxRate(
     recentTaxRates: { ...recentTaxRates, [subject.businessId]: businessRates },
     lastTaxRates: {
       ...lastTaxRates,
-      [getRateKey(subject)]: rate,
-      [getRateKey(subject, itemId)]: rate,
+      [getSubjectKey(subject)]: rate,
+      [getSubjectKey(subject, itemId)]: rate,
     },
   };
 }

@@ -1,50 +1,65 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { LineInput } from '../../../domain/invoices/invoiceInput';
 import { convertSalePrice } from '../../../domain/invoices/stockLines';
 import type { DecimalText } from '../../../domain/money/decimal';
 import type { Item } from '../../../domain/stock/item';
+import { findSaleTaxRate } from '../../../domain/transactions/taxRateHistory';
+import { useSetting } from '../../../state/settings';
 import { BLANK_LINE, type InvoiceValues } from './editorValues';
 
 interface ItemPrice {
-  salePrice: DecimalText;
+  item: Item;
   /** The converted price that was last written to the item's lines. */
   unitPrice: DecimalText | null;
 }
 
 /**
- * Returns a function that builds the line for a stock item. The price of such a
- * line follows the currency and rate, until the owner types another price.
+ * Returns a function that builds the line for a stock item. Its price follows
+ * the currency, rate and `isTaxIncluded`, until the owner types another price.
  */
 export function useItemLineFactory(baseCurrency: string) {
   const { control, getValues, setValue } = useFormContext<InvoiceValues>();
-  const [currency, fxRateToBase] = useWatch({
+  const [currency, fxRateToBase, isTaxIncluded] = useWatch({
     control,
-    name: ['currency', 'fxRateToBase'],
+    name: ['currency', 'fxRateToBase', 'isTaxIncluded'],
   });
+  const lastTaxRates = useSetting('lastTaxRates');
   const pricesByItemIdRef = useRef(new Map<string, ItemPrice>());
 
-  useEffect(() => {
-    const pricesByItemId = pricesByItemIdRef.current;
-    const conversion = { currency, baseCurrency, fxRateToBase };
-    for (const [itemId, previous] of pricesByItemId) {
-      const unitPrice = convertSalePrice(previous.salePrice, conversion);
+  function updateItemPrice(item: Item) {
+    const unitPrice = convertSalePrice(
+      item.salePrice,
+      { currency, baseCurrency, fxRateToBase, isTaxIncluded },
+      findSaleTaxRate(lastTaxRates, item.id),
+    );
+    pricesByItemIdRef.current.set(item.id, { item, unitPrice });
+    return unitPrice;
+  }
+
+  const repriceLines = useEffectEvent(() => {
+    for (const [itemId, previous] of pricesByItemIdRef.current) {
+      const unitPrice = updateItemPrice(previous.item);
       getValues('lines').forEach((line, index) => {
         if (line.itemId === itemId && line.unitPrice === previous.unitPrice) {
           setValue(`lines.${index}.unitPrice`, unitPrice);
         }
       });
-      pricesByItemId.set(itemId, { ...previous, unitPrice });
     }
-  }, [currency, baseCurrency, fxRateToBase, getValues, setValue]);
+  });
+  useEffect(
+    () => repriceLines(),
+    [currency, baseCurrency, fxRateToBase, isTaxIncluded],
+  );
 
-  return ({ id, name, salePrice }: Item): LineInput => {
-    const unitPrice = convertSalePrice(salePrice, {
-      currency,
-      baseCurrency,
-      fxRateToBase,
-    });
-    pricesByItemIdRef.current.set(id, { salePrice, unitPrice });
-    return { ...BLANK_LINE, description: name, itemId: id, unitPrice };
+  return (item: Item): LineInput => {
+    const taxPct = findSaleTaxRate(lastTaxRates, item.id);
+    return {
+      ...BLANK_LINE,
+      description: item.name,
+      itemId: item.id,
+      unitPrice: updateItemPrice(item),
+      taxPct: taxPct === getValues('taxPct') ? null : taxPct,
+    };
   };
 }

@@ -39,6 +39,7 @@ export function TaxInputFields({ hint }: TaxInputFieldsProps) {
               name="taxAmount"
               label={t('money.tax.amount')}
               currency={currency}
+              suffix={undefined}
             />
           </Column>
         )}
