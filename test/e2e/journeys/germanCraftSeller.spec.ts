@@ -2,6 +2,7 @@ import { expect, extractPdfText, test } from '../support';
 import { createFirstBusiness, openNewTransaction } from '../support/books';
 import {
   createOption,
+  fillTextboxes,
   getButton,
   getHeading,
   getRadio,
@@ -24,7 +25,7 @@ import {
   restoreOnNewPhone,
   sumColumn,
 } from '../support/journeys';
-import { addItem, addSoldItem, fillTextboxes } from '../support/records';
+import { addItem, addSoldItem } from '../support/records';
 
 test.use({ locale: 'de-DE' });
 

@@ -3,6 +3,7 @@ import { addTransaction, createFirstBusiness } from '../support/books';
 import {
   answerDialog,
   chooseOption,
+  fillTextboxes,
   getButton,
   getHeading,
   getSelect,
@@ -20,7 +21,7 @@ import {
   openYearReport,
   restoreOnNewPhone,
 } from '../support/journeys';
-import { fillTextboxes, openBusinessEditor } from '../support/records';
+import { openBusinessEditor } from '../support/records';
 
 test.use({ locale: 'en-US', startTime: '2026-12-01T10:00' });
 
