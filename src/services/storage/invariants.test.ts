@@ -57,10 +57,10 @@ test.each([
   ],
   ['stockMatchesMovements', `UPDATE items SET quantity = 99`],
   [
-    'dailyTotalsMatchTransactions',
+    'totalsMatchTransactions',
     `INSERT INTO projectTotals VALUES ('deleted', 1, 5, 0, 0, 5)`,
   ],
-  ['dailyTotalsMatchTransactions', `UPDATE dailyTotals SET profit = 1`],
+  ['totalsMatchTransactions', `UPDATE dailyTotals SET profit = 1`],
   [
     'searchIndexMatchesTransactions',
     `INSERT INTO transactionSearch (transactionSearch) VALUES ('delete-all')`,

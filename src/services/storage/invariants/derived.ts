@@ -35,7 +35,7 @@ export const DERIVED_INVARIANTS = {
     sql`SELECT 1 FROM items WHERE quantity <> ${EXPECTED_ITEM_QUANTITY}`,
   ),
 
-  dailyTotalsMatchTransactions: defineInvariant(
+  totalsMatchTransactions: defineInvariant(
     ...TOTALS_TABLES.map(selectWrongTotals),
   ),
 

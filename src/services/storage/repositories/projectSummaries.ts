@@ -1,24 +1,12 @@
 import { sql } from 'kysely';
-import type { DateRange } from '../../../domain/dates/isoDate';
 import type { ProjectSummary } from '../../../domain/projectSummary';
 import type { Database } from '../schema';
-import { assertExactRow, createNotFoundError, sumColumns } from '../sqlHelpers';
+import { assertExactRow, createNotFoundError } from '../sqlHelpers';
 import { selectMilestonesByDueDate } from './projects';
 
 const FIGURES = ['income', 'expenses', 'costOfGoods', 'profit'] as const;
 
-function selectTotals(db: Database, range: DateRange | undefined) {
-  return range
-    ? db
-        .selectFrom('transactions')
-        .select(['projectId', ...sumColumns(FIGURES)])
-        .where(build => build.between('date', range.from, range.to))
-        .groupBy('projectId')
-        .as('projectTotals')
-    : 'projectTotals';
-}
-
-function selectSummaries(db: Database, range?: DateRange) {
+function selectSummaries(db: Database) {
   const nextMilestoneId = selectMilestonesByDueDate(db)
     .select('id')
     .where('projectId', '=', sql.ref<string>('projects.id'))
@@ -27,11 +15,7 @@ function selectSummaries(db: Database, range?: DateRange) {
   return db
     .selectFrom('projects')
     .innerJoin('businesses', 'businesses.id', 'projects.businessId')
-    .leftJoin(
-      selectTotals(db, range) as 'projectTotals',
-      'projectTotals.projectId',
-      'projects.id',
-    )
+    .leftJoin('projectTotals', 'projectTotals.projectId', 'projects.id')
     .leftJoin('contacts', 'contacts.id', 'projects.contactId')
     .leftJoin('milestones as next', join =>
       join.on('next.id', '=', nextMilestoneId),
@@ -49,13 +33,12 @@ function selectSummaries(db: Database, range?: DateRange) {
     ]);
 }
 
-/** Every project, whatever its status, with its figures in `range`. Most profitable first. */
+/** Every project, whatever its status. Most profitable first. */
 export async function listProjectSummaries(
   db: Database,
   businessIds: string[],
-  range?: DateRange,
 ): Promise<ProjectSummary[]> {
-  const summaries = await selectSummaries(db, range)
+  const summaries = await selectSummaries(db)
     .where('projects.businessId', 'in', businessIds)
     .orderBy('profit', 'desc')
     .execute();

@@ -2,7 +2,7 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import type { MinorUnits } from '../../../domain/money/money';
 import type { TransactionFilter } from '../../../domain/transactions/transactionFilter';
-import { aggregateJsonRows, parseJsonRows } from '../jsonResults';
+import { aggregateJsonRows } from '../jsonResults';
 import type { Database } from '../schema';
 import { selectJsonList, assertExactRow } from '../sqlHelpers';
 import {
@@ -98,21 +98,4 @@ export function selectDayTotals(
 
 export function isExactTotal({ amount, pendingIncome }: ListTotal): boolean {
   return Number.isSafeInteger(amount) && Number.isSafeInteger(pendingIncome);
-}
-
-export async function listDayTotals(
-  db: Database,
-  filter: TransactionFilter,
-  today: IsoDate,
-  dates: IsoDate[],
-) {
-  const totals = selectDayTotals(
-    filter,
-    today,
-    sql`SELECT * FROM ${selectJsonList(dates)}`,
-  );
-  const { rows } = await sql<{
-    json: string;
-  }>`SELECT (${totals}) AS json`.execute(db);
-  return parseJsonRows<DayTotal>(rows[0]?.json).filter(isExactTotal);
 }
