@@ -14,7 +14,7 @@ import {
   openTab,
   saveForm,
 } from './support/controls';
-import { getCard, switchBusiness } from './support/dashboard';
+import { switchBusiness } from './support/dashboard';
 import { addBusiness, addContact } from './support/records';
 
 /** Returns a function that reads the SQL sent to the SQLite worker since this call. */

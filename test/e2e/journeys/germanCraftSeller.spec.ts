@@ -1,6 +1,7 @@
 import { expect, extractPdfText, test } from '../support';
 import { createFirstBusiness, openNewTransaction } from '../support/books';
 import {
+  fillTextboxes,
   createOption,
   fillTextboxes,
   getButton,

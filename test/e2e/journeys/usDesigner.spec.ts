@@ -1,6 +1,7 @@
 import { expect, extractPdfText, setClock, test } from '../support';
 import { addTransaction, createFirstBusiness } from '../support/books';
 import {
+  fillTextboxes,
   answerDialog,
   chooseOption,
   fillTextboxes,

@@ -70,12 +70,12 @@ function getSettledShare(model: Model, settlement, open) {
   if (settlement.amount === open.amount) {
     return open;
   }
-  const prorate = value =>
+  const prorateAmount = value =>
     roundToInteger(Exact(value).times(settlement.amount).div(open.amount));
   return {
     amount: settlement.amount,
-    tax: prorate(open.tax),
-    cost: prorate(open.cost),
+    tax: prorateAmount(open.tax),
+    cost: prorateAmount(open.cost),
   };
 }
 

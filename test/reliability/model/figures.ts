@@ -14,12 +14,12 @@ const POSTING_DEFAULTS = {
 
 function toPosting(model: Model, record) {
   const sign = record.isRefund ? -1 : 1;
-  const convert = text =>
+  const convertAmount = text =>
     sign * toBase(model, record, toMinor(text, record.currency));
   return {
     ...record,
-    amount: convert(record.amount),
-    tax: convert(record.taxAmount),
+    amount: convertAmount(record.amount),
+    tax: convertAmount(record.taxAmount),
     cost: getSoldCost(model, record),
   };
 }

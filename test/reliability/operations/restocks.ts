@@ -36,10 +36,10 @@ import type { Operations } from './operation';
 
 /** The unit cost of a restock excludes its tax. */
 function getLot(model: Model, restock) {
-  const convert = text =>
+  const convertAmount = text =>
     toBase(model, restock, toMinor(text, restock.currency));
   const netCost = toMajor(
-    convert(restock.amount) - convert(restock.taxAmount),
+    convertAmount(restock.amount) - convertAmount(restock.taxAmount),
     getBaseCurrency(model, restock),
   );
   return {

@@ -104,7 +104,7 @@ export async function getDocumentInStatus(
 ): Promise<Invoice> {
   const document = await getInvoice(db, id);
   if (!allowed[document.kind]?.includes(document.status)) {
-    throw new UserError('invoices.errors.wrongStatus');
+    throw new UserError('invoices.errors.invalidStatus');
   }
   return document;
 }

@@ -67,7 +67,7 @@ export const returnInvoiceToDraft = defineCommand(
     // A void credit note has no settlement, but still refers to the invoice.
     const children = await listChildDocuments(context.db, id);
     if (settlements.length > 0 || children.length > 0) {
-      throw new UserError('invoices.errors.wrongStatus');
+      throw new UserError('invoices.errors.invalidStatus');
     }
     await reverseStockMovements(context, id);
     const { parentId } = document;

@@ -88,7 +88,7 @@ export const issueCreditNote = defineCommand(
     const { invoiceId, issueDate: date, lines } = input;
     assertDateWithinOneYear(date, context.today, 'issueDate');
     if (await findInvoice(db, id)) {
-      throw new UserError('invoices.errors.wrongStatus');
+      throw new UserError('invoices.errors.invalidStatus');
     }
     const invoice = await getDocumentInStatus(context, invoiceId, {
       invoice: ['sent', 'paid'],

@@ -33,7 +33,7 @@ async function assertValidCorrection(
 ) {
   const settlements = await listSettlements(db, existing.id);
   if (!canCorrect(existing, settlements)) {
-    throw new UserError('invoices.errors.wrongStatus');
+    throw new UserError('invoices.errors.invalidStatus');
   }
   if (settlements.length > 0 && corrected.currency !== existing.currency) {
     throw new ValidationError({

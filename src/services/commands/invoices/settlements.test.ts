@@ -166,7 +166,7 @@ test('an invoice with a void credit note cannot return to draft', async () => {
     await creditLines([createLine('1', '10')]),
   );
   await expect(returnInvoiceToDraft(books.services, invoice)).rejects.toThrow(
-    'wrongStatus',
+    'invalidStatus',
   );
 });
 

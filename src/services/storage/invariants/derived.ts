@@ -22,7 +22,7 @@ async function isSearchIndexCurrent(db: Database): Promise<boolean> {
   }
 }
 
-function selectWrongTotals(table: TotalsTable) {
+function selectMismatchedTotals(table: TotalsTable) {
   const stored = sql`SELECT * FROM ${sql.table(table.name)}`;
   return sql`
     WITH expected AS MATERIALIZED (${selectExpectedTotals(table)})
@@ -36,7 +36,7 @@ export const DERIVED_INVARIANTS = {
   ),
 
   totalsMatchTransactions: defineInvariant(
-    ...TOTALS_TABLES.map(selectWrongTotals),
+    ...TOTALS_TABLES.map(selectMismatchedTotals),
   ),
 
   searchIndexMatchesTransactions: isSearchIndexCurrent,
