@@ -118,7 +118,7 @@ const UNAVAILABLE_NUMBER_FORMAT_OPTIONS = [
 }));
 
 const TEXT_PROP =
-  '/^(aria-label|hint|message|placeholder|summary|subtitle|title|description|label|.+(Label|Message|Hint))$/';
+  '/^(aria-label|hint|message|placeholder|subtitle|title|description|label|accessibilityHint|.+(Label|Message))$/';
 
 const UNTRANSLATED_TEXT = [
   'JSXText[value=/[A-Za-z]/]',

@@ -2,11 +2,7 @@ import round from 'lodash/round';
 import truncate from 'lodash/truncate';
 import type { Formatters } from '../../../i18n/formatters';
 import { lightPalette } from '../../../theme/colors';
-import {
-  type ChartData,
-  type ChartSeries,
-  
-} from '../../charts/chartData';
+import type { ChartData, ChartSeries } from '../../charts/chartData';
 import {
   AXIS_CHARACTER_WIDTH,
   CHART_PADDING,
@@ -52,7 +48,6 @@ function getSeriesColor({ kind, tone }: ChartSeries): string {
 
 /** The same layout as the chart on screen. */
 export function buildChartView(chart: ChartData, formatters: Formatters) {
-  
   const layout = getChartLayout(chart, WIDTH, HEIGHT);
   const { barWidth, getX, getY } = layout;
   const barSeries = chart.series.filter(({ kind }) => kind === 'bar');
