@@ -43,6 +43,7 @@ export const backupOperations: Operations = {
 
   restoreBackup: {
     weight: 1,
+    isRestore: true,
     createInput: (model, random) => ({
       id: pickRecord(random, model.backups).id,
     }),
@@ -66,6 +67,7 @@ export const backupOperations: Operations = {
 
   restoreSnapshot: {
     weight: 1,
+    isRestore: true,
     createInput: (model, random) => ({
       id: pickRecord(random, model.snapshots).id,
     }),

@@ -18,6 +18,8 @@ export interface Operation {
   isResumable?: boolean;
   /** Every stored row and file must be the same afterwards. */
   isBooksPreserving?: boolean;
+  /** A restore brings back categories that the model's own copy holds already. */
+  isRestore?: boolean;
 }
 
 export type Operations = Record<string, Operation>;

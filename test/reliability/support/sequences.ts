@@ -75,7 +75,9 @@ async function runAction(
   const tablesBefore = isChangeExpected ? null : await readTables(services);
   if (isAllowed) {
     const result = await operation.runCommand(services, input);
-    await registerSystemCategories(model, services);
+    if (!operation.isRestore) {
+      await registerSystemCategories(model, services);
+    }
     const generatedIds = await operation.readGeneratedIds?.(services, result);
     operation.updateModel?.(
       model,
