@@ -6,6 +6,7 @@ import {
   getTransactionRows,
 } from './support/books';
 import {
+  getGroup,
   chooseOption,
   getButton,
   getSelect,
@@ -45,7 +46,7 @@ test('after a save, a tab refetches only once it comes into view', async ({
   const readSql = await recordSql(page);
 
   await saveForm(page);
-  await expect(getCard(page, "Today's profit")).toContainText('$40.00');
+  await expect(getGroup(page, "Today's profit")).toContainText('$40.00');
   expect(await readSql()).not.toContain('nextMilestoneTitle');
 
   await openTab(page, 'Projects');

@@ -8,5 +8,7 @@ test.each([
 });
 
 test('a single day is a valid range', () => {
-  expect(() => assertValidRange({ from: '2026-06-01', to: '2026-06-01' })).not.toThrow();
+  expect(() =>
+    assertValidRange({ from: '2026-06-01', to: '2026-06-01' }),
+  ).not.toThrow();
 });

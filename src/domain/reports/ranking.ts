@@ -13,7 +13,7 @@ export interface RankedRecord {
   name: string | null;
   color?: string | null;
   icon?: CategoryIcon | null;
-treatment?: Treatment | null;
+  treatment?: Treatment | null;
 }
 
 export interface RankingRow extends RankedRecord {

@@ -16,7 +16,10 @@ test.each([
   ['DE', [30, 0, 0, 0, 0, 0, 5]],
   ['US', [5, 30, 0, 0, 0, 0, 0]],
 ])('weekday totals follow the week of %s', (countryCode, expected) => {
-  const weekdays = sumByWeekday(createDays({ 1: 10, 7: 5, 8: 20 }), countryCode);
+  const weekdays = sumByWeekday(
+    createDays({ 1: 10, 7: 5, 8: 20 }),
+    countryCode,
+  );
   expect(weekdays.map(({ expenses }) => expenses)).toEqual(expected);
 });
 

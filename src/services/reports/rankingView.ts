@@ -34,9 +34,12 @@ function getLabel({ name, treatment }: RankingRow): string {
 /** The bars are the doughnut's legend, so a repeated color gives way to an unused one. */
 function assignDistinctColors(rows: RankingRow[]): RankingRow[] {
   const colors = rows.slice(0, NAMED_SLICE_COUNT).map(({ color }) => color);
-  const unusedColors = Object.values(SWATCHES).filter(color => !colors.includes(color));
+  const unusedColors = Object.values(SWATCHES).filter(
+    color => !colors.includes(color),
+  );
   return rows.map((row, index) => {
-    const isRepeated = Boolean(colors[index]) && colors.indexOf(row.color) < index;
+    const isRepeated =
+      Boolean(colors[index]) && colors.indexOf(row.color) < index;
     return isRepeated ? { ...row, color: unusedColors.pop() } : row;
   });
 }
@@ -59,17 +62,20 @@ export function listRankingViews(
   const maxMagnitude = Math.max(...rows.map(({ amount }) => Math.abs(amount)));
   // Several businesses may each have a record of the same name.
   const namedBusinesses = group.businessIds.length > 1 ? businesses : [];
-  return assignDistinctColors(rows).slice(0, rowCount).map(row => ({
-    row,
-    label: getLabel(row),
-    detail: namedBusinesses.find(({ id }) => id === row.businessId)?.name,
-    value: formatters.formatMoney(row.amount, group.currency),
-    isNegative: row.amount < 0,
-    // Profits and losses are not parts of a whole.
-    share: figure === 'profit' ? undefined : formatShare(row.share, formatters),
-    ratio: Math.abs(row.amount) / maxMagnitude,
-    color: row.color ?? palette.tones[getDefaultTone(row)].vivid,
-  }));
+  return assignDistinctColors(rows)
+    .slice(0, rowCount)
+    .map(row => ({
+      row,
+      label: getLabel(row),
+      detail: namedBusinesses.find(({ id }) => id === row.businessId)?.name,
+      value: formatters.formatMoney(row.amount, group.currency),
+      isNegative: row.amount < 0,
+      // Profits and losses are not parts of a whole.
+      share:
+        figure === 'profit' ? undefined : formatShare(row.share, formatters),
+      ratio: Math.abs(row.amount) / maxMagnitude,
+      color: row.color ?? palette.tones[getDefaultTone(row)].vivid,
+    }));
 }
 
 /** The leading rows, and one slice for the rest. A negative amount cannot be a slice. */

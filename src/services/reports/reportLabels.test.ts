@@ -19,6 +19,11 @@ test.each([
   ['expenses', 5000, 0.5, { text: '+50%', tone: 'negative' }],
   ['profit', -5000, null, { text: '-$50.00', tone: 'negative' }],
   ['expenses', 0, 0, { text: 'No change', tone: 'neutral' }],
-])('%s changing by %d with ratio %s reads %j', (figure, difference, ratio, expected) => {
-  expect(describeChange({ figure, difference, ratio }, 'USD', formatters)).toEqual(expected);
-});
+])(
+  '%s changing by %d with ratio %s reads %j',
+  (figure, difference, ratio, expected) => {
+    expect(
+      describeChange({ figure, difference, ratio }, 'USD', formatters),
+    ).toEqual(expected);
+  },
+);

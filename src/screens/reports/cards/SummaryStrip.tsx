@@ -20,7 +20,13 @@ export function SummaryStrip({ section }: ReportCardProps) {
           },
         ]}
       />
-    {section.figures.costOfGoods !== 0 && (<Text variant="caption" color="textSecondary" align="center">
-{t('reports.afterCostOfGoods', { amount: getLabeledFigure('costOfGoods').value })}</Text>)}</View>
+      {section.figures.costOfGoods !== 0 && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('reports.afterCostOfGoods', {
+            amount: getLabeledFigure('costOfGoods').value,
+          })}
+        </Text>
+      )}
+    </View>
   );
 }

@@ -35,10 +35,11 @@ export function RankingList({
   const { t } = useTranslation();
   const openFigure = useOpenFigure();
   const [rowLimit, setRowLimit] = useState(DEFAULT_ROW_COUNT);
-const hiddenCount = ranking.rows.length - rowLimit;
-// The button would take as much room as one last row.
-const canExpand = fixedRowCount === undefined && hiddenCount > 1;
-const rowCount = fixedRowCount ?? (canExpand ? rowLimit : ranking.rows.length);
+  const hiddenCount = ranking.rows.length - rowLimit;
+  // The button would take as much room as one last row.
+  const canExpand = fixedRowCount === undefined && hiddenCount > 1;
+  const rowCount =
+    fixedRowCount ?? (canExpand ? rowLimit : ranking.rows.length);
   const { group, period } = overview;
   const views = listRankingViews(ranking, rowCount, useRankingContext(group));
   return (
@@ -58,10 +59,7 @@ const rowCount = fixedRowCount ?? (canExpand ? rowLimit : ranking.rows.length);
           variant="soft"
           tone="neutral"
           label={t('reports.rankings.showMore', {
-            count: Math.min(
-              EXPANSION_ROW_COUNT,
-              hiddenCount,
-            ),
+            count: Math.min(EXPANSION_ROW_COUNT, hiddenCount),
           })}
           onPress={() => setRowLimit(rowLimit + EXPANSION_ROW_COUNT)}
         />

@@ -21,10 +21,23 @@ export function buildChartBlock(
     return null;
   }
   const rows = chart.points
-    .map((point, index) => ({ label: point.title, amounts: chart.series.map(({ values }) => values[index] ?? 0) }))
+    .map((point, index) => ({
+      label: point.title,
+      amounts: chart.series.map(({ values }) => values[index] ?? 0),
+    }))
     .filter(({ amounts }) => amounts.some(amount => amount !== 0))
-    .map(({ label, amounts }) => ({ label, cells: amounts.map(amount => formatters.formatMoney(amount, chart.currency)) }));
-  return { title, chart: buildChartView(chart, formatters), headings: chart.series.map(({ label }) => label), rows };
+    .map(({ label, amounts }) => ({
+      label,
+      cells: amounts.map(amount =>
+        formatters.formatMoney(amount, chart.currency),
+      ),
+    }));
+  return {
+    title,
+    chart: buildChartView(chart, formatters),
+    headings: chart.series.map(({ label }) => label),
+    rows,
+  };
 }
 
 /** Categories are printed in full with their total. Clients and projects stop after the leaders. */

@@ -15,8 +15,15 @@ beforeEach(async () => {
 });
 
 async function renderHtml(...includedBooks) {
-  const groups = groupByBaseCurrency(includedBooks.map(({ business }) => business));
-  const request = { groups, period: getPeriod('month', TODAY), yearStart: '01-01', today: TODAY };
+  const groups = groupByBaseCurrency(
+    includedBooks.map(({ business }) => business),
+  );
+  const request = {
+    groups,
+    period: getPeriod('month', TODAY),
+    yearStart: '01-01',
+    today: TODAY,
+  };
   return (await renderReport(studio.services, request)).html;
 }
 
@@ -27,12 +34,18 @@ test("one business's report reveals nothing of another", async () => {
 });
 
 test('a report on all businesses compares them', async () => {
-  expect(await renderHtml(studio, shop)).toMatch(/Business comparison[^]*\$731\.00[^]*\$500\.00/);
+  expect(await renderHtml(studio, shop)).toMatch(
+    /Business comparison[^]*\$731\.00[^]*\$500\.00/,
+  );
 });
 
 test('names stay text in tables and charts', async () => {
   const { services, businessId } = studio;
-  const category = await saveCategory(services, { businessId, type: 'expense', name: '<b>Paint' });
+  const category = await saveCategory(services, {
+    businessId,
+    type: 'expense',
+    name: '<b>Paint',
+  });
   await studio.addExpense('5', { categoryId: category.id });
   const html = await renderHtml(studio, shop);
   expect(html).toContain('&lt;b&gt;Paint');
