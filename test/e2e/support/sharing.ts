@@ -5,6 +5,9 @@ import type { ShareOutcome } from '../../../src/services/device/sharer';
 // The app prints a PDF or writes a backup before these dialogs open.
 const DIALOG_TIMEOUT_MS = 90_000;
 
+// Chromium silently drops every download beyond 10 in one second.
+const DOWNLOAD_DELAY_MS = 120;
+
 const OUTCOME_BUTTONS: Record<ShareOutcome, string> = {
   completed: 'Complete',
   dismissed: 'Dismiss',
@@ -22,7 +25,9 @@ async function downloadFile(container: Locator, buttonName: string) {
   const mimeType = await container.getByTestId('mimeType').innerText();
   const [download] = await Promise.all([
     container.page().waitForEvent('download'),
-    container.getByRole('button', { name: buttonName }).click(),
+    container
+      .getByRole('button', { name: buttonName })
+      .click({ delay: DOWNLOAD_DELAY_MS }),
   ]);
   const buffer = await readFile(await download.path());
   return { name: download.suggestedFilename(), mimeType, buffer };
