@@ -1,7 +1,6 @@
 import { expect, extractPdfText, test } from '../support';
 import { createFirstBusiness, openNewTransaction } from '../support/books';
 import {
-  fillTextboxes,
   createOption,
   fillTextboxes,
   getButton,

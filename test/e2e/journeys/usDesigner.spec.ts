@@ -1,7 +1,6 @@
 import { expect, extractPdfText, setClock, test } from '../support';
 import { addTransaction, createFirstBusiness } from '../support/books';
 import {
-  fillTextboxes,
   answerDialog,
   chooseOption,
   fillTextboxes,
