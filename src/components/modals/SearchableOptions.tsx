@@ -94,5 +94,5 @@ export function SearchableOptions<Value>({
 }
 
 const Header = styled(Column)`
-  padding: ${sizes.gutter}px ${sizes.gutter}px ${spacing.sm}px;
+  padding: 0 ${sizes.gutter}px ${spacing.sm}px;
 `;

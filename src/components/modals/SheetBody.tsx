@@ -11,7 +11,7 @@ export function SheetBody({ children }: PropsWithChildren) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         gap: spacing.md,
-        padding: sizes.gutter,
+        paddingHorizontal: sizes.gutter,
         paddingBottom: sizes.gutter + insets.bottom,
       }}
     >

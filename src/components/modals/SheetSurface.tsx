@@ -14,6 +14,7 @@ import { useRequiredContext } from '../../state/useRequiredContext';
 import { spacing } from '../../theme/scales';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetBackground } from './SheetBackground';
+import { SheetHandle } from './SheetHandle';
 import { SheetStateContext, SheetStackContext } from './sheetContexts';
 import { useBackButton } from './useBackButton';
 
@@ -81,7 +82,7 @@ export function SheetSurface({
         enablePanDownToClose={canSwipeToClose}
         keyboardBlurBehavior="restore"
         backgroundComponent={SheetBackground}
-        handleComponent={null}
+        handleComponent={SheetHandle}
         onChange={() => setHasOpened(true)}
         onClose={isOpen ? onClose : undefined}
       >
