@@ -35,12 +35,14 @@ export function TabScreen({
   return (
     <Page>
       <Header $topInset={insets.top}>
-        <Title variant="title" role="heading">
-          {title}
-        </Title>
-        {(hasBusinessSwitcher ?? hasSeveralBusinesses) && (
-          <BusinessSwitcher onAddBusiness={onAddBusiness} />
-        )}
+        <Titles gap="none" canWrap>
+          <Title variant="title" role="heading">
+            {title}
+          </Title>
+          {(hasBusinessSwitcher ?? hasSeveralBusinesses) && (
+            <BusinessSwitcher onAddBusiness={onAddBusiness} />
+          )}
+        </Titles>
         {action && <IconButton {...action} />}
       </Header>
       {toolbar && <Toolbar>{toolbar}</Toolbar>}
@@ -55,7 +57,12 @@ const Header = styled(Row)<{ $topInset: number }>`
   padding: 0 ${sizes.gutter}px;
 `;
 
+// A business name that does not fit beside the title moves below it.
+const Titles = styled(Row)`
+  flex: 1;
+`;
+
 const Title = styled(Text)`
   flex-grow: 1;
-  flex-shrink: 0;
+  margin: -${spacing.xs}px ${spacing.sm}px -${spacing.xs}px 0;
 `;

@@ -5,7 +5,6 @@ import {
   createStop,
   pressBack,
   pressButton,
-  pressDialogButton,
   pressRadio,
   pressTab,
 } from './tour';
@@ -24,13 +23,13 @@ export const invoiceStops = [
     pressButton('Add a bank fee'),
   ),
   createStop(
-    'InvoiceDetail: write-off dialog',
+    'InvoiceDetail: write-off sheet',
     closeSheet,
     pressMenuAction('Write off'),
   ),
   createStop(
     'InvoiceEditor: credit note',
-    pressDialogButton('Cancel'),
+    closeSheet,
     pressMenuAction('Issue a credit note'),
   ),
   createStop('RecurrenceEditor: invoice', pressBack, pressMenuAction('Repeat')),
