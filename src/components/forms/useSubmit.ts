@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { ValidationError } from '../../domain/errors';
 import { translateErrorKey } from '../../i18n/describeError';
-import { showErrorToast, showToast } from '../modals/toast';
+import { hideToast, showErrorToast, showToast } from '../modals/toast';
 
 function showCheckFieldsToast() {
   showToast(translateErrorKey('common.errors.checkFields'), {
@@ -49,6 +49,8 @@ export function useSubmit<Values extends FieldValues>(
     try {
       // An error on a list or a hidden field would otherwise block every retry.
       form.clearErrors();
+      // The error of an earlier attempt must not outlast a successful one.
+      hideToast();
       await form.handleSubmit(values => submit(values), showCheckFieldsToast)();
     } catch (error) {
       showSubmitError(form, error);

@@ -21,6 +21,10 @@ export function showToast(
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 export function showErrorToast(error: unknown) {
   showToast(describeError(error), { tone: 'negative' });
 }
