@@ -50,6 +50,11 @@ body {
   field-sizing: content;
 }
 
+/* A browser scrolls a sheet's hidden overflow to a focused field; a phone does not. */
+#root [style*='overflow: hidden']:has([role='dialog']) {
+  overflow: clip !important;
+}
+
 /* Everything outside the app: the panel and the stand-ins' system dialogs. */
 .system {
   --page: #e9ebef;
