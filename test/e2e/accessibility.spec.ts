@@ -11,6 +11,9 @@ import { openStop, waitUntilSettled } from './tour/tour';
 
 const SCREENS_DIRECTORY = path.join(__dirname, '../../src/screens');
 
+// A finding does not end the tour, so that one run reports them all.
+const softExpect = expect.configure({ soft: true });
+
 // The registries are read as text, because importing them would load React Native.
 function listRegisteredRoutes() {
   return readdirSync(SCREENS_DIRECTORY, { recursive: true, encoding: 'utf8' })
@@ -40,15 +43,15 @@ for (const [title, stops] of Object.entries(TOUR_SECTIONS)) {
     for (const stop of stops) {
       await test.step(stop.name, async () => {
         await openStop(page, stop);
-        expect
-          .soft(await listSmallTargets(page), `${stop.name}, targets`)
+        await softExpect
+          .poll(() => listSmallTargets(page), `${stop.name}, targets`)
           .toEqual([]);
         for (const colorScheme of ['light', 'dark'] as const) {
           await page.emulateMedia({ colorScheme });
           await waitUntilSettled(page);
-          expect
-            .soft(
-              await listSeriousViolations(page),
+          await softExpect
+            .poll(
+              () => listSeriousViolations(page),
               `${stop.name}, ${colorScheme}`,
             )
             .toEqual([]);

@@ -8,6 +8,7 @@ import {
   pressButton,
   pressMoreRow,
   pressTab,
+  waitForText,
 } from './tour';
 
 export const emptyAppStops = [
@@ -37,6 +38,6 @@ export const emptyAppStops = [
     'Recovery',
     page => executeOnBooks(page, ['PRAGMA user_version = 99']),
     reopenApp,
-    page => page.getByText('Your books could not be opened').waitFor(),
+    waitForText('Your books could not be opened'),
   ),
 ];

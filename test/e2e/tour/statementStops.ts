@@ -1,7 +1,13 @@
 import { createFirstBusiness } from '../support/books';
 import { getTextbox } from '../support/controls';
 import { chooseStatement, createStatementFile } from '../support/statements';
-import { closeSheet, createStop, pressBack, pressButton } from './tour';
+import {
+  closeSheet,
+  createStop,
+  pressBack,
+  pressButton,
+  waitForText,
+} from './tour';
 
 const PDF_FILE = createStatementFile(['%PDF-1.7'], 'statement.pdf');
 
@@ -14,17 +20,28 @@ const CSV_FILE = createStatementFile([
 ]);
 
 export const statementStops = [
-  createStop('StatementReview: unreadable file', createFirstBusiness, page =>
-    chooseStatement(page, PDF_FILE),
+  createStop(
+    'StatementReview: unreadable file',
+    createFirstBusiness,
+    page => chooseStatement(page, PDF_FILE),
+    waitForText('This file cannot be imported'),
   ),
-  createStop('StatementReview: question', pressBack, page =>
-    chooseStatement(page, CSV_FILE),
+  createStop(
+    'StatementReview: question',
+    pressBack,
+    page => chooseStatement(page, CSV_FILE),
+    waitForText('Day first'),
   ),
-  createStop('StatementReview: rates', pressButton('Day first')),
+  createStop(
+    'StatementReview: rates',
+    pressButton('Day first'),
+    waitForText('One row is in EUR'),
+  ),
   createStop(
     'StatementReview',
     page => getTextbox(page, 'Exchange rate').fill('1.1'),
     pressButton('Continue'),
+    waitForText('Import 3 rows'),
   ),
   createStop('StatementReview: row sheet', pressButton(/^Corner Cafe/)),
   createStop(
@@ -36,6 +53,7 @@ export const statementStops = [
     'StatementReview: result',
     pressBack,
     pressButton('Import 3 rows'),
+    waitForText('Import finished'),
   ),
   createStop('StatementImports', pressButton('Done')),
   createStop('StatementImports: undo sheet', pressButton(/^Undo/)),

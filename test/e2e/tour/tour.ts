@@ -41,6 +41,10 @@ export function pressDialogButton(name: string): Action {
   return page => answerDialog(page, name);
 }
 
+export function waitForText(text: string): Action {
+  return page => page.getByText(text).first().waitFor();
+}
+
 export const pressBack = pressButton('Back');
 export const closeSheet = pressDialogButton('Close');
 

@@ -9,6 +9,7 @@ import {
   pressMoreRow,
   pressRadio,
   pressTab,
+  waitForText,
 } from './tour';
 
 function searchTransactions(text: string) {
@@ -58,7 +59,7 @@ export const transactionStops = [
     'Transactions: no matches',
     pressBack,
     searchTransactions('zebra'),
-    page => page.getByText('No matching transactions').waitFor(),
+    waitForText('No matching transactions'),
   ),
   createStop('Recurrences', pressMoreRow('Recurring')),
   createStop('RecurrenceEditor', pressButton(/Monthly/)),
