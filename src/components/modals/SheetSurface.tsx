@@ -14,8 +14,8 @@ import { useRequiredContext } from '../../state/useRequiredContext';
 import { spacing } from '../../theme/scales';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetBackground } from './SheetBackground';
-import { SheetHandle } from './SheetHandle';
 import { SheetStateContext, SheetStackContext } from './sheetContexts';
+import { SheetHandle } from './SheetHandle';
 import { useBackButton } from './useBackButton';
 
 export const SHEET_ANIMATION = { duration: 220 };

@@ -13,13 +13,17 @@ const TARGET_ROLES = [
 
 /** One line for each element with a serious or critical axe violation. */
 export async function listSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  const { violations, passes } = await new AxeBuilder({ page })
     // The default mode opens a second page on each run, which only frames need.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     // Screens below the one in view stay mounted, and have their own tour stops.
     .exclude('[aria-hidden="true"]')
     .analyze();
+  // axe skips the contrast of text under any overlay, even a transparent one.
+  if (!passes.some(rule => rule.id === 'color-contrast')) {
+    return ['color-contrast: no text could be measured'];
+  }
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>

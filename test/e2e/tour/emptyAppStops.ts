@@ -1,6 +1,6 @@
-import { createFirstBusiness } from '../support/books';
 import { reopenApp } from '../support';
 import { executeOnBooks } from '../support/backup';
+import { createFirstBusiness } from '../support/books';
 import {
   closeSheet,
   createStop,

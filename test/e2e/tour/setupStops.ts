@@ -1,5 +1,5 @@
-import { createFirstBusiness } from '../support/books';
 import { chooseBackupFile, saveBackupFile } from '../support/backup';
+import { createFirstBusiness } from '../support/books';
 import {
   closeSheet,
   createStop,
