@@ -8,8 +8,8 @@ import { saveContact } from '../../src/services/commands/contacts';
 import type { CommandContext } from '../../src/services/commands/defineCommand';
 import { saveItem } from '../../src/services/commands/stock/items';
 import { saveRestock } from '../../src/services/commands/stock/saveRestock';
-import { getFigures } from '../../src/services/storage/repositories/figures';
-import { listLowStockItems } from '../../src/services/storage/repositories/items';
+import { getFigures } from '../../src/services/storage/repositories/reports/figures';
+import { listLowStockItems } from '../../src/services/storage/repositories/stock/items';
 import type { Random } from './random';
 import { createSampleBusiness, type Simulation } from './sampleBusiness';
 

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { setNumberLocale } from '../i18n/i18n';
 import { finishReplacements } from './backup/finishReplacements';
 import type { DeviceServices } from './device/deviceServices';
-import { openDatabase } from './storage/openDatabase';
+import { openDatabase } from './storage/databases/openDatabase';
 import type { Database } from './storage/schema';
 import { loadSettingsStore, type SettingsStore } from './storage/settingsStore';
 

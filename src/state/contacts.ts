@@ -1,6 +1,6 @@
 import { deleteContact, saveContact } from '../services/commands/contacts';
 import { getContact } from '../services/storage/repositories/contacts';
-import { getContactSummary } from '../services/storage/repositories/contactSummaries';
+import { getContactSummary } from '../services/storage/repositories/reports/contactSummaries';
 import { useBooksQuery } from './useBooksQuery';
 import { useCommand } from './useCommand';
 import { useSavedRecord } from './useSavedRecord';

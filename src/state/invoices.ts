@@ -25,15 +25,15 @@ import {
   findPaymentCategoryId,
   listLastCurrencies,
   listLastTaxTerms,
-} from '../services/storage/repositories/invoiceDefaults';
-import { getInvoiceDetails } from '../services/storage/repositories/invoiceDetails';
+} from '../services/storage/repositories/invoices/invoiceDefaults';
+import { getInvoiceDetails } from '../services/storage/repositories/invoices/invoiceDetails';
 import {
   listInvoicePage,
   listInvoiceRows,
   listInvoiceTotals,
   listUsedStatuses,
-} from '../services/storage/repositories/invoicePages';
-import { listCreditedLines } from '../services/storage/repositories/invoices';
+} from '../services/storage/repositories/invoices/invoicePages';
+import { listCreditedLines } from '../services/storage/repositories/invoices/invoices';
 import { useToday } from './today';
 import { useBooksQuery, useInitialQuery, usePagedQuery } from './useBooksQuery';
 import { useCommand } from './useCommand';

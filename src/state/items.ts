@@ -4,10 +4,10 @@ import {
   saveItem,
 } from '../services/commands/stock/items';
 import { saveRestock } from '../services/commands/stock/saveRestock';
-import { getItemDetails } from '../services/storage/repositories/itemDetails';
-import { listLowStockItems } from '../services/storage/repositories/items';
-import { listMovementPage } from '../services/storage/repositories/movementPages';
-import { getTransactionDetails } from '../services/storage/repositories/transactionDetails';
+import { getItemDetails } from '../services/storage/repositories/stock/itemDetails';
+import { listLowStockItems } from '../services/storage/repositories/stock/items';
+import { listMovementPage } from '../services/storage/repositories/stock/movementPages';
+import { getTransactionDetails } from '../services/storage/repositories/transactions/transactionDetails';
 import { useBooksQuery, usePagedQuery } from './useBooksQuery';
 import { useCommand } from './useCommand';
 import { useSavedRecord } from './useSavedRecord';

@@ -8,16 +8,16 @@ import {
   listContacts,
 } from '../services/storage/repositories/contacts';
 import {
-  hasItems,
-  listItems,
-  listItemsById,
-} from '../services/storage/repositories/items';
-import {
   countLinks,
   type LinkColumn,
   type LinkTarget,
 } from '../services/storage/repositories/links';
 import { listProjects } from '../services/storage/repositories/projects';
+import {
+  hasItems,
+  listItems,
+  listItemsById,
+} from '../services/storage/repositories/stock/items';
 import { useBooksQuery } from './useBooksQuery';
 
 // The records that forms in every area choose from.

@@ -11,7 +11,7 @@ import {
 import {
   getProjectSummary,
   listProjectSummaries,
-} from '../services/storage/repositories/projectSummaries';
+} from '../services/storage/repositories/reports/projectSummaries';
 import { useBooksQuery } from './useBooksQuery';
 import { useCommand } from './useCommand';
 import { useSavedRecord } from './useSavedRecord';

@@ -3,13 +3,13 @@ import type { ReceivableFilter } from '../domain/receivables/receivable';
 import {
   getClientStatement,
   type StatementSelection,
-} from '../services/storage/repositories/clientStatements';
-import { getForecast } from '../services/storage/repositories/forecast';
-import { getPaymentTimings } from '../services/storage/repositories/paymentTimings';
+} from '../services/storage/repositories/receivables/clientStatements';
+import { getForecast } from '../services/storage/repositories/receivables/forecast';
+import { getPaymentTimings } from '../services/storage/repositories/receivables/paymentTimings';
 import {
   getAgingReport,
   listOutstandingReceivables,
-} from '../services/storage/repositories/receivables';
+} from '../services/storage/repositories/receivables/receivables';
 import { useToday } from './today';
 import { useBooksQuery } from './useBooksQuery';
 

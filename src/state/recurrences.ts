@@ -12,13 +12,13 @@ import { listCategoriesByRecentUse } from '../services/storage/repositories/cate
 import {
   getInvoice,
   listInvoiceLines,
-} from '../services/storage/repositories/invoices';
+} from '../services/storage/repositories/invoices/invoices';
 import {
   getRecurrence,
   listRecurrences,
   listUnannouncedAdditions,
 } from '../services/storage/repositories/recurrences';
-import { getTransactionDetails } from '../services/storage/repositories/transactionDetails';
+import { getTransactionDetails } from '../services/storage/repositories/transactions/transactionDetails';
 import { useServices } from './services';
 import { useBooksQuery, useInitialQuery } from './useBooksQuery';
 import { useCommand } from './useCommand';

@@ -11,8 +11,8 @@ import {
   openDraft,
 } from '../services/statements/importDraft';
 import { MAX_STATEMENT_BYTES } from '../services/statements/reading/limits';
-import { countEditedRows } from '../services/storage/repositories/importUndo';
-import { listStatementImports } from '../services/storage/repositories/statementImports';
+import { countEditedRows } from '../services/storage/repositories/imports/importUndo';
+import { listStatementImports } from '../services/storage/repositories/imports/statementImports';
 import { useServices } from './services';
 import { useBooksQuery, useInitialQuery } from './useBooksQuery';
 import { useCommand } from './useCommand';

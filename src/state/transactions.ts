@@ -4,12 +4,12 @@ import { deleteTransaction } from '../services/commands/transactions/deleteTrans
 import { markIncomeReceived } from '../services/commands/transactions/markIncomeReceived';
 import { saveTransaction } from '../services/commands/transactions/saveTransaction';
 import { listCategoriesByRecentUse } from '../services/storage/repositories/categories';
-import { getTransactionDetails } from '../services/storage/repositories/transactionDetails';
+import { getTransactionDetails } from '../services/storage/repositories/transactions/transactionDetails';
 import {
   listTransactionPage,
   type TransactionCursor,
-} from '../services/storage/repositories/transactionPages';
-import { listFilterTotals } from '../services/storage/repositories/transactionTotals';
+} from '../services/storage/repositories/transactions/transactionPages';
+import { listFilterTotals } from '../services/storage/repositories/transactions/transactionTotals';
 import { useToday } from './today';
 import { useBooksQuery, useInitialQuery, usePagedQuery } from './useBooksQuery';
 import { useCommand } from './useCommand';

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import fc from 'fast-check';
 import { isEqual, omit, without } from 'lodash';
-import { truncateWriteAheadLog } from '../../src/services/storage/replaceRows';
+import { truncateWriteAheadLog } from '../../src/services/storage/bulk/replaceRows';
 import { OPERATIONS } from './operations';
 import {
   checkEachFault,

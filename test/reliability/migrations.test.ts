@@ -3,11 +3,11 @@ import { map } from 'lodash';
 import {
   BOOKS_DATABASE_NAME,
   withDatabase,
-} from '../../src/services/storage/connections';
+} from '../../src/services/storage/databases/connections';
+import { openDatabase } from '../../src/services/storage/databases/openDatabase';
+import { listSnapshots } from '../../src/services/storage/databases/snapshots';
 import { readSchemaVersion } from '../../src/services/storage/migrations/applyMigrations';
 import { MIGRATIONS } from '../../src/services/storage/migrations/migrations';
-import { openDatabase } from '../../src/services/storage/openDatabase';
-import { listSnapshots } from '../../src/services/storage/snapshots';
 import { createTestBusiness } from '../support/testBusiness';
 import {
   checkEveryCall,

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { recoverBooks } from '../../src/services/backup/restore/recoverBooks';
 import { stageBackup } from '../../src/services/backup/restore/stageBackup';
-import { BOOKS_DATABASE_NAME } from '../../src/services/storage/connections';
+import { BOOKS_DATABASE_NAME } from '../../src/services/storage/databases/connections';
 import { createTestBusiness } from '../support/testBusiness';
 import { saveBackupTo } from './support/backupFiles';
 import { checkEveryCall, createFaultyDevice } from './support/faultyDevice';

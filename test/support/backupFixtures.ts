@@ -6,8 +6,8 @@ import omit from 'lodash/omit';
 import { commitRestore } from '../../src/services/backup/restore/commitRestore';
 import { stageBackup } from '../../src/services/backup/restore/stageBackup';
 import { writeBackup } from '../../src/services/backup/writeBackup';
+import { listSourceTables } from '../../src/services/storage/bulk/sourceTables';
 import { listFileReferences } from '../../src/services/storage/repositories/booksContents';
-import { listSourceTables } from '../../src/services/storage/sourceTables';
 import { createLine, createTestBooks } from './testBooks';
 
 const BACKUP_PATH = 'cache/backup.json';

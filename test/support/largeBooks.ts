@@ -4,8 +4,8 @@ import { BYTES_PER_MEGABYTE } from '../../src/domain/fileSize';
 import { saveBusiness } from '../../src/services/commands/businesses';
 import { saveContact } from '../../src/services/commands/contacts';
 import { saveTransaction } from '../../src/services/commands/transactions/saveTransaction';
+import { listSourceTables } from '../../src/services/storage/bulk/sourceTables';
 import { listCategories } from '../../src/services/storage/repositories/categories';
-import { listSourceTables } from '../../src/services/storage/sourceTables';
 import { TODAY } from '../standIns/nodeDevice';
 
 const ATTACHMENT_BYTES = 9 * BYTES_PER_MEGABYTE;

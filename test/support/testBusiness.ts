@@ -11,16 +11,16 @@ import { saveRestock } from '../../src/services/commands/stock/saveRestock';
 import { saveTransaction } from '../../src/services/commands/transactions/saveTransaction';
 import { listCategories } from '../../src/services/storage/repositories/categories';
 import {
-  getFigures,
-  getOutstanding,
-} from '../../src/services/storage/repositories/figures';
-import {
   getInvoice,
   listInvoiceLines,
-} from '../../src/services/storage/repositories/invoices';
-import { getItem } from '../../src/services/storage/repositories/items';
-import { getTransactionDetails } from '../../src/services/storage/repositories/transactionDetails';
-import { listTransactionPage } from '../../src/services/storage/repositories/transactionPages';
+} from '../../src/services/storage/repositories/invoices/invoices';
+import {
+  getFigures,
+  getOutstanding,
+} from '../../src/services/storage/repositories/reports/figures';
+import { getItem } from '../../src/services/storage/repositories/stock/items';
+import { getTransactionDetails } from '../../src/services/storage/repositories/transactions/transactionDetails';
+import { listTransactionPage } from '../../src/services/storage/repositories/transactions/transactionPages';
 import { TODAY } from '../standIns/nodeDevice';
 
 export function createLine(quantity: string, unitPrice: string, fields = {}) {

@@ -1,13 +1,13 @@
 import { STORED_FILES_DIRECTORY, type FilePath } from '../../domain/storedFile';
 import type { DeviceServices } from '../device/deviceServices';
 import type { DatabaseStore } from '../device/sql';
-import { withDatabase } from '../storage/connections';
+import { withDatabase } from '../storage/databases/connections';
 import {
   type DatabaseCopy,
   listCopies,
   removeCopies,
   RETAINED_KINDS,
-} from '../storage/databaseCopies';
+} from '../storage/databases/databaseCopies';
 import {
   type FileReference,
   listFileReferences,

@@ -2,7 +2,7 @@ import omit from 'lodash/omit';
 import { createId } from '../../domain/ids';
 import { settingsSchema } from '../../domain/settings';
 import type { Services } from '../services';
-import { deleteAllRows } from '../storage/replaceRows';
+import { deleteAllRows } from '../storage/bulk/replaceRows';
 import { finishReplacements } from './finishReplacements';
 
 /**

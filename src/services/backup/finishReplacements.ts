@@ -2,11 +2,14 @@ import { settingsSchema } from '../../domain/settings';
 import type { KeyValueStore } from '../device/deviceServices';
 import { EVENT_QUEUE_KEY } from '../diagnostics/diagnostics';
 import {
+  removeFreePages,
+  truncateWriteAheadLog,
+} from '../storage/bulk/replaceRows';
+import {
   listCopies,
   removeCopies,
   RETAINED_KINDS,
-} from '../storage/databaseCopies';
-import { removeFreePages, truncateWriteAheadLog } from '../storage/replaceRows';
+} from '../storage/databases/databaseCopies';
 import {
   listPendingReplacements,
   type PendingReplacement,

@@ -14,13 +14,13 @@ import {
   BOOKS_DATABASE_NAME,
   setPragmas,
   withDatabase,
-} from '../storage/connections';
-import { listCopies } from '../storage/databaseCopies';
+} from '../storage/databases/connections';
+import { listCopies } from '../storage/databases/databaseCopies';
+import { openDatabase } from '../storage/databases/openDatabase';
+import { listSnapshots } from '../storage/databases/snapshots';
 import { readSchemaVersion } from '../storage/migrations/applyMigrations';
 import { MIGRATIONS } from '../storage/migrations/migrations';
-import { openDatabase } from '../storage/openDatabase';
-import { listDocumentCounters } from '../storage/repositories/documentCounters';
-import { listSnapshots } from '../storage/snapshots';
+import { listDocumentCounters } from '../storage/repositories/invoices/documentCounters';
 import { recoverBooks } from './restore/recoverBooks';
 import { runMaintenance } from './runMaintenance';
 

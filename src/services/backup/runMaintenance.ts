@@ -4,10 +4,10 @@ import {
   BOOKS_DATABASE_NAME,
   getDatabaseSize,
   withDatabase,
-} from '../storage/connections';
-import { listCopies } from '../storage/databaseCopies';
+} from '../storage/databases/connections';
+import { listCopies } from '../storage/databases/databaseCopies';
+import { createSnapshot, pruneSnapshots } from '../storage/databases/snapshots';
 import { hasBusiness } from '../storage/repositories/booksContents';
-import { createSnapshot, pruneSnapshots } from '../storage/snapshots';
 import { removeUnreferencedFiles } from './cleanup';
 import { hasFreeSpace } from './freeSpace';
 

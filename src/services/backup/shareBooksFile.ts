@@ -1,8 +1,8 @@
 import { UserError } from '../../domain/errors';
 import type { DeviceServices } from '../device/deviceServices';
 import type { FilePath } from '../device/files';
-import { BOOKS_DATABASE_NAME } from '../storage/connections';
-import { listCopies } from '../storage/databaseCopies';
+import { BOOKS_DATABASE_NAME } from '../storage/databases/connections';
+import { listCopies } from '../storage/databases/databaseCopies';
 
 const OUTPUT_DIRECTORY = 'cache/recovery';
 

@@ -9,7 +9,7 @@ import {
 import { openTestServices } from '../../../test/support/testServices';
 import { toIsoDate } from '../../domain/dates/isoDate';
 import { deleteTransaction } from '../commands/transactions/deleteTransaction';
-import { listSnapshots } from '../storage/snapshots';
+import { listSnapshots } from '../storage/databases/snapshots';
 import { removeTemporaryData, removeUnreferencedFiles } from './cleanup';
 import { commitRestore } from './restore/commitRestore';
 import { stageSnapshot } from './restore/stageSnapshot';

@@ -8,20 +8,23 @@ import {
 } from '../concurrency/progress';
 import type { FilePath, FileStore } from '../device/files';
 import type { Services } from '../services';
-import { getDatabaseSize, withReadTransaction } from '../storage/connections';
-import { formatJsonRow } from '../storage/jsonRows';
+import { formatJsonRow } from '../storage/bulk/jsonRows';
+import {
+  countRows,
+  listSourceTables,
+  type SourceTable,
+} from '../storage/bulk/sourceTables';
+import { visitTextPages } from '../storage/bulk/textPages';
+import {
+  getDatabaseSize,
+  withReadTransaction,
+} from '../storage/databases/connections';
 import { readSchemaVersion } from '../storage/migrations/applyMigrations';
 import {
   type FileReference,
   listFileReferences,
 } from '../storage/repositories/booksContents';
 import type { Database } from '../storage/schema';
-import {
-  countRows,
-  listSourceTables,
-  type SourceTable,
-} from '../storage/sourceTables';
-import { visitTextPages } from '../storage/textPages';
 import {
   BACKUP_APP_NAME,
   type BackupHeader,

@@ -25,7 +25,7 @@ import {
   updateCategory,
 } from '../storage/repositories/categories';
 import { reassignLinks } from '../storage/repositories/links';
-import { recategorizeTransactions } from '../storage/repositories/transactions';
+import { recategorizeTransactions } from '../storage/repositories/transactions/transactions';
 import { type CommandContext, defineCommand } from './defineCommand';
 
 function buildFromTemplate(

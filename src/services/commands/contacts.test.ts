@@ -1,6 +1,6 @@
 import { createLine, createTestBooks } from '../../../test/support/testBooks';
-import { getContactSummary } from '../storage/repositories/contactSummaries';
 import { getProject } from '../storage/repositories/projects';
+import { getContactSummary } from '../storage/repositories/reports/contactSummaries';
 import { deleteContact, saveContact } from './contacts';
 import { saveProject } from './projects';
 

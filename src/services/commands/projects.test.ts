@@ -2,7 +2,7 @@ import { createLine, createTestBooks } from '../../../test/support/testBooks';
 import {
   getProjectSummary,
   listProjectSummaries,
-} from '../storage/repositories/projectSummaries';
+} from '../storage/repositories/reports/projectSummaries';
 import { deleteProject, saveMilestone, saveProject } from './projects';
 
 let books;

@@ -12,10 +12,13 @@ import {
 } from '../concurrency/progress';
 import type { FilePath } from '../device/files';
 import type { Services } from '../services';
-import { getDatabaseSize, withReadTransaction } from '../storage/connections';
+import { countRows } from '../storage/bulk/sourceTables';
 import { visitCsvPages } from '../storage/csv/csvTable';
 import { listCsvTables } from '../storage/csv/csvTables';
-import { countRows } from '../storage/sourceTables';
+import {
+  getDatabaseSize,
+  withReadTransaction,
+} from '../storage/databases/connections';
 
 /** Streams one consistent state of the books into `directory`, one file for each entity. */
 export function writeCsvFiles(

@@ -1,7 +1,7 @@
 import orderBy from 'lodash/orderBy';
 import { type Business, groupByBaseCurrency } from '../../domain/business';
 import type { DateRange } from '../../domain/dates/isoDate';
-import { getFigures } from '../storage/repositories/figures';
+import { getFigures } from '../storage/repositories/reports/figures';
 import type { Database } from '../storage/schema';
 
 /** One section for each base currency, with its most profitable business first. */

@@ -2,8 +2,8 @@ import type { CurrencyGroup } from '../../domain/business';
 import type { IsoDate } from '../../domain/dates/isoDate';
 import { getPeriod, type Period } from '../../domain/dates/period';
 import { getBreakdownSpan } from '../../domain/reports/trend';
-import { getFigures, getTrend } from '../storage/repositories/figures';
-import { getFeatureUsage } from '../storage/repositories/usage';
+import { getFigures, getTrend } from '../storage/repositories/reports/figures';
+import { getFeatureUsage } from '../storage/repositories/reports/usage';
 import type { Database } from '../storage/schema';
 import { readOverview } from './readOverview';
 

@@ -1,8 +1,11 @@
 import type { CurrencyGroup } from '../../domain/business';
 import type { Period } from '../../domain/dates/period';
 import { rankRecords } from '../../domain/reports/ranking';
-import { getFigures, getOutstanding } from '../storage/repositories/figures';
-import { listTotalsByLink } from '../storage/repositories/rankings';
+import {
+  getFigures,
+  getOutstanding,
+} from '../storage/repositories/reports/figures';
+import { listTotalsByLink } from '../storage/repositories/reports/rankings';
 import type { Database } from '../storage/schema';
 
 /** What the Dashboard and the reports both show for one base currency. */

@@ -14,9 +14,9 @@ import {
   getFigures,
   getTrend,
   listDailyFigures,
-} from '../storage/repositories/figures';
-import { getInvoicedTax } from '../storage/repositories/invoicedTax';
-import { listTotalsByLink } from '../storage/repositories/rankings';
+} from '../storage/repositories/reports/figures';
+import { getInvoicedTax } from '../storage/repositories/reports/invoicedTax';
+import { listTotalsByLink } from '../storage/repositories/reports/rankings';
 import type { Database } from '../storage/schema';
 import { readOverview } from './readOverview';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { currencySchema } from '../../domain/validation';
-import { findLayoutSettings } from '../storage/repositories/statementImports';
+import { findLayoutSettings } from '../storage/repositories/imports/statementImports';
 import type { Database } from '../storage/schema';
 import { COLUMN_ROLES } from './reading/types';
 

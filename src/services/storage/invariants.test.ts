@@ -7,7 +7,7 @@ import {
 } from '../../../test/support/testBooks';
 import { i18n } from '../../i18n/i18n';
 import { issueCreditNote } from '../commands/invoices/issueCreditNote';
-import { setPragmas } from './connections';
+import { setPragmas } from './databases/connections';
 import { listViolatedInvariants } from './invariants';
 
 async function createBooks() {

@@ -4,7 +4,7 @@ import { isEmpty, keyBy, map, pickBy, range } from 'lodash';
 import {
   BOOKS_DATABASE_NAME,
   withDatabase,
-} from '../../../src/services/storage/connections';
+} from '../../../src/services/storage/databases/connections';
 import { listViolatedInvariants } from '../../../src/services/storage/invariants';
 import { applyMigrations } from '../../../src/services/storage/migrations/applyMigrations';
 import { MIGRATIONS } from '../../../src/services/storage/migrations/migrations';

@@ -1,7 +1,7 @@
 // Writes the fixtures of the current schema version. Earlier versions' are not touched.
 import fs from 'node:fs';
 import path from 'node:path';
-import { BOOKS_DATABASE_NAME } from '../../../src/services/storage/connections';
+import { BOOKS_DATABASE_NAME } from '../../../src/services/storage/databases/connections';
 import { MIGRATIONS } from '../../../src/services/storage/migrations/migrations';
 import { saveBackupTo } from '../support/backupFiles';
 import { withBooks, withSandbox } from '../support/sandbox';

@@ -2,7 +2,7 @@ import { deleteAllData } from '../../../src/services/backup/deleteAllData';
 import { commitRestore } from '../../../src/services/backup/restore/commitRestore';
 import { stageSnapshot } from '../../../src/services/backup/restore/stageSnapshot';
 import { runMaintenance } from '../../../src/services/backup/runMaintenance';
-import { listSnapshots } from '../../../src/services/storage/snapshots';
+import { listSnapshots } from '../../../src/services/storage/databases/snapshots';
 import { createModel, findById } from '../model/books';
 import { copyBooks, replaceBooks, updateSnapshots } from '../model/copies';
 import { restoreBackup, saveBackupTo } from '../support/backupFiles';

@@ -2,7 +2,7 @@ import { pick } from 'lodash';
 import { undoSettlement } from '../../../src/services/commands/invoices/undoSettlement';
 import { updateInvoiceTransaction } from '../../../src/services/commands/invoices/updateInvoiceTransaction';
 import { deleteTransaction } from '../../../src/services/commands/transactions/deleteTransaction';
-import { listSettlements } from '../../../src/services/storage/repositories/settlements';
+import { listSettlements } from '../../../src/services/storage/repositories/invoices/settlements';
 import { findById, isValidLink, type Model } from '../model/books';
 import { isDateAllowed } from '../model/calendar';
 import { canRemoveSettlement, removeSettlement } from '../model/documents';

@@ -9,9 +9,9 @@ import {
 import {
   getFigures,
   getOutstanding,
-} from '../../../src/services/storage/repositories/figures';
-import { listItems } from '../../../src/services/storage/repositories/items';
-import { listProjectSummaries } from '../../../src/services/storage/repositories/projectSummaries';
+} from '../../../src/services/storage/repositories/reports/figures';
+import { listProjectSummaries } from '../../../src/services/storage/repositories/reports/projectSummaries';
+import { listItems } from '../../../src/services/storage/repositories/stock/items';
 import { COUNTERS, getRecentRange, mapById } from '../model/summary';
 
 async function readBusinessSummary({ db, clock }, business) {

@@ -8,7 +8,7 @@ import type { DeviceServices } from '../../../services/device/deviceServices';
 import {
   listSnapshots,
   type Snapshot,
-} from '../../../services/storage/snapshots';
+} from '../../../services/storage/databases/snapshots';
 
 interface SnapshotsCardProps {
   device: DeviceServices;

@@ -8,7 +8,7 @@ import {
 } from '../../../services/backup/restore/stagingArea';
 import type { ProgressListener } from '../../../services/concurrency/progress';
 import type { DeviceServices } from '../../../services/device/deviceServices';
-import type { Snapshot } from '../../../services/storage/snapshots';
+import type { Snapshot } from '../../../services/storage/databases/snapshots';
 import { useProgressTask } from '../../../state/useProgressTask';
 
 /** What the restore replaces. */

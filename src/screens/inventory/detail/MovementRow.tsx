@@ -5,7 +5,7 @@ import { joinDetails } from '../../../components/lists/joinDetails';
 import type { IconName } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import type { MovementKind } from '../../../domain/stock/item';
-import type { MovementListRow } from '../../../services/storage/repositories/movementPages';
+import type { MovementListRow } from '../../../services/storage/repositories/stock/movementPages';
 import { useBusiness } from '../../../state/scope';
 import { useFormatters } from '../../../state/services';
 import { useToday } from '../../../state/today';

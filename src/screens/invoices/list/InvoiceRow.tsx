@@ -7,7 +7,7 @@ import {
   getInvoiceStatus,
   isPartlySettled,
 } from '../../../domain/invoices/invoice';
-import type { InvoiceListRow } from '../../../services/storage/repositories/invoicePages';
+import type { InvoiceListRow } from '../../../services/storage/repositories/invoices/invoicePages';
 import { useFormatters } from '../../../state/services';
 import { useToday } from '../../../state/today';
 import { useAppNavigation } from '../../navigation';

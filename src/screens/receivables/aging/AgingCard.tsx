@@ -9,7 +9,7 @@ import { OptionalTouchable } from '../../../components/ui/OptionalTouchable';
 import { Text } from '../../../components/ui/Text';
 import { ValueRow } from '../../../components/ui/ValueRow';
 import type { ReceivableCriteria } from '../../../domain/receivables/receivable';
-import type { AgingReport } from '../../../services/storage/repositories/receivables';
+import type { AgingReport } from '../../../services/storage/repositories/receivables/receivables';
 import { useFormatters } from '../../../state/services';
 import { useAppNavigation } from '../../navigation';
 import { AgingBar, BucketMarker } from './AgingBar';

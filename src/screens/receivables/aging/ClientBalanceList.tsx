@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { matchesSearch } from '../../../domain/text';
-import type { AgingReport } from '../../../services/storage/repositories/receivables';
+import type { AgingReport } from '../../../services/storage/repositories/receivables/receivables';
 import { useAppNavigation } from '../../navigation';
 import { GroupedCardList } from '../GroupedCardList';
 import { AgingCard } from './AgingCard';

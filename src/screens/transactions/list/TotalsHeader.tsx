@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { Text } from '../../../components/ui/Text';
-import type { ListTotal } from '../../../services/storage/repositories/transactionTotals';
+import type { ListTotal } from '../../../services/storage/repositories/transactions/transactionTotals';
 import { useFormatters } from '../../../state/services';
 import { radii, spacing } from '../../../theme/scales';
 import { getAmountTone } from '../../../theme/theme';

@@ -14,7 +14,7 @@ import {
   isMoneyIn,
   isOutsideProfit,
 } from '../../../domain/transactions/transaction';
-import type { TransactionListRow } from '../../../services/storage/repositories/transactionPages';
+import type { TransactionListRow } from '../../../services/storage/repositories/transactions/transactionPages';
 import { useBusiness } from '../../../state/scope';
 import { useFormatters } from '../../../state/services';
 import { useToday } from '../../../state/today';

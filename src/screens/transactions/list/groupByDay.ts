@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../../domain/dates/isoDate';
-import type { TransactionListRow } from '../../../services/storage/repositories/transactionPages';
-import type { DayTotal } from '../../../services/storage/repositories/transactionTotals';
+import type { TransactionListRow } from '../../../services/storage/repositories/transactions/transactionPages';
+import type { DayTotal } from '../../../services/storage/repositories/transactions/transactionTotals';
 
 interface Page {
   rows: TransactionListRow[];

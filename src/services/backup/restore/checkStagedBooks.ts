@@ -2,7 +2,7 @@ import { UserError } from '../../../domain/errors';
 import { i18n } from '../../../i18n/i18n';
 import type { ProgressListener } from '../../concurrency/progress';
 import type { FileStore } from '../../device/files';
-import { getDatabaseSize } from '../../storage/connections';
+import { getDatabaseSize } from '../../storage/databases/connections';
 import { listViolatedInvariants } from '../../storage/invariants';
 import {
   applyMigrations,

@@ -1,11 +1,14 @@
 import noop from 'lodash/noop';
 import { createId } from '../../../domain/ids';
 import type { Services } from '../../services';
-import { getDatabaseSize } from '../../storage/connections';
-import { replaceRowsFrom } from '../../storage/replaceRows';
+import { replaceRowsFrom } from '../../storage/bulk/replaceRows';
+import { getDatabaseSize } from '../../storage/databases/connections';
+import {
+  createSnapshot,
+  pruneSnapshots,
+} from '../../storage/databases/snapshots';
 import { hasBusiness } from '../../storage/repositories/booksContents';
 import { listPendingReplacements } from '../../storage/repositories/pendingReplacements';
-import { createSnapshot, pruneSnapshots } from '../../storage/snapshots';
 import { finishReplacements } from '../finishReplacements';
 import { assertFreeSpace } from '../freeSpace';
 import {

@@ -1,8 +1,11 @@
 import { UserError } from '../../../domain/errors';
 import type { ProgressListener } from '../../concurrency/progress';
 import type { FilePath, FileStore } from '../../device/files';
+import {
+  listSourceTables,
+  type SourceTable,
+} from '../../storage/bulk/sourceTables';
 import type { Database } from '../../storage/schema';
-import { listSourceTables, type SourceTable } from '../../storage/sourceTables';
 import { type BackupHeader, backupHeaderSchema } from '../backupFormat';
 import { type BackupValue, readJsonValues } from './readJsonValues';
 import { stageRows } from './stageRows';

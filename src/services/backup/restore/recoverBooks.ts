@@ -1,18 +1,21 @@
 import { createId } from '../../../domain/ids';
 import type { DatabaseStore } from '../../device/sql';
-import { BOOKS_DATABASE_NAME, withDatabase } from '../../storage/connections';
-import { createCopyName } from '../../storage/databaseCopies';
+import {
+  BOOKS_DATABASE_NAME,
+  withDatabase,
+} from '../../storage/databases/connections';
+import { createCopyName } from '../../storage/databases/databaseCopies';
+import { listSnapshots } from '../../storage/databases/snapshots';
 import {
   type DocumentCounters,
   listDocumentCounters,
   raiseDocumentCounters,
-} from '../../storage/repositories/documentCounters';
+} from '../../storage/repositories/invoices/documentCounters';
 import {
   insertPendingReplacement,
   listPendingReplacements,
   removePendingReplacement,
 } from '../../storage/repositories/pendingReplacements';
-import { listSnapshots } from '../../storage/snapshots';
 import {
   discardStagingArea,
   moveStagedFiles,

@@ -7,9 +7,9 @@ import {
   stageBackupText,
 } from '../../../../test/support/backupFixtures';
 import { describeError } from '../../../i18n/describeError';
-import { setPragmas } from '../../storage/connections';
+import { setPragmas } from '../../storage/databases/connections';
+import { listSnapshots } from '../../storage/databases/snapshots';
 import { listViolatedInvariants } from '../../storage/invariants';
-import { listSnapshots } from '../../storage/snapshots';
 import { commitRestore } from './commitRestore';
 
 function editJson(editBackup: (backup) => unknown) {

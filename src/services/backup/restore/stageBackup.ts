@@ -3,12 +3,12 @@ import {
   scaleProgress,
 } from '../../concurrency/progress';
 import type { FilePath } from '../../device/files';
-import { setPragmas, withDatabase } from '../../storage/connections';
+import { writeWithoutTriggers } from '../../storage/bulk/replaceRows';
+import { countRows, listSourceTables } from '../../storage/bulk/sourceTables';
+import { setPragmas, withDatabase } from '../../storage/databases/connections';
 import { applyMigrations } from '../../storage/migrations/applyMigrations';
 import { MIGRATIONS } from '../../storage/migrations/migrations';
-import { writeWithoutTriggers } from '../../storage/replaceRows';
 import type { Database } from '../../storage/schema';
-import { countRows, listSourceTables } from '../../storage/sourceTables';
 import { type BackupHeader, toRestoredSettings } from '../backupFormat';
 import { assertFreeSpace } from '../freeSpace';
 import { assertSupportedVersion, checkStagedBooks } from './checkStagedBooks';

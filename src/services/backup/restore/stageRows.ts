@@ -1,9 +1,9 @@
 import isPlainObject from 'lodash/isPlainObject';
 import { UserError } from '../../../domain/errors';
 import { createStoredFilePath } from '../../../domain/storedFile';
-import { insertJsonRows, type JsonRow } from '../../storage/jsonRows';
+import { insertJsonRows, type JsonRow } from '../../storage/bulk/jsonRows';
+import type { SourceTable } from '../../storage/bulk/sourceTables';
 import type { Database } from '../../storage/schema';
-import type { SourceTable } from '../../storage/sourceTables';
 import { isConstraintError } from '../../storage/sqlErrors';
 
 export function createInvalidRecordsError(tableName: string) {

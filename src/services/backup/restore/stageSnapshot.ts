@@ -7,8 +7,8 @@ import {
   copyDatabase,
   getDatabaseSize,
   withDatabase,
-} from '../../storage/connections';
-import type { Snapshot } from '../../storage/snapshots';
+} from '../../storage/databases/connections';
+import type { Snapshot } from '../../storage/databases/snapshots';
 import { assertFreeSpace } from '../freeSpace';
 import { checkStagedBooks } from './checkStagedBooks';
 import {

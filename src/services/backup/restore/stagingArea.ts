@@ -4,7 +4,7 @@ import { createId } from '../../../domain/ids';
 import type { Settings } from '../../../domain/settings';
 import type { DeviceServices } from '../../device/deviceServices';
 import type { FilePath, FileStore } from '../../device/files';
-import { createCopyName } from '../../storage/databaseCopies';
+import { createCopyName } from '../../storage/databases/databaseCopies';
 import type { BooksContents } from '../../storage/repositories/booksContents';
 import { isConstraintError, isCorruptionError } from '../../storage/sqlErrors';
 import { STAGING_DIRECTORY } from '../cleanup';

@@ -18,8 +18,8 @@ import {
   getInvoice,
   insertInvoiceEvent,
   isNumberTaken,
-} from '../../storage/repositories/invoices';
-import { listItemsById } from '../../storage/repositories/items';
+} from '../../storage/repositories/invoices/invoices';
+import { listItemsById } from '../../storage/repositories/stock/items';
 import type { Database } from '../../storage/schema';
 import { createNotFoundError } from '../../storage/sqlHelpers';
 import type { CommandContext } from '../defineCommand';

@@ -6,12 +6,12 @@ import {
   listChildDocuments,
   removeInvoice,
   upsertInvoice,
-} from '../../storage/repositories/invoices';
-import { listSettlements } from '../../storage/repositories/settlements';
+} from '../../storage/repositories/invoices/invoices';
+import { listSettlements } from '../../storage/repositories/invoices/settlements';
 import {
   listOwnedMovements,
   removeMovements,
-} from '../../storage/repositories/stockMovements';
+} from '../../storage/repositories/stock/stockMovements';
 import { type CommandContext, defineCommand } from '../defineCommand';
 import {
   DRAFT_FIELDS,

@@ -16,9 +16,9 @@ import {
   listInvoiceLines,
   replaceInvoiceLines,
   upsertInvoice,
-} from '../../storage/repositories/invoices';
-import { listSettlements } from '../../storage/repositories/settlements';
-import { listInvoiceMovements } from '../../storage/repositories/stockMovements';
+} from '../../storage/repositories/invoices/invoices';
+import { listSettlements } from '../../storage/repositories/invoices/settlements';
+import { listInvoiceMovements } from '../../storage/repositories/stock/stockMovements';
 import { type CommandContext, defineCommand } from '../defineCommand';
 import { planSale, type SoldLine, storeSale } from '../stock/sales';
 import {

@@ -3,7 +3,7 @@ import { getBusiness } from '../../storage/repositories/businesses';
 import {
   listInvoiceLines,
   upsertInvoice,
-} from '../../storage/repositories/invoices';
+} from '../../storage/repositories/invoices/invoices';
 import type { CommandContext } from '../defineCommand';
 import { planSale, storeSale } from '../stock/sales';
 import { readParties, toSoldLines } from './documentSteps';

@@ -10,7 +10,7 @@ import type { Settlement } from '../../../domain/invoices/settlement';
 import { readAmount } from '../../../domain/money/amountInput';
 import { assertDateWithinOneYear } from '../../../domain/transactions/transactionInput';
 import { getBusiness } from '../../storage/repositories/businesses';
-import { upsertSettlement } from '../../storage/repositories/settlements';
+import { upsertSettlement } from '../../storage/repositories/invoices/settlements';
 import { ensureSystemCategory, getAssignableCategory } from '../categories';
 import { type CommandContext, defineCommand } from '../defineCommand';
 import { storeLastRate } from '../storeLastRate';

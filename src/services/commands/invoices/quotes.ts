@@ -13,7 +13,7 @@ import {
   listChildDocuments,
   listInvoiceLines,
   upsertInvoice,
-} from '../../storage/repositories/invoices';
+} from '../../storage/repositories/invoices/invoices';
 import { defineCommand } from '../defineCommand';
 import { getDocumentInStatus, recordEvent } from './documentSteps';
 import { saveInvoice } from './saveInvoice';

@@ -13,15 +13,15 @@ import { getBusiness } from '../../storage/repositories/businesses';
 import {
   listChildDocuments,
   upsertInvoice,
-} from '../../storage/repositories/invoices';
+} from '../../storage/repositories/invoices/invoices';
 import {
   listSettlements,
   upsertSettlement,
-} from '../../storage/repositories/settlements';
+} from '../../storage/repositories/invoices/settlements';
 import {
   listOwnedTransactions,
   removeTransaction,
-} from '../../storage/repositories/transactions';
+} from '../../storage/repositories/transactions/transactions';
 import { ensureSystemCategory } from '../categories';
 import type { CommandContext } from '../defineCommand';
 import {

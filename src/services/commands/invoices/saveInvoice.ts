@@ -13,8 +13,8 @@ import {
   findInvoice,
   replaceInvoiceLines,
   upsertInvoice,
-} from '../../storage/repositories/invoices';
-import { listSettlements } from '../../storage/repositories/settlements';
+} from '../../storage/repositories/invoices/invoices';
+import { listSettlements } from '../../storage/repositories/invoices/settlements';
 import { removeUnusedLogos } from '../../storage/repositories/storedFiles';
 import { type CommandContext, defineCommand } from '../defineCommand';
 import { storeLastRate } from '../storeLastRate';

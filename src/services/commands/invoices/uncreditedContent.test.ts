@@ -5,8 +5,8 @@ import {
 } from '../../../../test/support/testBooks';
 import { getUncreditedContent } from '../../../domain/invoices/creditNote';
 import { calculateTotals } from '../../../domain/invoices/totals';
-import { getInvoiceDetails } from '../../storage/repositories/invoiceDetails';
-import { listCreditedLines } from '../../storage/repositories/invoices';
+import { getInvoiceDetails } from '../../storage/repositories/invoices/invoiceDetails';
+import { listCreditedLines } from '../../storage/repositories/invoices/invoices';
 import { issueCreditNote } from './issueCreditNote';
 import { voidCreditNote } from './undoSettlement';
 

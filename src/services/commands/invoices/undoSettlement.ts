@@ -4,13 +4,13 @@ import {
   findLastPaymentOrWriteOff,
 } from '../../../domain/invoices/settlement';
 import { idInputSchema } from '../../../domain/validation';
-import { getInvoice } from '../../storage/repositories/invoices';
+import { getInvoice } from '../../storage/repositories/invoices/invoices';
 import {
   getSettlement,
   listSettlements,
   removeSettlement,
-} from '../../storage/repositories/settlements';
-import { removeTransaction } from '../../storage/repositories/transactions';
+} from '../../storage/repositories/invoices/settlements';
+import { removeTransaction } from '../../storage/repositories/transactions/transactions';
 import { defineCommand } from '../defineCommand';
 import { getDocumentInStatus, recordEvent } from './documentSteps';
 import { voidDocument } from './invoiceStatus';

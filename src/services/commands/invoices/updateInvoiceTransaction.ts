@@ -3,15 +3,15 @@ import {
   invoiceTransactionInputSchema,
 } from '../../../domain/transactions/transactionInput';
 import { getBusiness } from '../../storage/repositories/businesses';
-import { getInvoice } from '../../storage/repositories/invoices';
+import { getInvoice } from '../../storage/repositories/invoices/invoices';
 import {
   getSettlement,
   upsertSettlement,
-} from '../../storage/repositories/settlements';
+} from '../../storage/repositories/invoices/settlements';
 import {
   getTransaction,
   listOwnedTransactions,
-} from '../../storage/repositories/transactions';
+} from '../../storage/repositories/transactions/transactions';
 import { getAssignableCategory } from '../categories';
 import { defineCommand } from '../defineCommand';
 import { replaceAttachments } from '../storeFiles';

@@ -16,7 +16,7 @@ import {
 import {
   getTransaction,
   insertTransactions,
-} from '../../storage/repositories/transactions';
+} from '../../storage/repositories/transactions/transactions';
 import { type CommandContext, defineCommand } from '../defineCommand';
 import { saveInvoice } from '../invoices/saveInvoice';
 import { saveTransaction } from '../transactions/saveTransaction';

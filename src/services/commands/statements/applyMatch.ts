@@ -8,7 +8,7 @@ import { toMajorText, toMajorUnits } from '../../../domain/money/money';
 import type { MatchCandidate } from '../../../domain/statementImport';
 import { getMatchedAmount } from '../../statements/planning/matchEvidence';
 import type { PlannedRow } from '../../statements/planning/types';
-import { getTransaction } from '../../storage/repositories/transactions';
+import { getTransaction } from '../../storage/repositories/transactions/transactions';
 import type { CommandContext } from '../defineCommand';
 import { recordPayment } from '../invoices/payments';
 import { markIncomeReceived } from '../transactions/markIncomeReceived';

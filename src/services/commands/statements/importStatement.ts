@@ -14,13 +14,13 @@ import type { Transaction } from '../../../domain/transactions/transaction';
 import type { ProgressListener } from '../../concurrency/progress';
 import { isImportedRow } from '../../statements/planning/summarizePlan';
 import type { ImportPlan, PlannedRow } from '../../statements/planning/types';
-import { insertImportBatch } from '../../storage/repositories/importedRows';
-import { convertToTransfers } from '../../storage/repositories/importedTransfers';
+import { insertImportBatch } from '../../storage/repositories/imports/importedRows';
+import { convertToTransfers } from '../../storage/repositories/imports/importedTransfers';
 import {
   insertStatementImport,
   listStatementImports,
   upsertLayoutSettings,
-} from '../../storage/repositories/statementImports';
+} from '../../storage/repositories/imports/statementImports';
 import { ensureSystemCategory } from '../categories';
 import {
   type CommandContext,

@@ -15,6 +15,10 @@ import {
   upsertContact,
 } from '../../storage/repositories/contacts';
 import {
+  insertImportedRecord,
+  listImportedRecords,
+} from '../../storage/repositories/imports/statementImports';
+import {
   countLinks,
   type LinkColumn,
   type LinkTarget,
@@ -24,10 +28,6 @@ import {
   removeProject,
   upsertProject,
 } from '../../storage/repositories/projects';
-import {
-  insertImportedRecord,
-  listImportedRecords,
-} from '../../storage/repositories/statementImports';
 import type { Database } from '../../storage/schema';
 
 /** A kind of record that a file can name. */

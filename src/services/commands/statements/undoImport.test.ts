@@ -5,8 +5,8 @@ import {
 } from '../../../../test/support/statementBooks';
 import { createLine } from '../../../../test/support/testBooks';
 import { listCategories } from '../../storage/repositories/categories';
-import { countEditedRows } from '../../storage/repositories/importUndo';
-import { getTransaction } from '../../storage/repositories/transactions';
+import { countEditedRows } from '../../storage/repositories/imports/importUndo';
+import { getTransaction } from '../../storage/repositories/transactions/transactions';
 import { returnInvoiceToSent } from '../invoices/undoSettlement';
 
 let books;

@@ -1,19 +1,19 @@
 import compact from 'lodash/compact';
 import type { ProgressListener } from '../../concurrency/progress';
 import { getBusiness } from '../../storage/repositories/businesses';
-import { revertTransfers } from '../../storage/repositories/importedTransfers';
+import { revertTransfers } from '../../storage/repositories/imports/importedTransfers';
 import {
   countEditedRows,
   listRowsToUndo,
   removeImportBatch,
   type RowToUndo,
-} from '../../storage/repositories/importUndo';
+} from '../../storage/repositories/imports/importUndo';
 import {
   getActiveImport,
   markImportUndone,
   removeStatementImport,
-} from '../../storage/repositories/statementImports';
-import { getTransaction } from '../../storage/repositories/transactions';
+} from '../../storage/repositories/imports/statementImports';
+import { getTransaction } from '../../storage/repositories/transactions/transactions';
 import {
   type CommandContext,
   type CommandServices,

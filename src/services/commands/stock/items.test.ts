@@ -2,8 +2,8 @@ import {
   createLine,
   createTestBooks,
 } from '../../../../test/support/testBooks';
-import { getItemDetails } from '../../storage/repositories/itemDetails';
-import { listMovementPage } from '../../storage/repositories/movementPages';
+import { getItemDetails } from '../../storage/repositories/stock/itemDetails';
+import { listMovementPage } from '../../storage/repositories/stock/movementPages';
 import { adjustStock, saveItem } from './items';
 
 let books;

@@ -10,19 +10,19 @@ import {
 } from '../../../domain/stock/item';
 import { mergeItemEdit } from '../../../domain/stock/mergeItemEdit';
 import { idInputSchema } from '../../../domain/validation';
-import { getItemDetails } from '../../storage/repositories/itemDetails';
+import { getItemDetails } from '../../storage/repositories/stock/itemDetails';
 import {
   findItem,
   getItem,
   removeItem,
   updateItem,
   upsertItem,
-} from '../../storage/repositories/items';
+} from '../../storage/repositories/stock/items';
 import {
   findLastMovement,
   removeMovements,
   upsertMovements,
-} from '../../storage/repositories/stockMovements';
+} from '../../storage/repositories/stock/stockMovements';
 import { type CommandContext, defineCommand } from '../defineCommand';
 import { syncStockLosses } from './stockLosses';
 

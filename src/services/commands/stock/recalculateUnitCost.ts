@@ -1,10 +1,10 @@
 import chunk from 'lodash/chunk';
 import { replayUnitCost } from '../../../domain/stock/unitCost';
-import { updateItem } from '../../storage/repositories/items';
+import { updateItem } from '../../storage/repositories/stock/items';
 import {
   listItemMovements,
   upsertMovements,
-} from '../../storage/repositories/stockMovements';
+} from '../../storage/repositories/stock/stockMovements';
 import type { CommandContext } from '../defineCommand';
 import { syncStockLosses } from './stockLosses';
 

@@ -6,13 +6,13 @@ import type { DecimalText } from '../../../domain/money/decimal';
 import { type MinorUnits, toMinorUnits } from '../../../domain/money/money';
 import type { Item, StockMovement } from '../../../domain/stock/item';
 import { calculateStockValue } from '../../../domain/stock/unitCost';
-import { listItemsById } from '../../storage/repositories/items';
+import { listItemsById } from '../../storage/repositories/stock/items';
 import {
   listOwnedMovements,
   type MovementOwner,
   removeMovements,
   upsertMovements,
-} from '../../storage/repositories/stockMovements';
+} from '../../storage/repositories/stock/stockMovements';
 import { createNotFoundError } from '../../storage/sqlHelpers';
 import type { CommandContext } from '../defineCommand';
 

@@ -15,12 +15,12 @@ import {
   readAmountAndTax,
 } from '../../../domain/transactions/transactionInput';
 import { getBusiness } from '../../storage/repositories/businesses';
-import { getItem, updateItem } from '../../storage/repositories/items';
+import { getItem, updateItem } from '../../storage/repositories/stock/items';
 import {
   listOwnedMovements,
   upsertMovements,
-} from '../../storage/repositories/stockMovements';
-import { findTransaction } from '../../storage/repositories/transactions';
+} from '../../storage/repositories/stock/stockMovements';
+import { findTransaction } from '../../storage/repositories/transactions/transactions';
 import { ensureSystemCategory } from '../categories';
 import { defineCommand } from '../defineCommand';
 import { replaceAttachments } from '../storeFiles';

@@ -2,15 +2,15 @@ import type { IsoDate } from '../../../domain/dates/isoDate';
 import { type MinorUnits, toMinorUnits } from '../../../domain/money/money';
 import { calculateDailyLosses } from '../../../domain/stock/unitCost';
 import { getBusiness } from '../../storage/repositories/businesses';
-import { getItem } from '../../storage/repositories/items';
+import { getItem } from '../../storage/repositories/stock/items';
 import {
   listAdjustmentsSinceFirstRestock,
   removeMovements,
-} from '../../storage/repositories/stockMovements';
+} from '../../storage/repositories/stock/stockMovements';
 import {
   listOwnedTransactions,
   removeTransaction,
-} from '../../storage/repositories/transactions';
+} from '../../storage/repositories/transactions/transactions';
 import { ensureSystemCategory } from '../categories';
 import type { CommandContext } from '../defineCommand';
 import {

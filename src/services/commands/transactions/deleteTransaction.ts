@@ -1,9 +1,9 @@
 import { idInputSchema } from '../../../domain/validation';
-import { getSettlement } from '../../storage/repositories/settlements';
+import { getSettlement } from '../../storage/repositories/invoices/settlements';
 import {
   getTransaction,
   removeTransaction,
-} from '../../storage/repositories/transactions';
+} from '../../storage/repositories/transactions/transactions';
 import { defineCommand } from '../defineCommand';
 import { undoSettlement } from '../invoices/undoSettlement';
 import { recalculateUnitCost } from '../stock/recalculateUnitCost';

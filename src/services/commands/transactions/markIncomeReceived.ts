@@ -4,7 +4,7 @@ import {
   receiptInputSchema,
 } from '../../../domain/transactions/transactionInput';
 import { getBusiness } from '../../storage/repositories/businesses';
-import { getTransaction } from '../../storage/repositories/transactions';
+import { getTransaction } from '../../storage/repositories/transactions/transactions';
 import { defineCommand } from '../defineCommand';
 import { storeLastRate } from '../storeLastRate';
 import { storeTransaction } from './storeTransaction';

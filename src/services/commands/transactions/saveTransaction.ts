@@ -8,7 +8,7 @@ import {
   transactionInputSchema,
 } from '../../../domain/transactions/transactionInput';
 import { getBusiness } from '../../storage/repositories/businesses';
-import { findTransaction } from '../../storage/repositories/transactions';
+import { findTransaction } from '../../storage/repositories/transactions/transactions';
 import { getAssignableCategory } from '../categories';
 import { type CommandContext, defineCommand } from '../defineCommand';
 import { planSale, storeSale } from '../stock/sales';

@@ -7,7 +7,7 @@ import type { Transaction } from '../../../domain/transactions/transaction';
 import {
   insertTransaction,
   updateTransaction,
-} from '../../storage/repositories/transactions';
+} from '../../storage/repositories/transactions/transactions';
 import { ensureSystemCategory } from '../categories';
 import type { CommandContext } from '../defineCommand';
 

@@ -15,7 +15,7 @@ import { readParties } from '../../commands/invoices/documentSteps';
 import type { Services } from '../../services';
 import { getBusiness } from '../../storage/repositories/businesses';
 import { getContact } from '../../storage/repositories/contacts';
-import { getInvoiceDetails } from '../../storage/repositories/invoiceDetails';
+import { getInvoiceDetails } from '../../storage/repositories/invoices/invoiceDetails';
 import type { Database } from '../../storage/schema';
 import { readLogoUri } from '../pageFrame';
 

@@ -8,7 +8,7 @@ import { getBusiness } from '../../storage/repositories/businesses';
 import {
   getClientStatement,
   type StatementSelection,
-} from '../../storage/repositories/clientStatements';
+} from '../../storage/repositories/receivables/clientStatements';
 import { buildCoverMessage } from '../coverMessage';
 import { readLogoUri, renderPage } from '../pageFrame';
 import { buildPartyView, type SummaryView } from '../pagePartials';

@@ -9,7 +9,7 @@ import {
   listContactCategories,
   listNoteCategories,
   listPayeeHistory,
-} from '../../storage/repositories/payeeHistory';
+} from '../../storage/repositories/imports/payeeHistory';
 import { queryInBatches } from './queryInBatches';
 import type { PlannedRow, PlanningContext } from './types';
 

@@ -9,7 +9,7 @@ import {
   type AmountSearch,
   type EarlierRow,
   listRowsByAmount,
-} from '../../storage/repositories/importedRows';
+} from '../../storage/repositories/imports/importedRows';
 import { ACCOUNT_WORD, PROCESSOR_NAME } from '../reading/vocabulary/cellWords';
 import { findPairs, type PairingRule } from './findPairs';
 import { queryInBatches } from './queryInBatches';

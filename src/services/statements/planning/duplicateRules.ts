@@ -1,7 +1,7 @@
 import countBy from 'lodash/countBy';
 import once from 'lodash/once';
 import { isInRange } from '../../../domain/dates/isoDate';
-import type { EarlierRow } from '../../storage/repositories/importedRows';
+import type { EarlierRow } from '../../storage/repositories/imports/importedRows';
 import type { PairingRule } from './findPairs';
 import { hasSharedName } from './payeeWords';
 import type { PlannedRow, PlanningContext } from './types';

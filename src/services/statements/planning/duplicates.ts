@@ -8,8 +8,8 @@ import {
   countRowsInRange,
   type EarlierRow,
   listRowsByAmount,
-} from '../../storage/repositories/importedRows';
-import { listTransactionOwners } from '../../storage/repositories/matchCandidates';
+} from '../../storage/repositories/imports/importedRows';
+import { listTransactionOwners } from '../../storage/repositories/imports/matchCandidates';
 import { countMatches } from '../reading/counting';
 import {
   hasSameDistinctiveId,

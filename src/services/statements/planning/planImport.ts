@@ -6,7 +6,7 @@ import {
 import { yieldToEventLoop } from '../../concurrency/timeSlicing';
 import type { Services } from '../../services';
 import { getBusiness } from '../../storage/repositories/businesses';
-import { listStatementImports } from '../../storage/repositories/statementImports';
+import { listStatementImports } from '../../storage/repositories/imports/statementImports';
 import { classifyRows } from './classifyRows';
 import { markDuplicates } from './duplicates';
 import { linkRecords } from './linkRecords';

@@ -4,7 +4,7 @@ import {
   listOutcomes,
 } from '../../../../test/support/statementBooks';
 import { createLine } from '../../../../test/support/testBooks';
-import { getTransaction } from '../../storage/repositories/transactions';
+import { getTransaction } from '../../storage/repositories/transactions/transactions';
 import { listMatchOptions, revisePlan } from './revisePlan';
 import { listSections } from './summarizePlan';
 

@@ -3,7 +3,7 @@ import { visitInSlices } from '../../concurrency/timeSlicing';
 import {
   listPendingIncome,
   listUnpaidInvoices,
-} from '../../storage/repositories/matchCandidates';
+} from '../../storage/repositories/imports/matchCandidates';
 import { isTransferCategory } from './classification';
 import { createReceivableLedger } from './receivableLedger';
 import { isPendingRow } from './transactionMatches';

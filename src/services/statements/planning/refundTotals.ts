@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import { toMinorUnits } from '../../../domain/money/money';
-import { listRowsByHint } from '../../storage/repositories/importedRows';
+import { listRowsByHint } from '../../storage/repositories/imports/importedRows';
 import type { PlanningContext } from './types';
 
 /** A sale's refunded total can grow between downloads. Only the increase is new. */

@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq';
-import { listPayeeSpending } from '../../storage/repositories/payeeHistory';
+import { listPayeeSpending } from '../../storage/repositories/imports/payeeHistory';
 import type { CategoryHistory } from './categoryHistory';
 import { queryInBatches } from './queryInBatches';
 import type { TransferRows } from './transfers';

@@ -1,6 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 import type { MatchCandidate } from '../../../domain/statementImport';
-import { listUnmatchedTransactions } from '../../storage/repositories/matchCandidates';
+import { listUnmatchedTransactions } from '../../storage/repositories/imports/matchCandidates';
 import { isTransferCategory } from './classification';
 import { findPairs, type PairingRule } from './findPairs';
 import {

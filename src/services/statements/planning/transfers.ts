@@ -2,8 +2,8 @@ import compact from 'lodash/compact';
 import {
   type EarlierRow,
   listRowsByHint,
-} from '../../storage/repositories/importedRows';
-import { listConvertibleIds } from '../../storage/repositories/importedTransfers';
+} from '../../storage/repositories/imports/importedRows';
+import { listConvertibleIds } from '../../storage/repositories/imports/importedTransfers';
 import {
   findCounterparts,
   isTransferHint,

@@ -1,6 +1,6 @@
 import { type Expression, sql } from 'kysely';
+import { type TextPage, visitTextPages } from '../bulk/textPages';
 import type { Database, Tables } from '../schema';
-import { type TextPage, visitTextPages } from '../textPages';
 import { type Cell, formatPlain, formatText } from './cells';
 
 // Excel needs the mark to read the file as UTF-8.

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import { getOverdueCutoff } from '../../../domain/dates/overdue';
 import type { InvoiceKind } from '../../../domain/invoices/invoice';
-import { SENT_CLIENT_NAME } from '../repositories/invoices';
+import { SENT_CLIENT_NAME } from '../repositories/invoices/invoices';
 import {
   formatBaseMoney,
   formatBoolean,

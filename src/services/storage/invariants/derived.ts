@@ -1,5 +1,8 @@
 import { sql } from 'kysely';
-import { EXPECTED_ITEM_QUANTITY, selectExpectedTotals } from '../derivedData';
+import {
+  EXPECTED_ITEM_QUANTITY,
+  selectExpectedTotals,
+} from '../bulk/derivedData';
 import {
   TOTALS_TABLES,
   type TotalsTable,

@@ -1,6 +1,6 @@
 import type { StoredFile } from '../../../domain/storedFile';
+import { countRows } from '../bulk/sourceTables';
 import type { Database } from '../schema';
-import { countRows } from '../sourceTables';
 import { listBusinesses } from './businesses';
 
 export const SUMMARIZED_TABLES = [

@@ -5,7 +5,7 @@ import {
   COUNTED_RECORDS,
   type RecordCounts,
 } from '../../../domain/business';
-import { deleteInBatches } from '../bulkRows';
+import { deleteInBatches } from '../bulk/bulkRows';
 import type { Database } from '../schema';
 import { upsertRow, createNotFoundError } from '../sqlHelpers';
 import { findLogo } from './storedFiles';

@@ -2,7 +2,7 @@ import type { IsoDate } from '../../../domain/dates/isoDate';
 import type { Invoice } from '../../../domain/invoices/invoice';
 import type { Item } from '../../../domain/stock/item';
 import type { Database } from '../schema';
-import { SENT_CLIENT_NAME } from './invoices';
+import { SENT_CLIENT_NAME } from './invoices/invoices';
 
 export interface UnpaidInvoice extends Pick<
   Invoice,

@@ -1,0 +1,67 @@
+import { type Expression, sql } from 'kysely';
+import orderBy from 'lodash/orderBy';
+import range from 'lodash/range';
+import type { Database } from '../schema';
+import { countRows, listSourceTables, type SourceTable } from './sourceTables';
+
+// SQLite holds the pages that one statement changes in memory, so statements stay small.
+const BATCH_ROW_COUNT = 10_000;
+
+function joinColumns(columns: string[]) {
+  return sql.join(columns.map(column => sql.id(column)));
+}
+
+/** Deletes the rows of a table that match `condition`. */
+export async function deleteInBatches(
+  transaction: Database,
+  { name, keyColumns }: Pick<SourceTable, 'name' | 'keyColumns'>,
+  condition: Expression<unknown> = sql`1`,
+) {
+  const table = sql.id('main', name);
+  const key = joinColumns(keyColumns);
+  const deleteBatch = sql`DELETE FROM ${table} WHERE (${key}) IN (
+    SELECT ${key} FROM ${table} WHERE ${condition}
+    ORDER BY ${key} LIMIT ${sql.lit(BATCH_ROW_COUNT)}
+  )`;
+  let deletedCount: number;
+  do {
+    const { numAffectedRows } = await deleteBatch.execute(transaction);
+    deletedCount = Number(numAffectedRows);
+  } while (deletedCount === BATCH_ROW_COUNT);
+}
+
+export async function deleteSourceRows(transaction: Database) {
+  const tables = await listSourceTables(transaction);
+  const rowCounts = await countRows(
+    transaction,
+    tables.map(({ name }) => name),
+  );
+  // Largest first, so that no delete cascades to a large table.
+  for (const table of orderBy(tables, ({ name }) => rowCounts[name], 'desc')) {
+    await deleteInBatches(transaction, table);
+  }
+}
+
+/** Copies every record from the attached database `sourceSchema`, in its stored order. */
+export async function copySourceRows(
+  transaction: Database,
+  sourceSchema: string,
+) {
+  const tables = await listSourceTables(transaction);
+  const getSourceName = (name: string) => `${sourceSchema}.${name}`;
+  const rowCounts = await countRows(
+    transaction,
+    tables.map(({ name }) => getSourceName(name)),
+  );
+  for (const { name, columns, keyColumns } of tables) {
+    const sourceName = getSourceName(name);
+    for (const offset of range(0, rowCounts[sourceName], BATCH_ROW_COUNT)) {
+      await sql`INSERT INTO ${sql.id('main', name)} (${joinColumns(columns)})
+        SELECT ${joinColumns(columns)} FROM ${sql.table(sourceName)}
+        ORDER BY ${joinColumns(keyColumns)}
+        LIMIT ${sql.lit(BATCH_ROW_COUNT)} OFFSET ${sql.lit(offset)}`.execute(
+        transaction,
+      );
+    }
+  }
+}
