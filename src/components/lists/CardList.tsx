@@ -5,6 +5,7 @@ import {
 } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { sizes, spacing } from '../../theme/scales';
+import { ItemCountContext, ListCell } from './ListCell';
 
 interface CardListProps<Item> extends FlashListProps<Item> {
   /** Leaves room below the last row for a floating add button. */
@@ -20,22 +21,28 @@ export function CardList<Item>({
   ...listProps
 }: CardListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
+  // Set during render, which is also when FlashList drops the removed layouts.
+  const itemCountRef = useRef(0);
+  itemCountRef.current = listProps.data?.length ?? 0;
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);
 
   return (
-    <FlashList
-      ref={listRef}
-      keyboardShouldPersistTaps="handled"
-      // Otherwise a row that is added at the top stays scrolled out of view.
-      maintainVisibleContentPosition={POSITION_OPTIONS}
-      contentContainerStyle={
-        hasFloatingButton ? floatingButtonPadding : padding
-      }
-      ListHeaderComponentStyle={headerStyle}
-      {...listProps}
-    />
+    <ItemCountContext value={itemCountRef}>
+      <FlashList
+        ref={listRef}
+        CellRendererComponent={ListCell}
+        keyboardShouldPersistTaps="handled"
+        // Otherwise a row that is added at the top stays scrolled out of view.
+        maintainVisibleContentPosition={POSITION_OPTIONS}
+        contentContainerStyle={
+          hasFloatingButton ? floatingButtonPadding : padding
+        }
+        ListHeaderComponentStyle={headerStyle}
+        {...listProps}
+      />
+    </ItemCountContext>
   );
 }
 

@@ -11,6 +11,7 @@ import { getPeriod } from '../../../domain/dates/period';
 import { useFormatters } from '../../../state/services';
 import { useToday } from '../../../state/today';
 import { radii, sizes, spacing } from '../../../theme/scales';
+import { ProfitExcludingTaxText } from '../../reports/shared/ProfitExcludingTaxText';
 import { useOpenFigure } from '../../reports/shared/useOpenFigure';
 import type { DashboardCardProps } from './cardProps';
 
@@ -33,27 +34,33 @@ export function TodayProfitCard({ sections }: DashboardCardProps) {
       {sections.map(({ group: { currency, businessIds }, todayFigures }) => {
         const profit = formatMoney(todayFigures.profit, currency);
         return (
-          <ProfitButton
-            key={currency}
-            aria-label={`${title} ${profit}`}
-            onPress={() =>
-              openFigure({
-                businessIds,
-                range: getPeriod('day', today),
-                figure: 'profit',
-              })
-            }
-          >
-            <Column isFlexible>
-              <FigureText
-                variant={sections.length > 1 ? 'title' : 'display'}
-                color="onHeader"
-              >
-                {profit}
-              </FigureText>
-            </Column>
-            <Icon name="chevron-right" color="onHeader" />
-          </ProfitButton>
+          <Column key={currency} gap="none">
+            <ProfitButton
+              aria-label={`${title} ${profit}`}
+              onPress={() =>
+                openFigure({
+                  businessIds,
+                  range: getPeriod('day', today),
+                  figure: 'profit',
+                })
+              }
+            >
+              <Column isFlexible>
+                <FigureText
+                  variant={sections.length > 1 ? 'title' : 'display'}
+                  color="onHeader"
+                >
+                  {profit}
+                </FigureText>
+              </Column>
+              <Icon name="chevron-right" color="onHeader" />
+            </ProfitButton>
+            <ProfitExcludingTaxText
+              figures={todayFigures}
+              currency={currency}
+              color="onHeader"
+            />
+          </Column>
         );
       })}
     </Panel>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FigureStrip } from '../../../components/ui/FigureStrip';
 import { Text } from '../../../components/ui/Text';
+import { ProfitExcludingTaxText } from '../shared/ProfitExcludingTaxText';
 import { useLabeledFigure } from '../shared/useLabeledFigure';
 import type { ReportCardProps } from './cardProps';
 
@@ -27,6 +28,12 @@ export function SummaryStrip({ section }: ReportCardProps) {
           })}
         </Text>
       )}
+      <ProfitExcludingTaxText
+        figures={section.figures}
+        currency={section.group.currency}
+        color="textSecondary"
+        align="center"
+      />
     </View>
   );
 }
