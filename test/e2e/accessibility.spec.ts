@@ -1,13 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import difference from 'lodash/difference';
+import { SCREEN_CASE_GROUPS } from './screenCases/index';
+import { openScreenCase, waitUntilSettled } from './screenCases/screenCase';
 import { expect, test } from './support';
 import {
   listSeriousViolations,
   listSmallTargets,
 } from './support/accessibility';
-import { TOUR_SECTIONS } from './tour';
-import { openStop, waitUntilSettled } from './tour/tour';
 
 const SCREENS_DIRECTORY = path.join(__dirname, '../../src/screens');
 
@@ -27,24 +27,24 @@ function listRegisteredRoutes() {
 // Touch targets are smallest on the smallest supported phone.
 test.use({ viewport: { width: 320, height: 568 } });
 
-test('accessibility: the tour has a stop for every registered route', () => {
+test('accessibility: every registered route has a screen case', () => {
   const registeredRoutes = listRegisteredRoutes();
-  const touredRoutes = Object.values(TOUR_SECTIONS)
+  const coveredRoutes = Object.values(SCREEN_CASE_GROUPS)
     .flat()
-    .map(stop => stop.name.split(':')[0]);
+    .map(screenCase => screenCase.name.split(':')[0]);
 
   expect(registeredRoutes).toContain('Dashboard');
-  expect(difference(registeredRoutes, touredRoutes)).toEqual([]);
+  expect(difference(registeredRoutes, coveredRoutes)).toEqual([]);
 });
 
-for (const [title, stops] of Object.entries(TOUR_SECTIONS)) {
+for (const [title, screenCases] of Object.entries(SCREEN_CASE_GROUPS)) {
   test(`accessibility: ${title}, in both themes`, async ({ page }) => {
     test.slow();
-    for (const stop of stops) {
-      await test.step(stop.name, async () => {
-        await openStop(page, stop);
+    for (const screenCase of screenCases) {
+      await test.step(screenCase.name, async () => {
+        await openScreenCase(page, screenCase);
         await softExpect
-          .poll(() => listSmallTargets(page), `${stop.name}, targets`)
+          .poll(() => listSmallTargets(page), `${screenCase.name}, targets`)
           .toEqual([]);
         for (const colorScheme of ['light', 'dark'] as const) {
           await page.emulateMedia({ colorScheme });
@@ -52,7 +52,7 @@ for (const [title, stops] of Object.entries(TOUR_SECTIONS)) {
           await softExpect
             .poll(
               () => listSeriousViolations(page),
-              `${stop.name}, ${colorScheme}`,
+              `${screenCase.name}, ${colorScheme}`,
             )
             .toEqual([]);
         }

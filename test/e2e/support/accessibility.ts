@@ -17,7 +17,7 @@ export async function listSeriousViolations(page: Page) {
     // The default mode opens a second page on each run, which only frames need.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    // Screens below the one in view stay mounted, and have their own tour stops.
+    // Screens below the one in view stay mounted, and have their own screen cases.
     .exclude('[aria-hidden="true"]')
     .analyze();
   // axe skips the contrast of text under any overlay, even a transparent one.

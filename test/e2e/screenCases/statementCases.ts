@@ -3,11 +3,11 @@ import { getTextbox } from '../support/controls';
 import { chooseStatement, createStatementFile } from '../support/statements';
 import {
   closeSheet,
-  createStop,
+  createScreenCase,
   pressBack,
   pressButton,
   waitForText,
-} from './tour';
+} from './screenCase';
 
 const PDF_FILE = createStatementFile(['%PDF-1.7'], 'statement.pdf');
 
@@ -19,42 +19,42 @@ const CSV_FILE = createStatementFile([
   '05/04/2026,Acme Ltd,1250.00,USD',
 ]);
 
-export const statementStops = [
-  createStop(
+export const statementCases = [
+  createScreenCase(
     'StatementReview: unreadable file',
     createFirstBusiness,
     page => chooseStatement(page, PDF_FILE),
     waitForText('This file cannot be imported'),
   ),
-  createStop(
+  createScreenCase(
     'StatementReview: question',
     pressBack,
     page => chooseStatement(page, CSV_FILE),
     waitForText('Day first'),
   ),
-  createStop(
+  createScreenCase(
     'StatementReview: rates',
     pressButton('Day first'),
     waitForText('One row is in EUR'),
   ),
-  createStop(
+  createScreenCase(
     'StatementReview',
     page => getTextbox(page, 'Exchange rate').fill('1.1'),
     pressButton('Continue'),
     waitForText('Import 3 rows'),
   ),
-  createStop('StatementReview: row sheet', pressButton(/^Corner Cafe/)),
-  createStop(
+  createScreenCase('StatementReview: row sheet', pressButton(/^Corner Cafe/)),
+  createScreenCase(
     'StatementReview: columns',
     closeSheet,
     pressButton('Correct columns'),
   ),
-  createStop(
+  createScreenCase(
     'StatementReview: result',
     pressBack,
     pressButton('Import 3 rows'),
     waitForText('Import finished'),
   ),
-  createStop('StatementImports', pressButton('Done')),
-  createStop('StatementImports: undo sheet', pressButton(/^Undo/)),
+  createScreenCase('StatementImports', pressButton('Done')),
+  createScreenCase('StatementImports: undo sheet', pressButton(/^Undo/)),
 ];

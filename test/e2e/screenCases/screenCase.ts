@@ -10,14 +10,17 @@ import {
 
 type Action = (page: Page) => Promise<unknown>;
 
-interface Stop {
+interface ScreenCase {
   /** The route in view, then the sheet, dialog or state that it shows. */
   name: `${keyof RouteParams | 'Welcome' | 'Recovery'}${'' | `: ${string}`}`;
-  /** These start from the previous stop. */
+  /** These start from the previous case. */
   actions: Action[];
 }
 
-export function createStop(name: Stop['name'], ...actions: Action[]): Stop {
+export function createScreenCase(
+  name: ScreenCase['name'],
+  ...actions: Action[]
+): ScreenCase {
   return { name, actions };
 }
 
@@ -64,7 +67,7 @@ export async function waitUntilSettled(page: Page) {
   });
 }
 
-export async function openStop(page: Page, { actions }: Stop) {
+export async function openScreenCase(page: Page, { actions }: ScreenCase) {
   for (const runAction of actions) {
     await runAction(page);
   }

@@ -2,48 +2,52 @@ import { chooseInvoiceAction } from '../support/invoices';
 import { openSampleBooks } from './openSampleBooks';
 import {
   closeSheet,
-  createStop,
+  createScreenCase,
   pressBack,
   pressButton,
   pressRadio,
   pressTab,
-} from './tour';
+} from './screenCase';
 
 function pressMenuAction(name: string) {
   return page => chooseInvoiceAction(page, name);
 }
 
-export const invoiceStops = [
-  createStop('Invoices', openSampleBooks, pressTab('Invoices')),
-  createStop('InvoiceDetail', pressButton(/^Juniper Books.*overdue/)),
-  createStop('InvoiceDetail: action menu', pressButton('More actions')),
-  createStop(
+export const invoiceCases = [
+  createScreenCase('Invoices', openSampleBooks, pressTab('Invoices')),
+  createScreenCase('InvoiceDetail', pressButton(/^Juniper Books.*overdue/)),
+  createScreenCase('InvoiceDetail: action menu', pressButton('More actions')),
+  createScreenCase(
     'InvoiceDetail: payment sheet',
     pressButton('Record a part payment'),
     pressButton('Add a bank fee'),
   ),
-  createStop(
+  createScreenCase(
     'InvoiceDetail: write-off sheet',
     closeSheet,
     pressMenuAction('Write off'),
   ),
-  createStop(
+  createScreenCase(
     'InvoiceEditor: credit note',
     closeSheet,
     pressMenuAction('Issue a credit note'),
   ),
-  createStop('RecurrenceEditor: invoice', pressBack, pressMenuAction('Repeat')),
-  createStop(
+  createScreenCase(
+    'RecurrenceEditor: invoice',
+    pressBack,
+    pressMenuAction('Repeat'),
+  ),
+  createScreenCase(
     'InvoiceDetail: draft',
     pressBack,
     pressBack,
     pressButton(/INV-.*Draft/),
   ),
-  createStop('DocumentPreview', pressButton('Preview'), page =>
+  createScreenCase('DocumentPreview', pressButton('Preview'), page =>
     page.getByRole('img', { name: /^Page 1 of/ }).waitFor(),
   ),
-  createStop('InvoiceEditor', pressBack, pressMenuAction('Edit draft')),
-  createStop(
+  createScreenCase('InvoiceEditor', pressBack, pressMenuAction('Edit draft')),
+  createScreenCase(
     'InvoiceDetail: quote',
     pressBack,
     pressBack,

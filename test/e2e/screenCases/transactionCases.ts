@@ -2,7 +2,7 @@ import { getTextbox } from '../support/controls';
 import { openSampleBooks } from './openSampleBooks';
 import {
   closeSheet,
-  createStop,
+  createScreenCase,
   pressBack,
   pressButton,
   pressDialogButton,
@@ -10,58 +10,61 @@ import {
   pressRadio,
   pressTab,
   waitForText,
-} from './tour';
+} from './screenCase';
 
 function searchTransactions(text: string) {
   return page => getTextbox(page, 'Search transactions').fill(text);
 }
 
-export const transactionStops = [
-  createStop('Transactions', openSampleBooks, pressTab('Transactions')),
-  createStop('Transactions: filters', pressButton('Filters')),
-  createStop(
+export const transactionCases = [
+  createScreenCase('Transactions', openSampleBooks, pressTab('Transactions')),
+  createScreenCase('Transactions: filters', pressButton('Filters')),
+  createScreenCase(
     'TransactionEditor',
     closeSheet,
     pressButton('Add transaction'),
     page => getTextbox(page, 'Amount').fill('18.50+6'),
   ),
-  createStop(
+  createScreenCase(
     'TransactionEditor: category picker',
     pressButton('All categories'),
   ),
-  createStop(
+  createScreenCase(
     'TransactionEditor: income',
     closeSheet,
     pressRadio('Income'),
     pressButton('More details'),
   ),
-  createStop('TransactionEditor: discard dialog', pressBack),
-  createStop(
+  createScreenCase('TransactionEditor: discard dialog', pressBack),
+  createScreenCase(
     'TransactionEditor: pending income',
     pressDialogButton('Discard'),
     searchTransactions('Lettering'),
     pressButton(/Lettering workshop/),
   ),
-  createStop('TransactionEditor: receipt sheet', pressButton('Mark received')),
-  createStop(
+  createScreenCase(
+    'TransactionEditor: receipt sheet',
+    pressButton('Mark received'),
+  ),
+  createScreenCase(
     'TransactionEditor: delete dialog',
     closeSheet,
     pressButton('Delete'),
   ),
-  createStop(
+  createScreenCase(
     'TransactionEditor: invoice payment',
     pressDialogButton('Cancel'),
     pressBack,
     searchTransactions('Harbor'),
     pressButton(/^Harbor.*INV-/),
   ),
-  createStop(
+  createScreenCase(
     'Transactions: no matches',
     pressBack,
     searchTransactions('zebra'),
     waitForText('No matching transactions'),
   ),
-  createStop('Recurrences', pressMoreRow('Recurring')),
-  createStop('RecurrenceEditor', pressButton(/Monthly/)),
-  createStop('RecurrenceEditor: delete dialog', pressButton('Delete')),
+  createScreenCase('Recurrences', pressMoreRow('Recurring')),
+  createScreenCase('RecurrenceEditor', pressButton(/Monthly/)),
+  createScreenCase('RecurrenceEditor: delete dialog', pressButton('Delete')),
 ];

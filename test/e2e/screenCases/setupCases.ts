@@ -2,12 +2,12 @@ import { chooseBackupFile, saveBackupFile } from '../support/backup';
 import { createFirstBusiness } from '../support/books';
 import {
   closeSheet,
-  createStop,
+  createScreenCase,
   pressBack,
   pressButton,
   pressDialogButton,
   pressMoreRow,
-} from './tour';
+} from './screenCase';
 
 const BUSINESS_GROUPS = [
   'Contact details',
@@ -25,34 +25,34 @@ async function openBackupSummary(page) {
   await page.getByText('What this backup holds').waitFor();
 }
 
-export const setupStops = [
-  createStop(
+export const setupCases = [
+  createScreenCase(
     'Businesses',
     createFirstBusiness,
     pressMoreRow('Business profile'),
   ),
-  createStop(
+  createScreenCase(
     'BusinessEditor',
     pressButton(/^Oak Studio/),
     ...BUSINESS_GROUPS.map(pressButton),
   ),
-  createStop('BusinessEditor: month picker', pressButton(/^Start month/)),
-  createStop(
+  createScreenCase('BusinessEditor: month picker', pressButton(/^Start month/)),
+  createScreenCase(
     'BusinessEditor: delete dialog',
     closeSheet,
     pressButton('Delete business'),
   ),
-  createStop(
+  createScreenCase(
     'Categories',
     pressDialogButton('Cancel'),
     pressBack,
     pressMoreRow('Categories'),
   ),
-  createStop('CategoryEditor', pressButton('Add category')),
-  createStop('Settings', pressBack, pressMoreRow('Settings')),
-  createStop('ExportCsv', pressButton(/^Export CSV/)),
-  createStop('Backup', pressBack, pressButton(/^Backup/)),
-  createStop('DeleteAllData', pressBack, pressButton(/^Delete all data/)),
-  createStop('Restore', pressBack, pressButton(/^Restore/)),
-  createStop('Restore: summary', pressBack, openBackupSummary),
+  createScreenCase('CategoryEditor', pressButton('Add category')),
+  createScreenCase('Settings', pressBack, pressMoreRow('Settings')),
+  createScreenCase('ExportCsv', pressButton(/^Export CSV/)),
+  createScreenCase('Backup', pressBack, pressButton(/^Backup/)),
+  createScreenCase('DeleteAllData', pressBack, pressButton(/^Delete all data/)),
+  createScreenCase('Restore', pressBack, pressButton(/^Restore/)),
+  createScreenCase('Restore: summary', pressBack, openBackupSummary),
 ];
