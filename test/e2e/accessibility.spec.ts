@@ -11,7 +11,7 @@ import {
 
 const SCREENS_DIRECTORY = path.join(__dirname, '../../src/screens');
 
-// A finding does not end the tour, so that one run reports them all.
+// A finding does not end the test, so that one run reports them all.
 const softExpect = expect.configure({ soft: true });
 
 // The registries are read as text, because importing them would load React Native.

@@ -17,7 +17,7 @@ import type { TransactionType } from '../../domain/transactions/transaction';
 import { useDeleteCategory, useSaveCategory } from '../../state/categories';
 import { useAssignableCategories } from '../../state/lookups';
 import { useBusiness, useScope } from '../../state/scope';
-import { DeleteRecordButton } from '../shared/DeleteRecordButton';
+import { DeleteRecordButton } from '../common/DeleteRecordButton';
 import {
   type CategoryValues,
   createBlankCategory,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
 import type { Contact } from '../../domain/contact';
+import { QuickActionRow } from '../common/QuickActionRow';
 import { useAppNavigation } from '../navigation';
-import { QuickActionRow } from '../shared/QuickActionRow';
 
 interface ContactActionsProps {
   contact: Contact;

@@ -17,7 +17,7 @@ import { createId } from '../../domain/ids';
 import { useDeleteContact, useSaveContact } from '../../state/contacts';
 import { useContacts } from '../../state/lookups';
 import { useBusiness, useScope } from '../../state/scope';
-import { DeleteRecordButton } from '../shared/DeleteRecordButton';
+import { DeleteRecordButton } from '../common/DeleteRecordButton';
 import { PartyFields } from './PartyFields';
 
 interface ContactFormProps {

@@ -1,5 +1,5 @@
+import { QuickActionRow } from '../common/QuickActionRow';
 import { useAppNavigation } from '../navigation';
-import { QuickActionRow } from '../shared/QuickActionRow';
 
 export function QuickActions() {
   const navigation = useAppNavigation();

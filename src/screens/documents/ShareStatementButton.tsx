@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
 import type { StatementRequest } from '../../services/documents/statement/renderStatement';
 import { useShareDocument } from '../../state/documents';
-import { useShareAction } from '../shared/useShareAction';
+import { useShareAction } from '../common/useShareAction';
 
 interface ShareStatementButtonProps {
   request: StatementRequest;

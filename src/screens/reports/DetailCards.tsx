@@ -14,7 +14,7 @@ import { RankingCard } from './cards/RankingCard';
 import { SpendingCalendarCard } from './cards/SpendingCalendarCard';
 import { TaxSummaryCard } from './cards/TaxSummaryCard';
 import { WeekdayCard } from './cards/WeekdayCard';
-import { FiguresOverTimeChart } from './shared/FiguresOverTimeChart';
+import { FiguresOverTimeChart } from './common/FiguresOverTimeChart';
 
 /** A card with nothing to show renders nothing. */
 export const DetailCards = memo(function DetailCards({

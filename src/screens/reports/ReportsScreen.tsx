@@ -16,7 +16,7 @@ import { useReport, useShareReport } from '../../state/reports';
 import { useScope } from '../../state/scope';
 import { useFormatters } from '../../state/services';
 import { useToday } from '../../state/today';
-import { useShareAction } from '../shared/useShareAction';
+import { useShareAction } from '../common/useShareAction';
 import { PeriodStepper } from './period/PeriodStepper';
 import { RangeForm } from './period/RangeForm';
 import { usePeriodSelection } from './period/usePeriodSelection';

@@ -10,10 +10,10 @@ import type { Overview } from '../../../services/reports/readOverview';
 import { useFormatters } from '../../../state/services';
 import { radii, shadows, spacing } from '../../../theme/scales';
 import { getColor } from '../../../theme/theme';
-import { FigureTile } from '../../reports/shared/FigureTile';
-import { OutstandingParts } from '../../reports/shared/OutstandingParts';
-import { useLabeledFigure } from '../../reports/shared/useLabeledFigure';
-import { useOpenOutstanding } from '../../reports/shared/useOpenOutstanding';
+import { FigureTile } from '../../reports/common/FigureTile';
+import { OutstandingParts } from '../../reports/common/OutstandingParts';
+import { useLabeledFigure } from '../../reports/common/useLabeledFigure';
+import { useOpenOutstanding } from '../../reports/common/useOpenOutstanding';
 
 interface FigureTileGridProps {
   overview: Overview;

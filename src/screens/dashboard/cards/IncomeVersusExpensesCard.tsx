@@ -1,8 +1,8 @@
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
-import { CurrencySections } from '../../reports/shared/CurrencySections';
-import { FiguresOverTimeChart } from '../../reports/shared/FiguresOverTimeChart';
+import { CurrencySections } from '../../reports/common/CurrencySections';
+import { FiguresOverTimeChart } from '../../reports/common/FiguresOverTimeChart';
 import type { DashboardCardProps } from './cardProps';
 
 export function IncomeVersusExpensesCard({ sections }: DashboardCardProps) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../components/layout/Column';
-import { CurrencySections } from '../../reports/shared/CurrencySections';
+import { CurrencySections } from '../../reports/common/CurrencySections';
 import type { DashboardCardProps } from './cardProps';
 import { FigureTileGrid } from './FigureTileGrid';
 

@@ -11,8 +11,8 @@ import { getPeriod } from '../../../domain/dates/period';
 import { useFormatters } from '../../../state/services';
 import { useToday } from '../../../state/today';
 import { radii, sizes, spacing } from '../../../theme/scales';
-import { ProfitExcludingTaxText } from '../../reports/shared/ProfitExcludingTaxText';
-import { useOpenFigure } from '../../reports/shared/useOpenFigure';
+import { ProfitExcludingTaxText } from '../../reports/common/ProfitExcludingTaxText';
+import { useOpenFigure } from '../../reports/common/useOpenFigure';
 import type { DashboardCardProps } from './cardProps';
 
 export function TodayProfitCard({ sections }: DashboardCardProps) {

@@ -4,8 +4,8 @@ import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import type { Overview } from '../../../services/reports/readOverview';
 import { useAppNavigation } from '../../navigation';
-import { CurrencySections } from '../../reports/shared/CurrencySections';
-import { RankingList } from '../../reports/shared/RankingList';
+import { CurrencySections } from '../../reports/common/CurrencySections';
+import { RankingList } from '../../reports/common/RankingList';
 import { CardLink } from './CardLink';
 import { type DashboardCardProps, PREVIEW_ROW_COUNT } from './cardProps';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { NoDataMessage } from '../../../components/charts/NoDataMessage';
 import { Card } from '../../../components/ui/Card';
-import { CurrencySections } from '../../reports/shared/CurrencySections';
-import { RankingList } from '../../reports/shared/RankingList';
+import { CurrencySections } from '../../reports/common/CurrencySections';
+import { RankingList } from '../../reports/common/RankingList';
 import { type DashboardCardProps, PREVIEW_ROW_COUNT } from './cardProps';
 
 export function TopProjectsCard({ sections }: DashboardCardProps) {

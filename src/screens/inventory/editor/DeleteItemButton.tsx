@@ -4,7 +4,7 @@ import { ConfirmedDeleteButton } from '../../../components/modals/ConfirmedDelet
 import { showToast } from '../../../components/modals/toast';
 import type { Item } from '../../../domain/stock/item';
 import { useDeleteItem } from '../../../state/items';
-import { useCloseRecordScreens } from '../../shared/useCloseRecordScreens';
+import { useCloseRecordScreens } from '../../common/useCloseRecordScreens';
 
 interface DeleteItemButtonProps {
   item: Item;

@@ -1,6 +1,6 @@
 import type { Project } from '../../../domain/project';
+import { QuickActionRow } from '../../common/QuickActionRow';
 import { useAppNavigation } from '../../navigation';
-import { QuickActionRow } from '../../shared/QuickActionRow';
 
 interface ProjectActionsProps {
   project: Project;

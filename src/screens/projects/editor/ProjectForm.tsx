@@ -14,7 +14,7 @@ import { type Project, PROJECT_STATUSES } from '../../../domain/project';
 import { useProjects } from '../../../state/lookups';
 import { useDeleteProject, useSaveProject } from '../../../state/projects';
 import { useBusiness, useScope } from '../../../state/scope';
-import { DeleteRecordButton } from '../../shared/DeleteRecordButton';
+import { DeleteRecordButton } from '../../common/DeleteRecordButton';
 import {
   createBlankProject,
   type ProjectValues,

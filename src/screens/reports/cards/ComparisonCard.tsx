@@ -4,7 +4,7 @@ import { Card } from '../../../components/ui/Card';
 import type { Business } from '../../../domain/business';
 import type { DateRange } from '../../../domain/dates/isoDate';
 import { useComparison } from '../../../state/reports';
-import { CurrencySections } from '../shared/CurrencySections';
+import { CurrencySections } from '../common/CurrencySections';
 import { ComparisonChart } from './ComparisonChart';
 
 interface ComparisonCardProps {

@@ -9,7 +9,7 @@ import type { ComparisonSection } from '../../../services/reports/readComparison
 import { buildComparisonChart } from '../../../services/reports/reportCharts';
 import { useFormatters } from '../../../state/services';
 import { getAmountTone } from '../../../theme/theme';
-import { useOpenFigure } from '../shared/useOpenFigure';
+import { useOpenFigure } from '../common/useOpenFigure';
 
 interface ComparisonChartProps {
   section: ComparisonSection;

@@ -6,8 +6,8 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { getPeriod } from '../../../domain/dates/period';
 import { describeInsights } from '../../../services/reports/reportLabels';
 import { useFormatters } from '../../../state/services';
-import { FigureTile } from '../shared/FigureTile';
-import { useOpenFigure } from '../shared/useOpenFigure';
+import { FigureTile } from '../common/FigureTile';
+import { useOpenFigure } from '../common/useOpenFigure';
 import type { ReportCardProps } from './cardProps';
 
 export function InsightsCard({ section }: ReportCardProps) {

@@ -7,9 +7,9 @@ import { ValueRow } from '../../../components/ui/ValueRow';
 import { listProfitAndLossNames } from '../../../domain/figures';
 import { useFormatters } from '../../../state/services';
 import { getAmountTone } from '../../../theme/theme';
-import { OutstandingParts } from '../shared/OutstandingParts';
-import { useLabeledFigure } from '../shared/useLabeledFigure';
-import { useOpenOutstanding } from '../shared/useOpenOutstanding';
+import { OutstandingParts } from '../common/OutstandingParts';
+import { useLabeledFigure } from '../common/useLabeledFigure';
+import { useOpenOutstanding } from '../common/useOpenOutstanding';
 import type { ReportCardProps } from './cardProps';
 import { InsetPanel } from './InsetPanel';
 

@@ -5,9 +5,9 @@ import { Card } from '../../../components/ui/Card';
 import { ValueRow } from '../../../components/ui/ValueRow';
 import { listRankingSlices } from '../../../services/reports/rankingView';
 import type { RankingName } from '../../../services/reports/readReport';
-import { RankingList } from '../shared/RankingList';
-import { useLabeledFigure } from '../shared/useLabeledFigure';
-import { useRankingContext } from '../shared/useRankingContext';
+import { RankingList } from '../common/RankingList';
+import { useLabeledFigure } from '../common/useLabeledFigure';
+import { useRankingContext } from '../common/useRankingContext';
 import type { ReportCardProps } from './cardProps';
 import { InsetPanel } from './InsetPanel';
 

@@ -12,7 +12,7 @@ import { getPeriod } from '../../../domain/dates/period';
 import { listCalendarWeeks } from '../../../domain/reports/spending';
 import { useFormatters, useServices } from '../../../state/services';
 import { sizes } from '../../../theme/scales';
-import { useOpenFigure } from '../shared/useOpenFigure';
+import { useOpenFigure } from '../common/useOpenFigure';
 import { CalendarGrid, MIN_GRID_WIDTH } from './CalendarGrid';
 import type { ReportCardProps } from './cardProps';
 import { InsetPanel } from './InsetPanel';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FigureStrip } from '../../../components/ui/FigureStrip';
 import { Text } from '../../../components/ui/Text';
-import { ProfitExcludingTaxText } from '../shared/ProfitExcludingTaxText';
-import { useLabeledFigure } from '../shared/useLabeledFigure';
+import { ProfitExcludingTaxText } from '../common/ProfitExcludingTaxText';
+import { useLabeledFigure } from '../common/useLabeledFigure';
 import type { ReportCardProps } from './cardProps';
 
 export function SummaryStrip({ section }: ReportCardProps) {

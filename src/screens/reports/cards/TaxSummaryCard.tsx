@@ -13,7 +13,7 @@ import {
 } from '../../../domain/reports/taxSummary';
 import { sizes } from '../../../theme/scales';
 import { getColor } from '../../../theme/theme';
-import { useLabeledFigure } from '../shared/useLabeledFigure';
+import { useLabeledFigure } from '../common/useLabeledFigure';
 import type { ReportCardProps } from './cardProps';
 
 export function TaxSummaryCard({ section }: ReportCardProps) {
