@@ -6,6 +6,7 @@ import { recurrenceStatements } from './initial/recurrences';
 import { replacementStatements } from './initial/replacements';
 import { stockStatements } from './initial/stock';
 import { transactionStatements } from './initial/transactions';
+import { taxRateStatements } from './version2/taxRates';
 
 /** The SQL statements that raise the schema version by one. */
 export type Migration = readonly string[];
@@ -22,4 +23,5 @@ export const MIGRATIONS: readonly Migration[] = [
     ...importStatements,
     ...replacementStatements,
   ],
+  [...taxRateStatements],
 ];
