@@ -80,9 +80,10 @@ function applyEdit(text: string, { offset, deleteCount, insertion }): string {
   return text.slice(0, start) + insertion + text.slice(start + deleteCount);
 }
 
-async function openUnlessRefused(bytes: Uint8Array) {
+async function readUnlessRefused(bytes: Uint8Array, roles) {
   try {
-    return await openStatement(bytes);
+    const source = await openStatement(bytes);
+    return { source, ...(await readStatement(source, { roles })) };
   } catch (error) {
     if (error instanceof UserError) {
       return null;
@@ -92,13 +93,11 @@ async function openUnlessRefused(bytes: Uint8Array) {
 }
 
 async function assertRefusedOrRead(bytes: Uint8Array, roles) {
-  const source = await openUnlessRefused(bytes);
-  if (!source) {
+  const result = await readUnlessRefused(bytes, roles);
+  if (!result) {
     return;
   }
-  const { rows, skippedRows, missingRoles } = await readStatement(source, {
-    roles,
-  });
+  const { source, rows, skippedRows, missingRoles } = result;
   const invalidRows = rows.filter(
     row =>
       !isIsoDate(row.date) || !isDecimalText(row.amount) || row.amount === '0',

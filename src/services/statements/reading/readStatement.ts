@@ -44,7 +44,10 @@ function listMissingRoles(roles: ColumnRole[]): Statement['missingRoles'] {
   return missingRoles;
 }
 
-/** Reads the rows of an opened file. Call it again whenever `settings` change. */
+/**
+ * Reads the rows of an opened file. Call it again whenever `settings` change.
+ * Throws `UserError` when no date has a year and the file states no period.
+ */
 export async function readStatement(
   source: StatementSource,
   settings: ReadSettings = {},

@@ -111,6 +111,7 @@ export type SkipReason =
   | 'informational'
   | 'noDate'
   | 'invalidDate'
+  | 'noYear'
   | 'noAmount'
   | 'invalidAmount'
   | 'zeroAmount'

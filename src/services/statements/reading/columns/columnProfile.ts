@@ -3,6 +3,7 @@ import { visitInSlices } from '../../../concurrency/timeSlicing';
 import { type AmountCell, parseAmountCell } from '../cells/amountCell';
 import { isDateCell } from '../cells/dateCell';
 import { isBlankCell, toKeywords } from '../cells/textCell';
+import { hasDayAndMonth } from '../cells/yearlessDateCell';
 import { countMatches } from '../counting';
 import type { TableRow } from '../types';
 
@@ -43,7 +44,7 @@ async function selectSampleRows(rows: TableRow[]): Promise<TableRow[]> {
     }
   });
   // Undated rows are footers and notes, whose cells say nothing about a column.
-  const datedRows = sampleRows.filter(row => row.cells.some(isDateCell));
+  const datedRows = sampleRows.filter(row => row.cells.some(hasDayAndMonth));
   return datedRows.length * 4 >= sampleRows.length ? datedRows : sampleRows;
 }
 

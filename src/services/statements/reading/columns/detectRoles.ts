@@ -4,6 +4,7 @@ import uniq from 'lodash/uniq';
 import { findCurrencyCode, parseCurrencyCell } from '../cells/currencyCell';
 import { parseDateCell } from '../cells/dateCell';
 import { toKeywords } from '../cells/textCell';
+import { hasDayAndMonth, isYearlessDate } from '../cells/yearlessDateCell';
 import { isMajority } from '../counting';
 import { COLUMN_ROLES, type ColumnRole } from '../types';
 import { COMPLETED_STATUS, PENDING_STATUS } from '../vocabulary/cellWords';
@@ -21,12 +22,26 @@ const MAX_UNNAMED_TEXT_COLUMNS = 3;
 const WORD = /[a-z]{3}|[^ -~]/i;
 const DIGIT_OR_PUNCTUATION = /[ -@]/g;
 
+function hasFullDates({ kind, header, filledCells }: ColumnProfile): boolean {
+  return (
+    kind === 'date' ||
+    (words.DATE_HEADER.test(header) &&
+      isMajority(filledCells, cell => parseDateCell(cell) !== null))
+  );
+}
+
+function hasYearlessDates({ header, filledCells }: ColumnProfile): boolean {
+  return isMajority(
+    filledCells,
+    cell =>
+      hasDayAndMonth(cell) ||
+      (words.DATE_HEADER.test(header) && isYearlessDate(cell)),
+  );
+}
+
 function findDateColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
   const dateColumns = columns.filter(
-    ({ kind, header, filledCells }) =>
-      kind === 'date' ||
-      (words.DATE_HEADER.test(header) &&
-        isMajority(filledCells, cell => parseDateCell(cell) !== null)),
+    columns.some(hasFullDates) ? hasFullDates : hasYearlessDates,
   );
   return sortBy(
     [

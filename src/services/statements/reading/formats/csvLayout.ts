@@ -5,6 +5,7 @@ import orderBy from 'lodash/orderBy';
 import { isAmountCell } from '../cells/amountCell';
 import { isDateCell } from '../cells/dateCell';
 import { toKeywords } from '../cells/textCell';
+import { hasDayAndMonth } from '../cells/yearlessDateCell';
 import { countMatches } from '../counting';
 import { MAX_COLUMN_COUNT, MAX_TITLE_ROW_COUNT } from '../limits';
 import type { StatementSource, TableRow } from '../types';
@@ -30,7 +31,7 @@ const HEADER_WORDS = [
 
 function isDataRow(cells: string[]): boolean {
   return (
-    cells.some(isDateCell) &&
+    cells.some(hasDayAndMonth) &&
     cells.some(cell => isAmountCell(cell) && !isDateCell(cell))
   );
 }

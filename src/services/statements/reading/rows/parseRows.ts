@@ -1,4 +1,6 @@
 import memoize from 'lodash/memoize';
+import once from 'lodash/once';
+import { UserError } from '../../../../domain/errors';
 import type { ProgressListener } from '../../../concurrency/progress';
 import { visitInSlices } from '../../../concurrency/timeSlicing';
 import {
@@ -9,6 +11,8 @@ import {
 import { parseCurrencyCell, parseHeaderCurrency } from '../cells/currencyCell';
 import { type DateCell, parseDateCell, removeTime } from '../cells/dateCell';
 import { isBlankCell } from '../cells/textCell';
+import { isYearlessDate } from '../cells/yearlessDateCell';
+import { inferYears } from '../period/inferYears';
 import type { ColumnRole, SkippedRow, SkipReason, TableRow } from '../types';
 import { BALANCE_ROW, TURNOVER_ROW } from '../vocabulary/cellWords';
 import type { ColumnReader } from './columnReader';
@@ -42,7 +46,12 @@ function createRowParser(columns: ColumnReader) {
     columns.listIndexes,
   );
   const headerCurrencies = source.header.map(parseHeaderCurrency);
-  const parseDate = memoize(parseDateCell);
+  const getInferredDates = once(() => inferYears(columns));
+  const parseDate = memoize(
+    (cell: string) =>
+      parseDateCell(cell) ??
+      (isYearlessDate(cell) ? getInferredDates().get(cell) : null),
+  );
   let hasBalanceRows = false;
 
   function isSummaryRow(descriptions: string[]): boolean {
@@ -130,5 +139,11 @@ export async function parseRows(
     },
     onProgress,
   );
+  const yearlessRow = skippedRows.find(row => row.reason === 'noYear');
+  if (yearlessRow && parsedRows.length === 0) {
+    throw new UserError('statementReading.errors.noYear', {
+      line: yearlessRow.line,
+    });
+  }
   return { parsedRows, skippedRows };
 }

@@ -1,4 +1,5 @@
 import { toKeywords } from '../cells/textCell';
+import { isYearlessDate } from '../cells/yearlessDateCell';
 import type { ColumnRole, SkipReason, TableRow } from '../types';
 import * as words from '../vocabulary/cellWords';
 import type { ColumnReader } from './columnReader';
@@ -62,6 +63,9 @@ export function getUndatedSkipReason(
   const keywords = row.cells.filter(Boolean).map(toKeywords);
   if (dateCell !== '' && columns.source.header.includes(dateCell)) {
     return 'repeatedHeader';
+  }
+  if (isYearlessDate(dateCell)) {
+    return 'noYear';
   }
   if (keywords.some(text => words.PENDING_STATUS.test(text))) {
     return 'pending';

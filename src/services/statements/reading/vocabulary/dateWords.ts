@@ -1,4 +1,4 @@
-import { joinExactPatterns } from './joinPatterns';
+import { joinExactPatterns, joinPatterns } from './joinPatterns';
 
 /** Prefixes of folded month names, January first. */
 export const MONTH_NAMES = [
@@ -20,4 +20,25 @@ export const MONTH_NAMES = [
 export const DATE_STOP_WORD = joinExactPatterns(
   /(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?/,
   /st|nd|rd|th|er|of|de|г/,
+);
+
+/** Separates the dates of a period from each other and from their labels. */
+export const PERIOD_SEPARATOR =
+  /\s(?:-|to|through|thru|until|and|bis|au|al?|tot|till?)\s|[–—~〜()]|:\s/i;
+
+// The patterns below match the output of `toKeywords`.
+
+export const PERIOD_START_LABEL =
+  /^((date|period|statement) )?(from|start|opening|beginning|von|vom|du|desde)\b/;
+
+export const PERIOD_END_LABEL = joinPatterns(
+  /^((date|period|statement) )?(to|end|bis|au|hasta)\b/,
+  /\b(statement|closing) date|\b(period|month|year|statement) end(ing|ed)\b/,
+);
+
+/** What may precede the month or year in a title. A card or account can end in 2026 too. */
+export const PERIOD_TITLE = joinPatterns(
+  /^((calendar )?year|jahr)?$/,
+  /\b(statement|period|month|transactions|activity|expenses|income|sales|books?|ledger)( (for|of))?$/,
+  /(auszug|zeitraum|umsatze|releve|periode|periodo|extracto)$/,
 );
