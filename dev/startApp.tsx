@@ -39,7 +39,7 @@ async function renderApp(root: Root) {
     return;
   }
 
-  // Delivery subscribes first: a phone shows due notifications before the app wakes.
+  // Delivery subscribes first: a phone shows due notifications before the app resumes.
   startNotificationDelivery();
   reportForegroundOnSystemChanges();
   root.render(<BrowserApp />);

@@ -65,7 +65,7 @@ export default defineConfig(({ mode }) => {
       rolldownOptions: {
         moduleTypes,
         checks,
-        // Warnings about libraries' own code would bury those about the app's.
+        // Prints only the warnings about the app's own code.
         onLog(level, log, printLog) {
           if (!log.id?.includes('node_modules')) {
             printLog(level, log);

@@ -1,6 +1,7 @@
 /** The WCAG AA minimum for body text. */
 const MIN_TEXT_CONTRAST = 4.5;
 
+// The coefficients in this file are those of the WCAG 2 contrast formula.
 function getLinearChannel(hexColor: string, offset: number): number {
   const value = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
   return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;

@@ -66,7 +66,7 @@ export interface ImportedTransfer {
   previousCategoryId: string | null;
 }
 
-/** A transaction or an unpaid invoice that a statement row may stand for. */
+/** A transaction or an unpaid invoice that a statement row may match. */
 export interface MatchCandidate {
   kind: 'transaction' | 'restock' | 'pendingIncome' | 'invoice';
   id: string;

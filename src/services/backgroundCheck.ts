@@ -33,7 +33,7 @@ export async function runBackgroundCheck(device: DeviceServices) {
   const checkBooks = createBooksCheck(services, createDiagnostics(services), {
     requestPermission: async () => 'undetermined',
     async announceOutcome({ addedCount }) {
-      // `planReminders` holds a night's additions until the morning.
+      // At night, `planReminders` schedules the notification for `MORNING_TIME` instead.
       if (addedCount > 0 && isDaytime(services.clock.now())) {
         await notifyOfAdditions(services);
       }

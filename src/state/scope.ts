@@ -13,7 +13,7 @@ export function useBusinesses(): BusinessList {
   return useRequiredContext(BusinessesContext, 'BusinessesContext');
 }
 
-/** Falls back to the first business, for a screen whose own was just deleted. */
+/** Falls back to the first business, when the one with `id` was just deleted. */
 export function useBusiness(id: string | null): Business {
   const businesses = useBusinesses();
   return businesses.find(business => business.id === id) ?? businesses[0];

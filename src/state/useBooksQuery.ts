@@ -32,7 +32,7 @@ export function useBooksQuery<Data>(
   });
 }
 
-/** An editor's starting values: read on each opening, and never refetched under the form. */
+/** An editor's starting values: read on each opening, and never refetched while the form is mounted. */
 export function useInitialQuery<Data>(queryKey: QueryKey, read: Reader<Data>) {
   const services = useServices();
   return useQuery({

@@ -48,7 +48,7 @@ function runOnCopy(
   });
 }
 
-/** The result tells the truth about the books, and they still accept a write. */
+/** The tables match the command's outcome, and the database still accepts a write. */
 async function assertErrorHandled(
   services,
   isAcknowledged,
@@ -75,7 +75,7 @@ async function assertRecovered(
   if (isAcknowledged || action.operation.isResumable) {
     expect(state).toEqual(after);
   } else if (!isEqual(state, after)) {
-    // The last typed rate is only a form default, and may outlast its failed save.
+    // The last typed rate is only a form default, and may persist after a failed save.
     expect(omit(state, 'settings.exchangeRates')).toEqual(
       omit(before, 'settings.exchangeRates'),
     );

@@ -16,7 +16,7 @@ async function listDatabaseContents({ databases }) {
   return names.map(name => fs.readFileSync(databases.getPath(name), 'utf8'));
 }
 
-test('a fault while recovering unreadable books never loses their file or starts afresh', () =>
+test('a fault while recovering unreadable books never loses their file or creates empty books', () =>
   checkEveryCall('recovery', async (device, fault) => {
     const tables = await withBooks(device, async services => {
       await createTestBusiness(services, { logo: PICKED_FILE });

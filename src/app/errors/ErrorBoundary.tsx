@@ -5,7 +5,7 @@ interface ErrorBoundaryProps extends PropsWithChildren {
   onError: (error: unknown) => void;
 }
 
-/** Resetting mounts the children afresh, which returns a navigator to its first screen. */
+/** Resetting remounts the children, which returns a navigator to its first screen. */
 export class ErrorBoundary extends Component<
   ErrorBoundaryProps,
   { hasError: boolean }

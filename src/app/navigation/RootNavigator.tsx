@@ -13,7 +13,7 @@ function isBusinessList(businesses: Business[]): businesses is BusinessList {
   return businesses.length > 0;
 }
 
-/** Sheets render inside `SheetProvider`, so the error boundary stands above it. */
+/** Sheets render inside `SheetProvider`, so the error boundary wraps it. */
 export function RootNavigator() {
   const { reportError } = useDiagnostics();
   return (

@@ -24,7 +24,7 @@ export const TabButton = memo(function TabButton({
   const color = isActive ? 'positive' : 'textSecondary';
 
   function selectTab() {
-    // The active tab's stack answers this event by returning to its first screen.
+    // The active tab's stack handles this event by returning to its first screen.
     navigation.emit({
       type: 'tabPress',
       target: routeKey,

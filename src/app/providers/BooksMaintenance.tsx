@@ -12,10 +12,10 @@ import { useServices } from '../../state/services';
 import { useAfterCommand } from '../../state/useAfterCommand';
 import { useForegroundEffect } from '../../state/useForegroundEffect';
 
-// Leaves the first seconds after a launch to the screen.
+// Keeps maintenance from competing with the first render after a launch.
 const MAINTENANCE_DELAY_MS = 5000;
 
-/** Only corruption needs the owner. After any other failure, the next run repeats the work. */
+/** Shows a toast only for corruption. The next run retries after any other error. */
 async function runAndReportMaintenance(services: Services) {
   try {
     await runMaintenance(services);
@@ -27,7 +27,7 @@ async function runAndReportMaintenance(services: Services) {
   }
 }
 
-/** Schedules the daily snapshot, and dates the first change that no backup holds. */
+/** Schedules the daily snapshot, and records the time of the first change since the last backup. */
 export function BooksMaintenance() {
   const services = useServices();
   const scheduleMaintenance = useMemo(

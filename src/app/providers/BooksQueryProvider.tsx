@@ -3,7 +3,7 @@ import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useBooksLifecycle } from '../../state/booksLifecycle';
 import { createQueryClient } from '../../state/queryClient';
 
-/** The query cache. It watches for corruption, which can surface long after opening. */
+/** The query cache. Checks each query error for corruption, which opening does not always detect. */
 export function BooksQueryProvider({ children }: PropsWithChildren) {
   const [queryClient] = useState(createQueryClient);
   const { handleDatabaseError } = useBooksLifecycle();

@@ -12,7 +12,7 @@ interface ServicesProviderProps extends PropsWithChildren {
   device: DeviceServices;
 }
 
-/** Renders `children` once the books are open, or the recovery screen if they will not open. */
+/** Renders `children` once the books are open, or the recovery screen if opening fails. */
 export function ServicesProvider({ device, children }: ServicesProviderProps) {
   const { state, lifecycle, openBooks } = useBooksState(device);
 

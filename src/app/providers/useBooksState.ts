@@ -25,7 +25,7 @@ function createOpenState(
   return { status: 'open', services, mountKey: createId(), notice };
 }
 
-/** Opens the books at launch, and follows them through restores and failures. */
+/** Opens the books at launch, and tracks their state across restores and errors. */
 export function useBooksState(device: DeviceServices) {
   const [state, setState] = useState<BooksState>({ status: 'opening' });
 
@@ -43,7 +43,7 @@ export function useBooksState(device: DeviceServices) {
   );
 
   useEffect(() => {
-    // This is the one moment at which no temporary file can be in use.
+    // Temporary files are removed at launch, when none can be in use.
     void removeTemporaryData(device)
       .catch(noop)
       .then(() => openBooks());

@@ -36,7 +36,7 @@ export const DoughnutChart = memo(function DoughnutChart({
 }: DoughnutChartProps) {
   const { formatMoney } = useFormatters();
   const [tappedSlice, setTappedSlice] = useState<DoughnutSlice>();
-  // A selection lapses when the slices change.
+  // The selection is cleared when `slices` changes.
   const selected = slices.find(slice => slice === tappedSlice);
   const descriptions = slices.map(
     slice => `${slice.label} ${formatMoney(slice.amount, currency)}`,

@@ -7,7 +7,7 @@ interface NoDataMessageProps {
   message: string;
 }
 
-/** Stands in a card where its chart or ranking would be. */
+/** The placeholder for a chart or ranking that has no data. */
 export function NoDataMessage({ message }: NoDataMessageProps) {
   return (
     <Container>

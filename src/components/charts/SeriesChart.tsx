@@ -56,7 +56,7 @@ export function SeriesChart({ label, chart, onOpenValue }: SeriesChartProps) {
     () => [label, ...describePoints(chart, formatters)].join('. '),
     [label, chart, formatters],
   );
-  // A selection lapses once its index holds another point, as after a period change.
+  // The selection is cleared when its index refers to another point, as after a period change.
   const selectedIndex =
     selection && chart.points[selection.index]?.title === selection.title
       ? selection.index

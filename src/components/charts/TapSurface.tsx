@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-// A finger that moves further is scrolling.
+// In points. A longer movement is a scroll gesture.
 const MAX_TAP_DISTANCE = 12;
 
 interface TapSurfaceProps

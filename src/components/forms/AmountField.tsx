@@ -23,7 +23,7 @@ interface AmountFieldProps<
   autoFocus?: boolean;
 }
 
-/** A form's main amount: large, and with keys for doing a sum. */
+/** A form's main amount: large text, with arithmetic operator keys. */
 export function AmountField<Values extends FieldValues>({
   control,
   name,
@@ -85,5 +85,5 @@ export function AmountField<Values extends FieldValues>({
   );
 }
 
-// The same height in both text sizes, so that the keys never move under a finger.
+// The same height in both text sizes, so that the operator keys do not shift during input.
 const inputStyle = { minHeight: 64, paddingTop: 0, paddingBottom: 0 };

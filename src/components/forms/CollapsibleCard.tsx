@@ -19,7 +19,7 @@ interface CollapsibleCardProps<
   Values extends FieldValues,
 > extends PropsWithChildren {
   title: string;
-  /** Says what is inside while the card is collapsed. */
+  /** Describes the content while the card is collapsed. */
   summary?: string;
   control: Control<Values>;
   /** An error in one of these fields expands the card. */
@@ -27,7 +27,7 @@ interface CollapsibleCardProps<
   isInitiallyOpen?: boolean;
 }
 
-/** Optional fields, collapsed until the owner wants them. */
+/** A card of optional fields, collapsed by default. */
 export function CollapsibleCard<Values extends FieldValues>({
   title,
   summary,

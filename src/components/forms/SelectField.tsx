@@ -31,7 +31,7 @@ export interface SelectFieldProps<
   isLoading?: boolean;
   /** Called when the owner chooses another option. */
   onSelect?: (value: Value) => void;
-  /** Lets the owner add an option in place. `createOption` returns its value. */
+  /** Enables inline creation of an option. `createOption` returns its value. */
   creation?: { label: string; createOption: (name: string) => Promise<Value> };
   /** Replaces the box that opens the picker. */
   renderControl?: (control: SelectControl<Value>) => ReactNode;

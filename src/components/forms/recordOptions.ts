@@ -8,7 +8,7 @@ import {
 import { i18n } from '../../i18n/i18n';
 import type { Option } from '../ui/option';
 
-/** The option value that stands for every business. */
+/** The option value that selects every business. */
 export const ALL_BUSINESSES = 'all';
 
 export function toNamedOption({

@@ -6,7 +6,7 @@ import type { Option } from '../ui/option';
 
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP'];
 
-/** Every currency. `firstCode` leads, then the ones used before, then common ones. */
+/** Every currency. The order is `firstCode`, previously used codes, common codes, the rest. */
 export function useCurrencyOptions(firstCode: string): Option[] {
   const exchangeRates = useSetting('exchangeRates');
   return useMemo(() => {

@@ -5,7 +5,7 @@ import { useRequiredContext } from '../../state/useRequiredContext';
 import { LeaveGuard } from './LeaveGuard';
 import { SetLeaveGuardContext } from './LeaveGuardHost';
 
-/** Leaves without asking: back by default, or wherever `navigate` goes. */
+/** Calls `navigate`, by default `goBack`, without a confirmation. */
 export type LeaveEditor = (navigate?: () => void) => void;
 
 /** Asks before the owner leaves a screen with unsaved changes. */

@@ -49,7 +49,7 @@ export function useSubmit<Values extends FieldValues>(
     try {
       // An error on a list or a hidden field would otherwise block every retry.
       form.clearErrors();
-      // The error of an earlier attempt must not outlast a successful one.
+      // Dismisses the error toast of the previous attempt.
       hideToast();
       await form.handleSubmit(values => submit(values), showCheckFieldsToast)();
     } catch (error) {

@@ -8,7 +8,7 @@ import { useConfirmDiscard } from './useConfirmDiscard';
 
 /**
  * A bottom sheet with a title and scrolling content. Put a form in a child
- * component, so that each opening starts it afresh.
+ * component, so that each opening resets its state.
  */
 export function Sheet({ children, onClose, ...frameProps }: SheetSurfaceProps) {
   const confirmDiscard = useConfirmDiscard();

@@ -30,7 +30,7 @@ export interface SheetSurfaceProps extends DisclosureProps, PropsWithChildren {
   title: string;
   /** Full height, for a long list. Otherwise the sheet fits its content. */
   isTall?: boolean;
-  /** A swipe calls `onClose` only after the sheet has closed, too late to ask. */
+  /** A swipe calls `onClose` only after the sheet has closed, too late for a confirmation. */
   canSwipeToClose?: boolean;
 }
 

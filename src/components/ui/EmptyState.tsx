@@ -14,7 +14,7 @@ const COMPACT_WINDOW_HEIGHT = 640;
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
   title: string;
-  /** Says what to do next. The buttons for it are the children. */
+  /** Describes the next action. `children` are its buttons. */
   message: string;
   tone?: Tone;
 }

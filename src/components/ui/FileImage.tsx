@@ -33,7 +33,7 @@ export function FileImage({
   );
 }
 
-// White like paper, so that a dark logo shows in the dark theme.
+// White in both themes, so that a dark logo stays visible.
 const Frame = styled.View<{ $size: number }>`
   width: ${({ $size }) => $size}px;
   height: ${({ $size }) => $size}px;

@@ -11,7 +11,7 @@ interface StepperProps extends PropsWithChildren {
   onStep: (direction: -1 | 1) => void;
 }
 
-/** The name of the current item, between arrows that lead to its neighbors. */
+/** The name of the current item, between previous and next buttons. */
 export function Stepper({
   previousLabel,
   nextLabel,

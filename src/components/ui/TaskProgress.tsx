@@ -12,7 +12,7 @@ interface TaskProgressProps {
   onCancel: () => void;
 }
 
-/** Takes the place of the button that started the task. */
+/** Replaces the button that started the task. */
 export function TaskProgress({ label, progress, onCancel }: TaskProgressProps) {
   const { t } = useTranslation();
   return (

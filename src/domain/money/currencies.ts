@@ -8,7 +8,7 @@ export interface Currency {
   decimals: number;
 }
 
-// Metals, funds and test codes: nobody invoices in them.
+// ISO 4217 codes for metals, funds and testing, which are not legal tender.
 const NON_TENDER_CODES = new Set(
   'BOV CHE CHW CLF COU MXV USN UYI UYW XAG XAU XBA XBB XBC XBD XDR XPD XPT XSU XTS XUA XXX'.split(
     ' ',

@@ -14,7 +14,7 @@ export const MAX_DECIMALS = {
 export const Decimal = Big();
 export type Decimal = Big;
 
-// Quotients keep enough digits that the later rounding sees the true half.
+// Decimal places of a quotient: enough that `roundDecimal` has no double-rounding error.
 Decimal.DP = 40;
 
 /** The only rounding rule in the app: half away from zero. */

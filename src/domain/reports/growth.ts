@@ -53,7 +53,7 @@ function getRangeOneYearEarlier({ from, to }: DateRange): DateRange {
 
 /**
  * What a period is compared with. While it is unfinished, both sides stop at
- * the same point, so that half a month is never set against a whole one.
+ * the same point, so that both ranges cover the same share of their period.
  */
 export function listGrowthRanges(
   period: Period,

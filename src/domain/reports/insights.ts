@@ -19,7 +19,7 @@ export interface Insights {
   averageExpenses: MinorUnits;
 }
 
-/** The averages of an unfinished period leave out the days still to come. */
+/** The averages of an unfinished period exclude the days after `today`. */
 export function calculateInsights(
   { income, profit }: Figures,
   days: DailyFigures[],

@@ -57,7 +57,7 @@ export function listCalendarWeeks(
   const sortedAmounts = sortBy(
     [...amountsByDate.values()].filter(amount => amount > 0),
   );
-  // Levels go by rank, so that one large payment does not wash out the other days.
+  // Levels are quantiles, so that one outlier does not put all other days in level 1.
   const calendarDays = listDays(range).map(date => {
     const expenses = amountsByDate.get(date) ?? 0;
     const rank = sortedAmounts.lastIndexOf(expenses) + 1;

@@ -13,7 +13,7 @@ interface IntroCardProps extends PropsWithChildren {
   message: string;
 }
 
-/** Says what the screen's action does. */
+/** Describes the screen's action. */
 export function IntroCard({
   icon,
   tone,

@@ -24,13 +24,13 @@ import { QuickActions } from './QuickActions';
 
 const PERIOD_UNITS = ['day', 'month', 'quarter', 'year'] as const;
 
-// About one screenful. The blocks below it render after these are painted.
+// About one viewport. Later blocks render after these are painted.
 const IMMEDIATE_BLOCK_COUNT = 5;
 
 /** The `memo` comparison for a block that does not read `sections`. */
 const ignoreProps = () => true;
 
-// Memoized, so that the stepper answers a tap before the new figures arrive.
+// Memoized, so that the stepper re-renders before the new figures load.
 const BLOCK_COMPONENTS: Record<
   Exclude<DashboardBlock, 'periodStepper'>,
   ComponentType<DashboardCardProps>
@@ -96,7 +96,7 @@ export function DashboardScreen() {
       }}
     >
       <ScrollBody>
-        {/* A period whose total is too large must not trap the owner in it. */}
+        {/* Allows leaving a period whose total overflows. */}
         {query.error && periodStepper}
         <QueryContent query={query}>{renderBlocks}</QueryContent>
       </ScrollBody>

@@ -26,7 +26,7 @@ export function InvoicesScreen() {
   const [chosenStatus, setChosenStatus] = useState<InvoiceStatus>();
   const { text, search, changeText } = useDebouncedSearch();
 
-  // A choice lapses when its option is no longer offered.
+  // A selection resets to the default when its option is removed.
   const kinds = listKindOptions(usedStatuses);
   const kind = kinds.find(option => option === chosenKind) ?? 'invoice';
   const statuses = listStatusOptions(kind, usedStatuses);

@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import type { MinorUnits } from '../../domain/money/money';
 import type { ChartData, ChartPoint } from './chartData';
 
-/** The room for axis labels around the plot. */
+/** The space for axis labels around the plot. */
 export const CHART_PADDING = { top: 8, right: 4, bottom: 22, left: 40 };
 
 const MAX_TICK_INTERVAL_COUNT = 5;

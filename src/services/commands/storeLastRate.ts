@@ -4,7 +4,7 @@ import type { CommandContext } from './defineCommand';
 
 type Conversion = Pick<Transaction, 'currency' | 'fxRateToBase'>;
 
-/** Saving an old record with its `previous` rate does not bring that rate back. */
+/** Saving an old record with its `previous` rate does not overwrite the stored rate. */
 export async function storeLastRate(
   { settings }: CommandContext,
   baseCurrency: string,

@@ -31,7 +31,7 @@ function getLabel({ name, treatment }: RankingRow): string {
     : (name ?? i18n.t('common.uncategorized'));
 }
 
-/** The bars are the doughnut's legend, so a repeated color gives way to an unused one. */
+/** The bars are the doughnut's legend, so a repeated color is replaced with an unused one. */
 function assignDistinctColors(rows: RankingRow[]): RankingRow[] {
   const colors = rows.slice(0, NAMED_SLICE_COUNT).map(({ color }) => color);
   const unusedColors = Object.values(SWATCHES).filter(

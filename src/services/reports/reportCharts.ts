@@ -64,7 +64,7 @@ export function buildTrendChart(
     buildSeries('income', points),
     buildSeries('expenses', points),
   ];
-  // By day or week a profit line zigzags across the bars and hides them.
+  // By day or week a profit line would obscure the bars.
   if (unit === 'month' || unit === 'year') {
     const knownPoints = dropRightWhile(
       points,

@@ -64,7 +64,7 @@ export async function readStoredFiles({ db, files }) {
   );
 }
 
-/** Every row of the books by table name, listed without the backup code's help. */
+/** Every row of the books by table name, read independently of the backup code. */
 export async function readTables(services) {
   const { rows } = await sql<{ name: string }>`
     SELECT name FROM pragma_table_list

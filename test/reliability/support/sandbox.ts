@@ -6,7 +6,7 @@ import { createNodeDevice } from '../../standIns/nodeDevice';
 
 const PICKED_BYTES = Buffer.from([0, 255, 13, 10, 128]);
 
-/** Outside `cache/`, so that it outlasts "Delete all data". */
+/** Outside `cache/`, so that "Delete all data" does not remove it. */
 export const PICKED_FILE = {
   path: 'data/picked/receipt.png',
   name: 'receipt.png',

@@ -13,7 +13,7 @@ interface RestoreBodyProps extends PropsWithChildren {
   flow: RestoreFlow;
 }
 
-/** Shows `children` and the snapshots, until a checked backup takes their place. */
+/** Shows `children` and the snapshots, or the summary of a staged backup. */
 export function RestoreBody({ flow, children }: RestoreBodyProps) {
   const { t } = useTranslation();
   const { device, target, staged, errorMessage } = flow;

@@ -16,7 +16,7 @@ type RestoreTarget = 'books' | 'empty' | 'unreadable';
 
 export type RestoreFlow = ReturnType<typeof useRestoreFlow>;
 
-/** Choose, check, confirm. It needs no open books, so the recovery screen uses it too. */
+/** Selects, stages and commits a restore. It needs no open books, so the recovery screen uses it too. */
 export function useRestoreFlow(
   device: DeviceServices,
   target: RestoreTarget,

@@ -9,7 +9,7 @@ interface CardLinkProps {
   onPress: () => void;
 }
 
-/** Leads from a card's title row to the full screen behind it. */
+/** A link in a card's title row that opens the related screen. */
 export function CardLink({ label, onPress }: CardLinkProps) {
   return (
     <Container onPress={onPress}>

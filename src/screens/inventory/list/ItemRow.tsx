@@ -28,7 +28,7 @@ export const ItemRow = memo(function ItemRow({ item }: ItemRowProps) {
         item.sku,
         businessLabel,
       ])}
-      // Every level has a badge, so that the row keeps its height under fast taps.
+      // Every level has a badge, so that the row keeps its height when the level changes.
       badges={<StockBadge item={item} />}
       actions={isCountable(item) && <StockStepper item={item} />}
       onPress={() => navigation.navigate('ItemDetail', { id: item.id })}

@@ -9,7 +9,7 @@ interface DraftNoticesProps {
   details: InvoiceDetails;
 }
 
-/** What the owner should know before sending a draft. */
+/** Warnings to show before a draft is sent. */
 export function DraftNotices({
   details: { invoice, lines },
 }: DraftNoticesProps) {

@@ -6,7 +6,7 @@ import { useFormatters } from '../../../state/services';
 
 type QuestionName = keyof typeof english.invoices.confirm;
 
-/** Returns a function that runs `action` once the owner agrees to a question about `invoice`. */
+/** Returns a function that runs `action` after a confirmation dialog about `invoice`. */
 export function useConfirmedAction(invoice: Invoice) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();

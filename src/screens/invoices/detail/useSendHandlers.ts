@@ -10,8 +10,8 @@ import {
 } from '../../../state/invoices';
 
 /**
- * Neither platform reports a share reliably. Android calls many sent e-mails
- * dismissed and iOS calls Copy completed, so the owner can overrule both.
+ * Neither platform reports a share reliably. Android returns `dismissed` for many
+ * sent e-mails and iOS returns `completed` for Copy, so both can be overridden.
  */
 export function useSendHandlers({ id, number }: Invoice, onSent?: () => void) {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ interface CreditOutcomeNoticeProps {
   details: InvoiceDetails;
 }
 
-/** Says what issuing the credit note will do to its invoice. */
+/** Shows the effect of the credit note on its invoice. */
 export function CreditOutcomeNotice({
   details: { invoice, settlements },
 }: CreditOutcomeNoticeProps) {

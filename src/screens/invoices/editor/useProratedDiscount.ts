@@ -8,7 +8,7 @@ import {
 import { toPricedLines } from '../../../domain/invoices/liveTotals';
 import type { InvoiceValues } from './editorValues';
 
-/** Keeps a credit note's discount in step with its lines, unless the owner has typed another. */
+/** Updates a credit note's discount when its lines change, unless the owner has typed another. */
 export function useProratedDiscount(
   uncredited: UncreditedContent,
   currency: string,

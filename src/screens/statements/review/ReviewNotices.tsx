@@ -26,7 +26,7 @@ interface ReviewNoticesProps extends ReviewProps {
   onShowSection: (sectionName: SectionName) => void;
 }
 
-/** What affects the whole file: the answers and rates in use, and what needs a look. */
+/** File-level notices: the answers and rates in use, and any warnings. */
 export function ReviewNotices({
   draft,
   plan,

@@ -14,7 +14,7 @@ interface DraftStepsProps extends StepProps {
   onImported: (statementImport: StatementImport) => void;
 }
 
-/** Shows the first thing that the draft lacks, or else the review. Mounts anew for each draft. */
+/** Renders the step for the first missing input, or else the review. Remounts for each `draft`. */
 export function DraftSteps({ draft, onAnswer, onImported }: DraftStepsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

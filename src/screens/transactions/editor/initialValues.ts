@@ -78,7 +78,7 @@ export function createDuplicateValues(
   };
 }
 
-/** For "Save and add another": keeps what a run of entries tends to share. */
+/** For "Save and add another": keeps the fields that consecutive transactions usually share. */
 export function createNextValues(saved: TransactionValues): TransactionValues {
   return {
     ...createDuplicateValues(saved, saved.date),

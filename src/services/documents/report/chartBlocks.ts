@@ -11,7 +11,7 @@ import type { ReportBlock, ReportRow } from './reportTemplate';
 
 const TOP_ROW_COUNT = 15;
 
-/** A chart above the table of its exact values, since paper cannot answer a tap. */
+/** A chart above the table of its exact values, because a PDF has no tap readout. */
 export function buildChartBlock(
   title: string,
   chart: ChartData,
@@ -40,7 +40,7 @@ export function buildChartBlock(
   };
 }
 
-/** Categories are printed in full with their total. Clients and projects stop after the leaders. */
+/** Categories are printed in full with their total. Clients and projects are limited to `TOP_ROW_COUNT`. */
 export function buildRankingBlock(
   section: ReportSection,
   name: RankingName,

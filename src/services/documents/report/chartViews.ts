@@ -85,7 +85,7 @@ export function buildChartView(chart: ChartData, formatters: Formatters) {
   };
 }
 
-/** Null for a single slice, which would say nothing. */
+/** Null for fewer than two `slices`. */
 export function buildDoughnutView(slices: DoughnutSlice[]) {
   if (slices.length <= 1) {
     return null;

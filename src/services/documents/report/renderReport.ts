@@ -29,7 +29,7 @@ export async function renderReport(
   const { db, locale } = services;
   const { groups, period, today } = request;
   const formatters = getFormatters(locale.languageTag);
-  // The file leaves the phone, so it names no business outside the request.
+  // The PDF is shared, so it must name no business outside `request.groups`.
   const businesses = (await listBusinesses(db)).filter(({ id }) =>
     groups.some(({ businessIds }) => businessIds.includes(id)),
   );

@@ -13,7 +13,7 @@ export type SnapshotKind = (typeof SNAPSHOT_KINDS)[number];
 
 /**
  * `temporary` is incomplete or staged. `unreadable` is a former books file
- * that would not open, and that a restore set aside.
+ * that failed to open, and that a restore renamed.
  */
 type CopyKind = SnapshotKind | 'temporary' | 'unreadable';
 

@@ -2,8 +2,8 @@ import type { Settings } from '../../../domain/settings';
 import type { Database } from '../schema';
 
 /**
- * The work outside the database that a restore or "Delete all data" still
- * owes. It commits with the records, so it survives a crash.
+ * The work outside the database that a restore or "Delete all data" has
+ * not completed. It commits with the records, so it survives a crash.
  */
 export interface PendingReplacement {
   id: string;
