@@ -1,9 +1,9 @@
-interface Props {
+interface StartupNoticeProps {
   title: string;
   errorMessage?: string;
 }
 
-export function StartupNotice({ title, errorMessage }: Props) {
+export function StartupNotice({ title, errorMessage }: StartupNoticeProps) {
   return (
     <main className="system notice">
       <h2>{title}</h2>

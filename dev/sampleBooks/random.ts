@@ -5,19 +5,19 @@ const MULTIPLIER = 48271;
 export function createRandom(seed: number) {
   let state = seed;
 
-  function nextFraction(): number {
+  function pickFraction(): number {
     state = (state * MULTIPLIER) % MODULUS;
     return state / MODULUS;
   }
 
   /** Both bounds are inclusive. */
   function pickInteger(minimum: number, maximum: number): number {
-    return minimum + Math.floor(nextFraction() * (maximum - minimum + 1));
+    return minimum + Math.floor(pickFraction() * (maximum - minimum + 1));
   }
 
   return {
     pickInteger,
-    pickBoolean: (probability: number) => nextFraction() < probability,
+    pickBoolean: (probability: number) => pickFraction() < probability,
     pickItem: <Item>(items: readonly Item[]) =>
       items[pickInteger(0, items.length - 1)]!,
     pickAmount: (minimum: number, maximum: number) =>

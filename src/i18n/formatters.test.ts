@@ -1,6 +1,6 @@
 import { getFormatters } from './formatters';
 
-const american = getFormatters('en-US');
+const usFormatters = getFormatters('en-US');
 
 test.each([
   ['en-US', 1280_50, 'USD', '$1,280.50'],
@@ -16,17 +16,17 @@ test.each([
 });
 
 test('the largest exact total keeps its last cent', () => {
-  expect(american.formatMoney(Number.MAX_SAFE_INTEGER, 'USD')).toBe(
+  expect(usFormatters.formatMoney(Number.MAX_SAFE_INTEGER, 'USD')).toBe(
     '$90,071,992,547,409.91',
   );
 });
 
 test('a unit price keeps decimals beyond those of its currency', () => {
-  expect(american.formatUnitPrice('0.0875', 'USD')).toBe('$0.0875');
+  expect(usFormatters.formatUnitPrice('0.0875', 'USD')).toBe('$0.0875');
 });
 
 test('a calendar day is not shifted by the time zone', () => {
-  expect(american.formatDate('2026-01-01')).toBe('Jan 1, 2026');
+  expect(usFormatters.formatDate('2026-01-01')).toBe('Jan 1, 2026');
 });
 
 test.each([
@@ -35,5 +35,5 @@ test.each([
   ['2026-06-01', 'Mon, Jun 1'],
   ['2025-06-01', 'Jun 1, 2025'],
 ])('seen from 2026-06-15, %s is "%s"', (date, expected) => {
-  expect(american.formatRelativeDate(date, '2026-06-15')).toBe(expected);
+  expect(usFormatters.formatRelativeDate(date, '2026-06-15')).toBe(expected);
 });

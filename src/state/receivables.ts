@@ -2,7 +2,7 @@ import type { CurrencyGroup } from '../domain/business';
 import type { ReceivableFilter } from '../domain/receivables/receivable';
 import {
   getClientStatement,
-  type StatementSelection,
+  type ClientStatementSelection,
 } from '../services/storage/repositories/receivables/clientStatements';
 import { getForecast } from '../services/storage/repositories/receivables/forecast';
 import { getPaymentTimings } from '../services/storage/repositories/receivables/paymentTimings';
@@ -31,7 +31,7 @@ export function useReceivableResults(filter: ReceivableFilter) {
   );
 }
 
-export function useClientStatement(selection: StatementSelection) {
+export function useClientStatement(selection: ClientStatementSelection) {
   return useBooksQuery(['clientStatement', selection], async ({ db }) => {
     const { client, accounts } = await getClientStatement(db, selection);
     const timings = await getPaymentTimings(db, [client.businessId]);

@@ -72,7 +72,7 @@ export const connectionCases: ContractCase[] = [
   },
   {
     name: 'returns the rows of WITH, PRAGMA and RETURNING',
-    needsNonSelectRows: true,
+    hasNonSelectQueries: true,
     async run(store) {
       const connection = await createDatabase(store, 'a.db', [1]);
 

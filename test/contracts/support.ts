@@ -10,7 +10,7 @@ import type {
 export interface ContractCase {
   name: string;
   /** Reads rows from a statement that does not start with SELECT. */
-  needsNonSelectRows?: boolean;
+  hasNonSelectQueries?: boolean;
   /** `store` is empty. */
   run(store: DatabaseStore): Promise<void>;
 }

@@ -1,11 +1,11 @@
 import { downloadFile } from './downloadFile';
 import { FileSummary } from './FileSummary';
 
-interface Props {
+interface DownloadListProps {
   files: File[];
 }
 
-export function DownloadList({ files }: Props) {
+export function DownloadList({ files }: DownloadListProps) {
   return (
     <ul>
       {files.map((file, index) => (

@@ -1,8 +1,8 @@
-interface Props {
+interface FileSummaryProps {
   file: File;
 }
 
-export function FileSummary({ file }: Props) {
+export function FileSummary({ file }: FileSummaryProps) {
   return (
     <div>
       <strong>{file.name}</strong>

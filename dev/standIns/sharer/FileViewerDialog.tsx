@@ -3,7 +3,7 @@ import { SystemDialog } from '../support/SystemDialog';
 import { PdfView } from '../views/PdfView';
 import { DownloadList } from './DownloadList';
 
-interface Props {
+interface FileViewerDialogProps {
   path: FilePath;
   file: File;
   /** The object URL of `file`. */
@@ -11,7 +11,12 @@ interface Props {
   onClose: () => void;
 }
 
-export function FileViewerDialog({ path, file, url, onClose }: Props) {
+export function FileViewerDialog({
+  path,
+  file,
+  url,
+  onClose,
+}: FileViewerDialogProps) {
   return (
     <SystemDialog title="System file viewer" onCancel={onClose}>
       {file.type.startsWith('image/') && (

@@ -4,12 +4,12 @@ import { FileSummary } from './FileSummary';
 
 export type SaveOutcome = 'saved' | 'cancelled';
 
-interface Props {
+interface SaveDialogProps {
   file: File;
   onClose: (outcome: SaveOutcome) => void;
 }
 
-export function SaveDialog({ file, onClose }: Props) {
+export function SaveDialog({ file, onClose }: SaveDialogProps) {
   function handleSave() {
     downloadFile(file);
     onClose('saved');

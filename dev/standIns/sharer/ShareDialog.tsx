@@ -5,7 +5,7 @@ import type {
 import { SystemDialog } from '../support/SystemDialog';
 import { DownloadList } from './DownloadList';
 
-interface Props {
+interface ShareDialogProps {
   request: ShareRequest;
   files: File[];
   onClose: (outcome: ShareOutcome) => void;
@@ -17,7 +17,7 @@ const FIELDS = [
   { name: 'message', label: 'Message' },
 ] as const;
 
-export function ShareDialog({ request, files, onClose }: Props) {
+export function ShareDialog({ request, files, onClose }: ShareDialogProps) {
   return (
     <SystemDialog
       title="System share sheet"

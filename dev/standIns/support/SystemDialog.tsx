@@ -2,14 +2,14 @@ import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { createPortal } from 'react-dom';
 import './systemDialog.css';
 
-interface Props {
+interface SystemDialogProps {
   title: string;
   /** Called when Escape is pressed. */
   onCancel: () => void;
   children: ReactNode;
 }
 
-export function SystemDialog({ title, onCancel, children }: Props) {
+export function SystemDialog({ title, onCancel, children }: SystemDialogProps) {
   const dialogRef = useRef<HTMLDialogElement>(null);
 
   useLayoutEffect(() => {

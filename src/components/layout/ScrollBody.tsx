@@ -22,9 +22,9 @@ export function ScrollBody({ children }: PropsWithChildren) {
       return;
     }
     input.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const neededOffset = top + height + sizes.gutter - viewportHeight;
-      if (neededOffset > offsetRef.current) {
-        scrollRef.current?.scrollTo({ y: neededOffset });
+      const requiredOffset = top + height + sizes.gutter - viewportHeight;
+      if (requiredOffset > offsetRef.current) {
+        scrollRef.current?.scrollTo({ y: requiredOffset });
       }
     });
   }

@@ -1,7 +1,7 @@
 import { addDays, type DateRange, type IsoDate } from '../dates/isoDate';
 import type { MinorUnits } from '../money/money';
 import {
-  findProblem,
+  findMissingRecord,
   isRecurringMoneyIn,
   type RecurrenceDetails,
   type RecurrenceKind,
@@ -91,7 +91,7 @@ export function listExpectedPayments(
       toExpectedPayment(receivable, timings, today),
     ),
     ...recurrences
-      .filter(recurrence => findProblem(recurrence) === null)
+      .filter(recurrence => findMissingRecord(recurrence) === null)
       .flatMap(recurrence =>
         listRecurringPayments(recurrence, timings, lastDate),
       ),

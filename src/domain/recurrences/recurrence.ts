@@ -63,12 +63,12 @@ export type RecurrenceDetails = Recurrence & {
   missingItemIds: string[];
 };
 
-type RecurrenceProblem = 'client' | 'category' | 'item';
+type MissingRecordKind = 'client' | 'category' | 'item';
 
 /** The deleted record that stops `recurrence` until the owner edits it. */
-export function findProblem(
+export function findMissingRecord(
   recurrence: RecurrenceDetails,
-): RecurrenceProblem | null {
+): MissingRecordKind | null {
   if (recurrence.kind === 'invoice' && recurrence.contactId === null) {
     return 'client';
   }

@@ -7,12 +7,12 @@ import type { ShareOutcome } from '../../services/device/sharer';
 export function useShareAction(sharePdf: () => Promise<ShareOutcome>) {
   const { t } = useTranslation();
   const [isSharing, setIsSharing] = useState(false);
-  const share = withErrorToast(async () => {
+  const handleShare = withErrorToast(async () => {
     setIsSharing(true);
     const outcome = await sharePdf().finally(() => setIsSharing(false));
     if (outcome === 'noTarget') {
       showToast(t('documents.errors.noShareTarget'), { tone: 'negative' });
     }
   });
-  return { isSharing, share };
+  return { isSharing, handleShare };
 }

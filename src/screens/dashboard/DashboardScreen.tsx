@@ -13,7 +13,7 @@ import { usePeriodSelection } from '../reports/period/usePeriodSelection';
 import type { DashboardCardProps } from './cards/cardProps';
 import { IncomeVersusExpensesCard } from './cards/IncomeVersusExpensesCard';
 import { LowStockCard } from './cards/LowStockCard';
-import { NoEntriesCard } from './cards/NoEntriesCard';
+import { NoTransactionsCard } from './cards/NoTransactionsCard';
 import { OverdueInvoicesCard } from './cards/OverdueInvoicesCard';
 import { PeriodFiguresCard } from './cards/PeriodFiguresCard';
 import { TodayProfitCard } from './cards/TodayProfitCard';
@@ -67,7 +67,7 @@ export function DashboardScreen() {
     if (sections.every(section => section.isEmpty)) {
       return (
         <>
-          <NoEntriesCard />
+          <NoTransactionsCard />
           <BackupDueNotice />
           {cardKeys.includes('lowStock') && <LowStockCard />}
         </>

@@ -29,13 +29,15 @@ export function InvoiceSendButtons({ invoice }: InvoiceSendButtonsProps) {
     invoice,
     openSentInvoice,
   );
-  const { toButton } = useActionRunner(handlers);
+  const { getButtonProps } = useActionRunner(handlers);
   const isDraft = invoice.status === 'draft';
 
   return (
     <ButtonRow>
-      {isSendUnconfirmed && <Button variant="soft" {...toButton('markSent')} />}
-      <Button {...toButton(isDraft ? 'send' : 'share')} />
+      {isSendUnconfirmed && (
+        <Button variant="soft" {...getButtonProps('markSent')} />
+      )}
+      <Button {...getButtonProps(isDraft ? 'send' : 'share')} />
     </ButtonRow>
   );
 }

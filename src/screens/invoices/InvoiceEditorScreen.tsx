@@ -7,14 +7,14 @@ import { useBusiness, useScope } from '../../state/scope';
 import { useLastRates } from '../../state/settings';
 import { useToday } from '../../state/today';
 import type { ScreenProps } from '../navigation';
+import { InvoiceForm } from './editor/InvoiceForm';
 import {
-  createBlankValues,
+  createBlankInvoice,
   createCreditValues,
-  createDuplicateValues,
+  createDuplicateInvoice,
   type EditorMode,
   type InvoiceValues,
-} from './editor/editorValues';
-import { InvoiceForm } from './editor/InvoiceForm';
+} from './editor/invoiceValues';
 
 const NEW_DRAFT: EditorMode = { name: 'draft', saved: null };
 
@@ -44,7 +44,12 @@ export function InvoiceEditorScreen({
     if (!details) {
       return {
         mode: NEW_DRAFT,
-        initialValues: createBlankValues(params, business, lastTaxTerms, today),
+        initialValues: createBlankInvoice(
+          params,
+          business,
+          lastTaxTerms,
+          today,
+        ),
       };
     }
     const { invoice, lines } = details;
@@ -52,7 +57,7 @@ export function InvoiceEditorScreen({
       const rate = getLastRate(invoice.currency, business.baseCurrency);
       return {
         mode: NEW_DRAFT,
-        initialValues: createDuplicateValues(details, business, rate, today),
+        initialValues: createDuplicateInvoice(details, business, rate, today),
       };
     }
     if (params.intent === 'credit') {

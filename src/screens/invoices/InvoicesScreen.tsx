@@ -22,19 +22,19 @@ export function InvoicesScreen() {
   const navigation = useAppNavigation();
   const { businesses, businessIds } = useScope();
   const { data: usedStatuses = [] } = useUsedStatuses(businessIds);
-  const [chosenKind, setChosenKind] = useState<InvoiceKind>();
-  const [chosenStatus, setChosenStatus] = useState<InvoiceStatus>();
+  const [selectedKind, setSelectedKind] = useState<InvoiceKind>();
+  const [selectedStatus, setSelectedStatus] = useState<InvoiceStatus>();
   const { text, search, changeText } = useDebouncedSearch();
 
   // A selection resets to the default when its option is removed.
   const kinds = listKindOptions(usedStatuses);
-  const kind = kinds.find(option => option === chosenKind) ?? 'invoice';
+  const kind = kinds.find(option => option === selectedKind) ?? 'invoice';
   const statuses = listStatusOptions(kind, usedStatuses);
-  const status = statuses.find(option => option === chosenStatus);
+  const status = statuses.find(option => option === selectedStatus);
   const newKind = kind === 'quote' ? 'quote' : 'invoice';
 
   function clearFilters() {
-    setChosenStatus(undefined);
+    setSelectedStatus(undefined);
     changeText('');
   }
 
@@ -45,7 +45,7 @@ export function InvoicesScreen() {
           <SegmentedControl
             label={t('invoices.kindLabel')}
             value={kind}
-            onChange={setChosenKind}
+            onChange={setSelectedKind}
             options={kinds.map(value => ({
               value,
               label: t(`invoices.list.kinds.${value}`),
@@ -61,7 +61,7 @@ export function InvoicesScreen() {
       <ChipGroup<InvoiceStatus | undefined>
         label={t('invoices.list.status')}
         value={status}
-        onChange={setChosenStatus}
+        onChange={setSelectedStatus}
         options={[
           { value: undefined, label: t('common.all') },
           ...statuses.map(value => ({

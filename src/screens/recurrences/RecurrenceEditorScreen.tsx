@@ -4,14 +4,14 @@ import { useRecurrenceEditorData } from '../../state/recurrences';
 import { useScope } from '../../state/scope';
 import { useToday } from '../../state/today';
 import type { ScreenProps } from '../navigation';
-import { createBlankValues } from '../transactions/editor/initialValues';
+import { createBlankTransaction } from '../transactions/editor/transactionValues';
+import { InvoiceRecurrenceForm } from './editor/InvoiceRecurrenceForm';
 import {
   createInvoiceValues,
   createTransactionValues,
   toInvoiceValues,
   toTransactionValues,
-} from './editor/initialValues';
-import { InvoiceRecurrenceForm } from './editor/InvoiceRecurrenceForm';
+} from './editor/recurrenceValues';
 import { TransactionRecurrenceForm } from './editor/TransactionRecurrenceForm';
 
 export function RecurrenceEditorScreen({
@@ -52,7 +52,7 @@ export function RecurrenceEditorScreen({
             today,
           );
         } else {
-          const blankValues = createBlankValues(
+          const blankValues = createBlankTransaction(
             {},
             activeBusiness,
             recentCategories,

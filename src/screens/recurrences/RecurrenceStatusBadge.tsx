@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/ui/Badge';
 import {
-  findProblem,
+  findMissingRecord,
   type RecurrenceDetails,
 } from '../../domain/recurrences/recurrence';
 import { hasEnded } from '../../domain/recurrences/schedule';
@@ -18,7 +18,7 @@ export function RecurrenceStatusBadge({
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
   const today = useToday();
-  const problem = findProblem(recurrence);
+  const missingRecord = findMissingRecord(recurrence);
 
   if (hasEnded(recurrence)) {
     return <Badge label={t('recurrences.status.ended')} />;
@@ -26,11 +26,11 @@ export function RecurrenceStatusBadge({
   if (recurrence.isPaused) {
     return <Badge label={t('recurrences.status.paused')} />;
   }
-  if (problem) {
+  if (missingRecord) {
     return (
       <Badge
         tone="negative"
-        label={t(`recurrences.problem.${problem}.badge`)}
+        label={t(`recurrences.problem.${missingRecord}.badge`)}
       />
     );
   }

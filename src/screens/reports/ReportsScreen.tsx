@@ -34,7 +34,7 @@ export function ReportsScreen() {
   const { period } = selection;
   const request = { groups, period, yearStart, today: useToday() };
   const query = useReport(request);
-  const { isSharing, share } = useShareAction(useShareReport(request));
+  const { isSharing, handleShare } = useShareAction(useShareReport(request));
 
   function renderSections(sections: ReportSection[]) {
     const section =
@@ -73,7 +73,7 @@ export function ReportsScreen() {
             icon="export-variant"
             label={t('reports.exportPdf')}
             isBusy={isSharing}
-            onPress={share}
+            onPress={handleShare}
           />
         </Controls>
         <PeriodStepper

@@ -9,15 +9,15 @@ import { useBusiness, useScope } from '../../state/scope';
 import { useToday } from '../../state/today';
 import { useTransactionEditorData } from '../../state/transactions';
 import type { ScreenProps } from '../navigation';
-import {
-  createBlankValues,
-  createDuplicateValues,
-  createNextValues,
-  type TransactionValues,
-} from './editor/initialValues';
 import { InvoiceTransactionForm } from './editor/InvoiceTransactionForm';
 import { StockLossView } from './editor/StockLossView';
 import { TransactionForm } from './editor/TransactionForm';
+import {
+  createBlankTransaction,
+  createDuplicateTransaction,
+  createNextTransaction,
+  type TransactionValues,
+} from './editor/transactionValues';
 
 export function TransactionEditorScreen({
   route: { params },
@@ -33,12 +33,12 @@ export function TransactionEditorScreen({
     recentCategories: Category[],
   ) {
     if (!details) {
-      return createBlankValues(params, business, recentCategories, today);
+      return createBlankTransaction(params, business, recentCategories, today);
     }
     const values = toTransactionInput(details);
     const isRefund = params.isRefund ?? values.isRefund;
     return params.isDuplicate
-      ? createDuplicateValues({ ...values, isRefund }, today)
+      ? createDuplicateTransaction({ ...values, isRefund }, today)
       : values;
   }
 
@@ -72,7 +72,9 @@ export function TransactionEditorScreen({
             }
             details={params.isDuplicate ? null : details}
             recentCategories={recentCategories}
-            onAddAnother={values => setNextValues(createNextValues(values))}
+            onAddAnother={values =>
+              setNextValues(createNextTransaction(values))
+            }
           />
         );
       }}

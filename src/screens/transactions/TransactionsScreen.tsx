@@ -19,7 +19,7 @@ import {
   EMPTY_FILTER_VALUES,
   toCriteria,
 } from './list/filterValues';
-import { NoEntriesState } from './list/NoEntriesState';
+import { NoTransactionsState } from './list/NoTransactionsState';
 import { TransactionList } from './list/TransactionList';
 import { useFilterBusinesses } from './list/useFilterBusinesses';
 
@@ -84,7 +84,7 @@ export function TransactionsScreen() {
           type,
           search,
         }}
-        emptyState={isFiltered ? noMatchState : <NoEntriesState />}
+        emptyState={isFiltered ? noMatchState : <NoTransactionsState />}
         hasFloatingButton
       />
       <FloatingAddButton

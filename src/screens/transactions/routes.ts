@@ -1,6 +1,6 @@
 import type { TransactionFilter } from '../../domain/transactions/transactionFilter';
 import type { ScreenRegistry } from '../screenRegistry';
-import type { TransactionEditorParams } from './editor/initialValues';
+import type { TransactionEditorParams } from './editor/transactionValues';
 import { TransactionEditorScreen } from './TransactionEditorScreen';
 import { TransactionResultsScreen } from './TransactionResultsScreen';
 import { TransactionsScreen } from './TransactionsScreen';

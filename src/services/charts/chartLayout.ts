@@ -21,7 +21,9 @@ export function listAxisTicks(values: MinorUnits[]): MinorUnits[] {
   const maximum = Math.max(0, ...values);
   const minStep = Math.max(1, (maximum - minimum) / MAX_TICK_INTERVAL_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
-  const factor = TICK_STEP_FACTORS.find(each => each * magnitude >= minStep);
+  const factor = TICK_STEP_FACTORS.find(
+    candidate => candidate * magnitude >= minStep,
+  );
   const step = (factor ?? 10) * magnitude;
   return range(Math.floor(minimum / step), Math.ceil(maximum / step) + 1).map(
     index => index * step,

@@ -3,12 +3,12 @@ import type { InvoiceRequest } from './invoice/invoiceSource';
 import { renderInvoice } from './invoice/renderInvoice';
 import type { RenderedDocument } from './printDocument';
 import {
-  renderStatement,
-  type StatementRequest,
-} from './statement/renderStatement';
+  renderClientStatement,
+  type ClientStatementRequest,
+} from './statement/renderClientStatement';
 
 /** Serializable, so that it can be a route parameter. */
-export type DocumentRequest = InvoiceRequest | StatementRequest;
+export type DocumentRequest = InvoiceRequest | ClientStatementRequest;
 
 export function renderDocument(
   services: Services,
@@ -19,6 +19,6 @@ export function renderDocument(
     case 'reminder':
       return renderInvoice(services, request);
     case 'statement':
-      return renderStatement(services, request);
+      return renderClientStatement(services, request);
   }
 }

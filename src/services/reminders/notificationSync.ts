@@ -110,8 +110,8 @@ export function createNotificationSync(
     let permission = await notifier.permissionState();
     const plan = getPlan(await readPlanInput(services));
     const lowStockItems = await listItemsAwaitingAlert(db);
-    const isPermissionNeeded = plan.length > 0 || lowStockItems.length > 0;
-    if (permission === 'undetermined' && isPermissionNeeded) {
+    const isPermissionRequired = plan.length > 0 || lowStockItems.length > 0;
+    if (permission === 'undetermined' && isPermissionRequired) {
       permission = await requestPermission();
     }
     if (permission === 'granted') {

@@ -168,16 +168,16 @@ test.each([
 
 test('the comparison ranks businesses within each currency', async () => {
   const shop = await createTestBooks({ name: 'Shop' }, books.services);
-  const laden = await createTestBooks(
+  const euroShop = await createTestBooks(
     { name: 'Laden', baseCurrency: 'EUR' },
     books.services,
   );
   await books.addExpense('10');
   await shop.addIncome('20');
-  await laden.addIncome('900');
+  await euroShop.addIncome('900');
   const sections = await readComparison(
     books.db,
-    [books.business, shop.business, laden.business],
+    [books.business, shop.business, euroShop.business],
     JUNE,
   );
   expect(sections.map(({ rows }) => rows.map(({ name }) => name))).toEqual([

@@ -17,7 +17,7 @@ import { DraftNotices } from './DraftNotices';
 import { HistoryCard } from './HistoryCard';
 import { PaymentForm } from './PaymentForm';
 import { SummaryCard } from './SummaryCard';
-import { type SheetAction, useInvoiceActions } from './useInvoiceActions';
+import { type InvoiceFormAction, useInvoiceActions } from './useInvoiceActions';
 import { WriteOffForm } from './WriteOffForm';
 
 interface InvoiceViewProps {
@@ -31,11 +31,11 @@ export function InvoiceView({ details, paymentCategoryId }: InvoiceViewProps) {
   const business = useBusiness(invoice.businessId);
   const menu = useDisclosure();
   const sheet = useDisclosure();
-  const [sheetAction, setSheetAction] = useState<SheetAction>('markPaid');
+  const [formAction, setFormAction] = useState<InvoiceFormAction>('markPaid');
   const { nextAction, secondaryAction, menuActions } = useInvoiceActions(
     details,
     action => {
-      setSheetAction(action);
+      setFormAction(action);
       sheet.open();
     },
   );
@@ -77,18 +77,18 @@ export function InvoiceView({ details, paymentCategoryId }: InvoiceViewProps) {
         actions={menuActions}
       />
       <Sheet
-        title={t(`invoices.actions.${sheetAction}`)}
+        title={t(`invoices.actions.${formAction}`)}
         isOpen={sheet.isOpen}
         onClose={sheet.close}
       >
-        {sheetAction === 'writeOff' ? (
+        {formAction === 'writeOff' ? (
           <WriteOffForm invoice={invoice} onDone={sheet.close} />
         ) : (
           <PaymentForm
-            action={sheetAction}
+            action={formAction}
             invoice={invoice}
             defaultCategoryId={paymentCategoryId}
-            onPartPayment={() => setSheetAction('recordPayment')}
+            onPartPayment={() => setFormAction('recordPayment')}
             onDone={sheet.close}
           />
         )}

@@ -13,7 +13,7 @@ import {
 import type { InvoiceDetails } from '../../../domain/invoices/invoiceDetails';
 import { useFormatters } from '../../../state/services';
 import { StatusBadge } from '../StatusBadge';
-import { FactRows } from './FactRows';
+import { DetailRows } from './DetailRows';
 
 interface SummaryCardProps {
   details: InvoiceDetails;
@@ -76,7 +76,7 @@ export function SummaryCard({ details, baseCurrency }: SummaryCardProps) {
         )}
       </Column>
       <Divider />
-      <FactRows details={details} />
+      <DetailRows details={details} />
     </Card>
   );
 }

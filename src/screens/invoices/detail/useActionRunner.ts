@@ -28,17 +28,16 @@ export function useActionRunner<Name extends InvoiceActionName>(
     }
   }
 
-  function getLabel(name: InvoiceActionName) {
-    return t(`invoices.actions.${name}`);
+  function getActionProps(name: Name) {
+    return {
+      label: t(`invoices.actions.${name}`),
+      onPress: () => runAction(name),
+    };
   }
 
-  function toAction(name: Name) {
-    return { label: getLabel(name), onPress: () => runAction(name) };
+  function getButtonProps(name: Name) {
+    return { ...getActionProps(name), isBusy: name === runningName };
   }
 
-  function toButton(name: Name) {
-    return { ...toAction(name), isBusy: name === runningName };
-  }
-
-  return { toAction, toButton };
+  return { getActionProps, getButtonProps };
 }

@@ -4,7 +4,7 @@ import type { Invoice } from '../../../domain/invoices/invoice';
 import type { english } from '../../../i18n/english';
 import { useFormatters } from '../../../state/services';
 
-type QuestionName = keyof typeof english.invoices.confirm;
+type ConfirmationName = keyof typeof english.invoices.confirm;
 
 /** Returns a function that runs `action` after a confirmation dialog about `invoice`. */
 export function useConfirmedAction(invoice: Invoice) {
@@ -13,11 +13,11 @@ export function useConfirmedAction(invoice: Invoice) {
   const confirm = useConfirm();
 
   return async (
-    questionName: QuestionName,
+    confirmationName: ConfirmationName,
     action: () => unknown,
     amount = invoice.balance,
   ) => {
-    const key = `invoices.confirm.${questionName}` as const;
+    const key = `invoices.confirm.${confirmationName}` as const;
     const params = {
       number: invoice.number,
       amount: formatMoney(amount, invoice.currency),
@@ -26,7 +26,7 @@ export function useConfirmedAction(invoice: Invoice) {
       title: t(`${key}.title`, params),
       message: t(`${key}.message`, params),
       confirmLabel: t(`${key}.action`),
-      isDestructive: questionName !== 'correct',
+      isDestructive: confirmationName !== 'correct',
     });
     if (isConfirmed) {
       await action();

@@ -15,12 +15,12 @@ import { useConfirmedHandlers } from './useConfirmedHandlers';
 import { useQuoteHandlers } from './useQuoteHandlers';
 import { useSendHandlers } from './useSendHandlers';
 
-export type SheetAction = PaymentAction | 'writeOff';
+export type InvoiceFormAction = PaymentAction | 'writeOff';
 
 /** Splits a document's actions between the two pinned buttons and the menu. */
 export function useInvoiceActions(
   details: InvoiceDetails,
-  openSheet: (action: SheetAction) => void,
+  openSheet: (action: InvoiceFormAction) => void,
 ) {
   const navigation = useAppNavigation();
   const today = useToday();
@@ -28,24 +28,26 @@ export function useInvoiceActions(
   const { id } = invoice;
   const { isSendUnconfirmed, ...sendHandlers } = useSendHandlers(invoice);
 
-  const { toAction, toButton } = useActionRunner<InvoiceActionName>({
-    ...sendHandlers,
-    ...useQuoteHandlers(details),
-    ...useConfirmedHandlers(details),
-    markPaid: () => openSheet('markPaid'),
-    recordPayment: () => openSheet('recordPayment'),
-    writeOff: () => openSheet('writeOff'),
-    preview: () =>
-      navigation.navigate('DocumentPreview', {
-        request: { kind: 'invoice', id },
-      }),
-    edit: () => navigation.navigate('InvoiceEditor', { id }),
-    credit: () =>
-      navigation.navigate('InvoiceEditor', { id, intent: 'credit' }),
-    duplicate: () =>
-      navigation.navigate('InvoiceEditor', { id, intent: 'duplicate' }),
-    repeat: () => navigation.navigate('RecurrenceEditor', { invoiceId: id }),
-  });
+  const { getActionProps, getButtonProps } = useActionRunner<InvoiceActionName>(
+    {
+      ...sendHandlers,
+      ...useQuoteHandlers(details),
+      ...useConfirmedHandlers(details),
+      markPaid: () => openSheet('markPaid'),
+      recordPayment: () => openSheet('recordPayment'),
+      writeOff: () => openSheet('writeOff'),
+      preview: () =>
+        navigation.navigate('DocumentPreview', {
+          request: { kind: 'invoice', id },
+        }),
+      edit: () => navigation.navigate('InvoiceEditor', { id }),
+      credit: () =>
+        navigation.navigate('InvoiceEditor', { id, intent: 'credit' }),
+      duplicate: () =>
+        navigation.navigate('InvoiceEditor', { id, intent: 'duplicate' }),
+      repeat: () => navigation.navigate('RecurrenceEditor', { invoiceId: id }),
+    },
+  );
 
   function getSecondaryName(): InvoiceActionName {
     if (invoice.status === 'draft' && isSendUnconfirmed) {
@@ -59,10 +61,10 @@ export function useInvoiceActions(
   const nextName = getNextAction(details);
   const secondaryName = getSecondaryName();
   return {
-    nextAction: toButton(nextName),
-    secondaryAction: toButton(secondaryName),
+    nextAction: getButtonProps(nextName),
+    secondaryAction: getButtonProps(secondaryName),
     menuActions: without(names, nextName, secondaryName).map(name => ({
-      ...toAction(name),
+      ...getActionProps(name),
       ...ACTION_STYLES[name],
     })),
   };

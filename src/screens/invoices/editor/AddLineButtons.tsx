@@ -6,7 +6,7 @@ import { ButtonRow } from '../../../components/ui/ButtonRow';
 import type { Business } from '../../../domain/business';
 import type { LineInput } from '../../../domain/invoices/invoiceInput';
 import { useHasItems } from '../../../state/lookups';
-import { BLANK_LINE } from './editorValues';
+import { BLANK_LINE } from './invoiceValues';
 import { useItemLineFactory } from './useItemLineFactory';
 
 interface AddLineButtonsProps {

@@ -8,7 +8,7 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { sizes, spacing } from '../../../theme/scales';
 import { LineSummary } from '../LineSummary';
-import type { InvoiceValues } from './editorValues';
+import type { InvoiceValues } from './invoiceValues';
 
 interface ClosedLineRowProps {
   control: Control<InvoiceValues>;

@@ -7,7 +7,7 @@ import { Card } from '../../../components/ui/Card';
 import type { UncreditedContent } from '../../../domain/invoices/creditNote';
 import type { InvoiceDetails } from '../../../domain/invoices/invoiceDetails';
 import { CreditOutcomeNotice } from './CreditOutcomeNotice';
-import type { InvoiceValues } from './editorValues';
+import type { InvoiceValues } from './invoiceValues';
 import { useProratedDiscount } from './useProratedDiscount';
 
 interface CreditFieldsProps {

@@ -4,7 +4,7 @@ import { DateField } from '../../../components/forms/DateField';
 import { TextField } from '../../../components/forms/TextField';
 import { Card } from '../../../components/ui/Card';
 import { addDays, countDaysBetween } from '../../../domain/dates/isoDate';
-import type { InvoiceValues } from './editorValues';
+import type { InvoiceValues } from './invoiceValues';
 
 interface DatesCardProps {
   kind: InvoiceValues['kind'];

@@ -9,7 +9,7 @@ import type { LastTaxTerms } from '../../../domain/invoices/invoice';
 import { useBusiness } from '../../../state/scope';
 import { CreditFields } from './CreditFields';
 import { DatesCard } from './DatesCard';
-import type { EditorMode, InvoiceValues } from './editorValues';
+import type { EditorMode, InvoiceValues } from './invoiceValues';
 import { LinesCard } from './LinesCard';
 import { MoreDetailsCard } from './MoreDetailsCard';
 import { NewDocumentFields } from './NewDocumentFields';

@@ -10,7 +10,7 @@ import { useDisclosure } from '../../../components/modals/useDisclosure';
 import { Chip } from '../../../components/ui/Chip';
 import { MAX_DECIMALS } from '../../../domain/money/decimal';
 import { LineAmount } from '../LineAmount';
-import type { InvoiceValues } from './editorValues';
+import type { InvoiceValues } from './invoiceValues';
 import { LineToolbar, type LineToolbarProps } from './LineToolbar';
 
 interface LineFieldsProps extends LineToolbarProps {

@@ -8,7 +8,7 @@ import { Divider } from '../../../components/ui/Divider';
 import type { Business } from '../../../domain/business';
 import { AddLineButtons } from './AddLineButtons';
 import { ClosedLineRow } from './ClosedLineRow';
-import type { EditorMode, InvoiceValues } from './editorValues';
+import type { EditorMode, InvoiceValues } from './invoiceValues';
 import { LineFields } from './LineFields';
 import { LiveShortageNotices } from './LiveShortageNotices';
 import { TotalRateField } from './TotalRateField';

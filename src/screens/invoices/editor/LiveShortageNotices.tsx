@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { StockLine } from '../../../domain/invoices/stockLines';
 import { StockShortageNotices } from '../StockShortageNotices';
-import type { InvoiceValues } from './editorValues';
+import type { InvoiceValues } from './invoiceValues';
 
 interface LiveShortageNoticesProps {
   takenLines: StockLine[];

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { DateField } from '../../../components/forms/DateField';
 import { SwitchField } from '../../../components/forms/SwitchField';
-import type { InvoiceValues } from './editorValues';
+import type { InvoiceValues } from './invoiceValues';
 
 export function MoreDetailsCard() {
   const { t } = useTranslation();

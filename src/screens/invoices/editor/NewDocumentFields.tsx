@@ -4,7 +4,7 @@ import { BusinessField } from '../../../components/forms/BusinessField';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import type { LastTaxTerms } from '../../../domain/invoices/invoice';
 import { useBusinesses } from '../../../state/scope';
-import { getBusinessDefaults, type InvoiceValues } from './editorValues';
+import { getBusinessDefaults, type InvoiceValues } from './invoiceValues';
 import { useClientCurrency } from './useClientCurrency';
 
 const KINDS = ['invoice', 'quote'] as const;

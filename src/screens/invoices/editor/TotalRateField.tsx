@@ -1,7 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 import { ExchangeRateField } from '../../../components/forms/ExchangeRateField';
 import { toMajorText } from '../../../domain/money/money';
-import type { InvoiceValues } from './editorValues';
+import type { InvoiceValues } from './invoiceValues';
 import { useLiveTotals } from './useLiveTotals';
 
 interface TotalRateFieldProps {

@@ -8,7 +8,7 @@ import { Row } from '../../../components/layout/Row';
 import { Card } from '../../../components/ui/Card';
 import type { Business } from '../../../domain/business';
 import { MAX_DECIMALS } from '../../../domain/money/decimal';
-import type { InvoiceValues } from './editorValues';
+import type { InvoiceValues } from './invoiceValues';
 import { LiveTotalRows } from './LiveTotalRows';
 
 interface TotalsCardProps {

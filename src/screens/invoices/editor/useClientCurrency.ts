@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useLastCurrencies } from '../../../state/invoices';
 import { useBusiness } from '../../../state/scope';
 import { useLastRates } from '../../../state/settings';
-import type { InvoiceValues } from './editorValues';
+import type { InvoiceValues } from './invoiceValues';
 
 /** Follows the client's last currency, until the owner chooses a currency or types a price. */
 export function useClientCurrency() {

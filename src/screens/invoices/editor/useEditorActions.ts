@@ -10,7 +10,7 @@ import {
   dropTrailingBlankLines,
   type EditorMode,
   type InvoiceValues,
-} from './editorValues';
+} from './invoiceValues';
 
 export function useEditorActions(
   form: UseFormReturn<InvoiceValues>,

@@ -6,7 +6,7 @@ import type { DecimalText } from '../../../domain/money/decimal';
 import type { Item } from '../../../domain/stock/item';
 import { findSaleTaxRate } from '../../../domain/transactions/taxRateHistory';
 import { useSetting } from '../../../state/settings';
-import { BLANK_LINE, type InvoiceValues } from './editorValues';
+import { BLANK_LINE, type InvoiceValues } from './invoiceValues';
 
 interface ItemPrice {
   item: Item;

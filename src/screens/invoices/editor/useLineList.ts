@@ -3,7 +3,7 @@ import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/modals/toast';
 import type { LineInput } from '../../../domain/invoices/invoiceInput';
-import { type InvoiceValues, isBlankLine } from './editorValues';
+import { type InvoiceValues, isBlankLine } from './invoiceValues';
 
 /** The form's lines. Only one shows its inputs, which keeps a long document fast. */
 export function useLineList() {

@@ -4,7 +4,7 @@ import {
   calculateLiveTotals,
   toPricedLines,
 } from '../../../domain/invoices/liveTotals';
-import type { InvoiceValues } from './editorValues';
+import type { InvoiceValues } from './invoiceValues';
 
 function pickPricedContent(values: InvoiceValues) {
   const { currency, taxPct, isTaxIncluded, discount } = values;

@@ -6,7 +6,7 @@ import {
   type UncreditedContent,
 } from '../../../domain/invoices/creditNote';
 import { toPricedLines } from '../../../domain/invoices/liveTotals';
-import type { InvoiceValues } from './editorValues';
+import type { InvoiceValues } from './invoiceValues';
 
 /** Updates a credit note's discount when its lines change, unless the owner has typed another. */
 export function useProratedDiscount(

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
-import type { StatementRequest } from '../../../services/documents/statement/renderStatement';
+import type { ClientStatementRequest } from '../../../services/documents/statement/renderClientStatement';
 import { ShareStatementButton } from '../../documents/ShareStatementButton';
 import { useAppNavigation } from '../../navigation';
 
 interface StatementActionsProps {
-  request: StatementRequest;
+  request: ClientStatementRequest;
 }
 
 export function StatementActions({ request }: StatementActionsProps) {

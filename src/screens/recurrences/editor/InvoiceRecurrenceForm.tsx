@@ -9,11 +9,11 @@ import { Card } from '../../../components/ui/Card';
 import type { RecurrenceDetails } from '../../../domain/recurrences/recurrence';
 import { useSaveInvoiceRecurrence } from '../../../state/recurrences';
 import { useBusiness } from '../../../state/scope';
-import { dropTrailingBlankLines } from '../../invoices/editor/editorValues';
+import { dropTrailingBlankLines } from '../../invoices/editor/invoiceValues';
 import { LinesCard } from '../../invoices/editor/LinesCard';
 import { TotalsCard } from '../../invoices/editor/TotalsCard';
-import type { InvoiceRecurrenceValues } from './initialValues';
 import { RecurrenceFormFrame } from './RecurrenceFormFrame';
+import type { InvoiceRecurrenceValues } from './recurrenceValues';
 
 interface InvoiceRecurrenceFormProps {
   initialValues: InvoiceRecurrenceValues;

@@ -5,7 +5,7 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import type { EditorForm } from '../../../components/forms/useEditorForm';
 import { Notice } from '../../../components/ui/Notice';
 import {
-  findProblem,
+  findMissingRecord,
   type RecurrenceDetails,
   type RecurrenceKind,
 } from '../../../domain/recurrences/recurrence';
@@ -34,7 +34,7 @@ export function RecurrenceFormFrame<Values extends FieldValues>({
 }: RecurrenceFormFrameProps<Values>) {
   const { t } = useTranslation();
   const [recurrence, setRecurrence] = useState(saved);
-  const problem = recurrence && findProblem(recurrence);
+  const missingRecord = recurrence && findMissingRecord(recurrence);
 
   return (
     <FormProvider {...form}>
@@ -43,10 +43,10 @@ export function RecurrenceFormFrame<Values extends FieldValues>({
         subtitle={businessName}
         onSave={handleSave}
       >
-        {problem && (
+        {missingRecord && (
           <Notice
             tone="negative"
-            message={t(`recurrences.problem.${problem}.remedy`)}
+            message={t(`recurrences.problem.${missingRecord}.remedy`)}
           />
         )}
         {recurrence?.isPaused && (

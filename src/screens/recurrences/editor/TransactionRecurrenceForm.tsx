@@ -13,8 +13,8 @@ import { DetailFields } from '../../transactions/editor/DetailFields';
 import { SoldItemsCard } from '../../transactions/editor/SoldItemsCard';
 import { TransactionTaxField } from '../../transactions/editor/TransactionTaxField';
 import { TypeFields } from '../../transactions/editor/TypeFields';
-import type { TransactionRecurrenceValues } from './initialValues';
 import { RecurrenceFormFrame } from './RecurrenceFormFrame';
+import type { TransactionRecurrenceValues } from './recurrenceValues';
 
 interface TransactionRecurrenceFormProps {
   initialValues: TransactionRecurrenceValues;

@@ -43,9 +43,9 @@ export function ReviewStep({
   const hasSeveralBusinesses = useBusinesses().length > 1;
 
   const sections = useMemo(() => listSections(plan), [plan]);
-  const [chosenSection, setChosenSection] = useState<SectionName>('all');
+  const [selectedSection, setSelectedSection] = useState<SectionName>('all');
   const sectionName =
-    sections[chosenSection].length > 0 ? chosenSection : 'all';
+    sections[selectedSection].length > 0 ? selectedSection : 'all';
   const sectionOptions = SECTION_NAMES.filter(
     name => sections[name].length > 0,
   ).map(name => ({
@@ -87,7 +87,7 @@ export function ReviewStep({
           label={t('statements.review.show')}
           options={sectionOptions}
           value={sectionName}
-          onChange={setChosenSection}
+          onChange={setSelectedSection}
         />
       </Toolbar>
       <CardList
@@ -111,7 +111,7 @@ export function ReviewStep({
               <ReviewNotices
                 {...reviewProps}
                 possibleMatchCount={sections.possibleMatch.length}
-                onShowSection={setChosenSection}
+                onShowSection={setSelectedSection}
               />
             )}
             {plan.rows.length > 0 && (

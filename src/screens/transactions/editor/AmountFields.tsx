@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../../components/forms/AmountField';
 import { CurrencyButton } from '../../../components/forms/CurrencyButton';
 import { ExchangeRateField } from '../../../components/forms/ExchangeRateField';
-import type { TransactionValues } from './initialValues';
+import type { TransactionValues } from './transactionValues';
 
 type AmountValues = Pick<
   TransactionValues,

@@ -7,7 +7,7 @@ import { Chip } from '../../../components/ui/Chip';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
 import { type Category, isAssignableCategory } from '../../../domain/category';
 import { useAssignableCategories } from '../../../state/lookups';
-import type { TransactionValues } from './initialValues';
+import type { TransactionValues } from './transactionValues';
 
 const RECENT_CHIP_COUNT = 4;
 

@@ -8,7 +8,7 @@ import { ProjectField } from '../../../components/forms/ProjectField';
 import { SwitchField } from '../../../components/forms/SwitchField';
 import { TaxInputFields } from '../tax/TaxInputFields';
 import { useRecentTaxRates } from '../tax/useRecentTaxRates';
-import type { TransactionValues } from './initialValues';
+import type { TransactionValues } from './transactionValues';
 
 function hasDetails(values: TransactionValues, hasTaxChips: boolean): boolean {
   const { contactId, projectId, taxAmount, isRefund, attachments } = values;

@@ -15,8 +15,8 @@ import { useBusiness } from '../../../state/scope';
 import { useUpdateInvoiceTransaction } from '../../../state/transactions';
 import { useAppNavigation } from '../../navigation';
 import { DeleteTransactionButton } from './DeleteTransactionButton';
-import type { TransactionValues } from './initialValues';
 import { LinkedAmountCard } from './LinkedAmountCard';
+import type { TransactionValues } from './transactionValues';
 
 interface InvoiceTransactionFormProps {
   details: TransactionDetails;

@@ -13,8 +13,8 @@ import {
 } from '../../../domain/transactions/transaction';
 import { useToday } from '../../../state/today';
 import { useSaveTransaction } from '../../../state/transactions';
-import type { TransactionValues } from './initialValues';
 import { ReceiptForm } from './ReceiptForm';
+import type { TransactionValues } from './transactionValues';
 
 interface PendingIncomeCardProps {
   transaction: Transaction;

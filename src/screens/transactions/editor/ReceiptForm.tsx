@@ -10,7 +10,7 @@ import { useBusiness } from '../../../state/scope';
 import { useLastRates } from '../../../state/settings';
 import { useToday } from '../../../state/today';
 import { useMarkIncomeReceived } from '../../../state/transactions';
-import type { TransactionValues } from './initialValues';
+import type { TransactionValues } from './transactionValues';
 
 interface ReceiptFormProps {
   income: TransactionValues;

@@ -4,7 +4,7 @@ import type { LeaveEditor } from '../../../components/forms/useLeaveGuard';
 import { Notice } from '../../../components/ui/Notice';
 import { useHasItems } from '../../../state/lookups';
 import { useAppNavigation } from '../../navigation';
-import type { TransactionValues } from './initialValues';
+import type { TransactionValues } from './transactionValues';
 
 interface RestockOfferProps {
   businessId: string;

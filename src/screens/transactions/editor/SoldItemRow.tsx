@@ -9,7 +9,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import type { Item } from '../../../domain/stock/item';
 import { useFormatters } from '../../../state/services';
-import type { TransactionValues } from './initialValues';
+import type { TransactionValues } from './transactionValues';
 
 const QUANTITY_WIDTH = 88;
 

@@ -9,8 +9,8 @@ import type { Business } from '../../../domain/business';
 import type { Item, StockMovement } from '../../../domain/stock/item';
 import { useHasItems, useItemsById } from '../../../state/lookups';
 import { useFormatters } from '../../../state/services';
-import type { TransactionValues } from './initialValues';
 import { SoldItemRow } from './SoldItemRow';
+import type { TransactionValues } from './transactionValues';
 import { useSuggestedAmount } from './useSuggestedAmount';
 
 interface SoldItemsCardProps {

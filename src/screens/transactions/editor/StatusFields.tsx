@@ -7,7 +7,7 @@ import {
   type StoredIncomeStatus,
 } from '../../../domain/transactions/transaction';
 import { useToday } from '../../../state/today';
-import type { TransactionValues } from './initialValues';
+import type { TransactionValues } from './transactionValues';
 
 interface StatusFieldsProps {
   wasPending: boolean;

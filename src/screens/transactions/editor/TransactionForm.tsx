@@ -16,13 +16,13 @@ import { useSaveTransaction } from '../../../state/transactions';
 import { AmountFields } from './AmountFields';
 import { CategoryChipsField } from './CategoryChipsField';
 import { DetailFields } from './DetailFields';
-import type { TransactionValues } from './initialValues';
 import { PendingIncomeCard } from './PendingIncomeCard';
 import { RestockOffer } from './RestockOffer';
 import { SavedTransactionActions } from './SavedTransactionActions';
 import { SoldItemsCard } from './SoldItemsCard';
 import { StatusFields } from './StatusFields';
 import { TransactionTaxField } from './TransactionTaxField';
+import type { TransactionValues } from './transactionValues';
 import { TypeFields } from './TypeFields';
 import { useDateRollover } from './useDateRollover';
 

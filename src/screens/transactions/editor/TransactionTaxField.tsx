@@ -1,6 +1,6 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { TaxChipsField } from '../tax/TaxChipsField';
-import type { TransactionValues } from './initialValues';
+import type { TransactionValues } from './transactionValues';
 
 export function TransactionTaxField() {
   const { control } = useFormContext<TransactionValues>();

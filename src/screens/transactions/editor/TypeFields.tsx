@@ -8,7 +8,7 @@ import { useBusinesses } from '../../../state/scope';
 import {
   getDefaultCategoryValues,
   type TransactionValues,
-} from './initialValues';
+} from './transactionValues';
 
 interface TypeFieldsProps {
   isNew: boolean;

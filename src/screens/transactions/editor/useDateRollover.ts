@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useToday } from '../../../state/today';
-import type { TransactionValues } from './initialValues';
+import type { TransactionValues } from './transactionValues';
 
 /** A blank form that stays open past midnight moves to the new day, unless its date was chosen. */
 export function useDateRollover({

@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { Decimal } from '../../../domain/money/decimal';
 import type { Item } from '../../../domain/stock/item';
 import { suggestSaleAmount } from '../../../domain/stock/suggestAmount';
-import type { TransactionValues } from './initialValues';
+import type { TransactionValues } from './transactionValues';
 
 /**
  * Fills the amount from the sold items' prices. A typed or saved amount is never

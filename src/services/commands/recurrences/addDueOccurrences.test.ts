@@ -1,7 +1,7 @@
 import { createLine } from '../../../../test/support/testBooks';
 import { createRecurrenceBooks } from '../../../../test/support/testRecurrences';
 import { openTestServices } from '../../../../test/support/testServices';
-import { findProblem } from '../../../domain/recurrences/recurrence';
+import { findMissingRecord } from '../../../domain/recurrences/recurrence';
 import { deleteCategory } from '../categories';
 import { deleteContact } from '../contacts';
 import { deleteItem } from '../stock/items';
@@ -134,7 +134,7 @@ describe('a broken recurrence', () => {
         addedCount: 1,
         blockedIds: [id],
       });
-      expect(findProblem(await books.getRecurrence(id))).toBe(problem);
+      expect(findMissingRecord(await books.getRecurrence(id))).toBe(problem);
     },
   );
 

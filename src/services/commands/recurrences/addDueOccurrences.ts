@@ -1,7 +1,7 @@
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { toIsoDate } from '../../../domain/dates/isoDate';
-import { findProblem } from '../../../domain/recurrences/recurrence';
+import { findMissingRecord } from '../../../domain/recurrences/recurrence';
 import { listOccurrenceDates } from '../../../domain/recurrences/schedule';
 import { listDueRecurrences } from '../../storage/repositories/recurrences';
 import type { CommandServices } from '../defineCommand';
@@ -16,9 +16,9 @@ export async function addDueOccurrences(
   onError: (error: unknown) => Promise<void>,
 ) {
   const today = toIsoDate(services.clock.now());
-  const [valid, broken] = partition(
+  const [valid, blocked] = partition(
     await listDueRecurrences(services.db, today),
-    recurrence => findProblem(recurrence) === null,
+    recurrence => findMissingRecord(recurrence) === null,
   );
   const occurrences = valid.flatMap(recurrence => {
     const dates = listOccurrenceDates(recurrence, today);
@@ -28,7 +28,7 @@ export async function addDueOccurrences(
     return savedDates.map(date => ({ id: recurrence.id, date }));
   });
 
-  const blockedIds = broken.map(recurrence => recurrence.id);
+  const blockedIds = blocked.map(recurrence => recurrence.id);
   let addedCount = 0;
   for (const occurrence of sortBy(occurrences, 'date')) {
     try {

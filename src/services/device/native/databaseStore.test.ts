@@ -15,7 +15,7 @@ jest.doMock('@op-engineering/op-sqlite', () => nodeBuild);
 
 // Unlike the phone build, the Node build returns rows only for SELECT.
 const supportedCases = databaseStoreContract.filter(
-  contractCase => !contractCase.needsNonSelectRows,
+  contractCase => !contractCase.hasNonSelectQueries,
 );
 
 describe.each(PLATFORMS)('databaseStore on %s', platform => {

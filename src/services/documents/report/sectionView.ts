@@ -68,7 +68,8 @@ function listBlocks(
     formatters,
   );
   const comparison = comparisons.find(
-    each => each.group.currency === currency && each.rows.length > 1,
+    candidate =>
+      candidate.group.currency === currency && candidate.rows.length > 1,
   );
   return compact([
     buildProfitAndLossBlock(section, context),

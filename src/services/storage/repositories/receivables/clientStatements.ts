@@ -8,7 +8,7 @@ import {
 import type { Database } from '../../schema';
 import { getContact } from '../contacts';
 
-export interface StatementSelection {
+export interface ClientStatementSelection {
   contactId: string;
   /** Null selects the whole history. */
   startDate: IsoDate | null;
@@ -52,7 +52,7 @@ async function listStatementEntries(db: Database, { id, businessId }: Contact) {
 
 export async function getClientStatement(
   db: Database,
-  { contactId, startDate }: StatementSelection,
+  { contactId, startDate }: ClientStatementSelection,
 ) {
   const client = await getContact(db, contactId);
   const entries = await listStatementEntries(db, client);

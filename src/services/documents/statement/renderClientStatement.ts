@@ -7,7 +7,7 @@ import type { Services } from '../../services';
 import { getBusiness } from '../../storage/repositories/businesses';
 import {
   getClientStatement,
-  type StatementSelection,
+  type ClientStatementSelection,
 } from '../../storage/repositories/receivables/clientStatements';
 import { buildCoverMessage } from '../coverMessage';
 import { readLogoUri, renderPage } from '../pageFrame';
@@ -16,11 +16,11 @@ import { buildPaymentView, PAYMENT_STYLES } from '../paymentPanel';
 import type { RenderedDocument } from '../printDocument';
 import { STATEMENT_TEMPLATE } from './statementTemplate';
 
-export interface StatementRequest extends StatementSelection {
+export interface ClientStatementRequest extends ClientStatementSelection {
   kind: 'statement';
 }
 
-interface StatementSource extends InvoiceParties {
+interface ClientStatementSource extends InvoiceParties {
   accounts: StatementAccount[];
   baseCurrency: string;
   startDate: IsoDate | null;
@@ -28,7 +28,7 @@ interface StatementSource extends InvoiceParties {
   formatters: Formatters;
 }
 
-function buildSummary(source: StatementSource): SummaryView {
+function buildSummary(source: ClientStatementSource): SummaryView {
   const { accounts, baseCurrency, startDate, today } = source;
   const { formatDate, formatMoney } = source.formatters;
   const balances = accounts
@@ -50,7 +50,7 @@ function buildSummary(source: StatementSource): SummaryView {
 }
 
 function buildAccountView(
-  { seller, client, formatters }: StatementSource,
+  { seller, client, formatters }: ClientStatementSource,
   { currency, openingBalance, lines, balance }: StatementAccount,
 ) {
   const { formatDate, formatMoney } = formatters;
@@ -75,7 +75,7 @@ function buildAccountView(
   };
 }
 
-function buildView(source: StatementSource) {
+function buildView(source: ClientStatementSource) {
   return {
     labels: i18n.t('documents.statement.labels', { returnObjects: true }),
     parties: [
@@ -87,16 +87,16 @@ function buildView(source: StatementSource) {
   };
 }
 
-export async function renderStatement(
+export async function renderClientStatement(
   services: Services,
-  request: StatementRequest,
+  request: ClientStatementRequest,
 ): Promise<RenderedDocument> {
   const { client, accounts } = await getClientStatement(services.db, request);
   const seller = await getBusiness(services.db, client.businessId);
   const formatters = getFormatters(services.locale.languageTag);
   const today = toIsoDate(services.clock.now());
   const date = formatters.formatDate(today);
-  const source: StatementSource = {
+  const source: ClientStatementSource = {
     seller,
     client,
     accounts,

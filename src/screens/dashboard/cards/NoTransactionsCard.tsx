@@ -3,7 +3,7 @@ import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { QuickActions } from '../QuickActions';
 
-export function NoEntriesCard() {
+export function NoTransactionsCard() {
   const { t } = useTranslation();
   return (
     <Card gap="none">

@@ -15,7 +15,7 @@ import type {
   TransactionRecurrenceInput,
 } from '../../../domain/recurrences/recurrenceInput';
 import { findFirstRepeatDate } from '../../../domain/recurrences/schedule';
-import type { TransactionValues } from '../../transactions/editor/initialValues';
+import type { TransactionValues } from '../../transactions/editor/transactionValues';
 
 export type TransactionRecurrenceValues = Required<TransactionRecurrenceInput>;
 export type InvoiceRecurrenceValues = Required<InvoiceRecurrenceInput>;

@@ -11,7 +11,7 @@ interface FactRowsProps {
 }
 
 /** The records that a document links to, and its dates. */
-export function FactRows({ details }: FactRowsProps) {
+export function DetailRows({ details }: FactRowsProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();

@@ -3,11 +3,11 @@ import {
   createLine,
   createTestBooks,
 } from '../../../../test/support/testBooks';
-import { renderStatement } from './renderStatement';
+import { renderClientStatement } from './renderClientStatement';
 
 async function renderText({ services, client }, startDate = null) {
   const request = { kind: 'statement', contactId: client.id, startDate };
-  return extractBodyText((await renderStatement(services, request)).html);
+  return extractBodyText((await renderClientStatement(services, request)).html);
 }
 
 test('the balances of two currencies are printed apart', async () => {

@@ -4,7 +4,7 @@ import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { useAppNavigation } from '../../navigation';
 
-export function NoEntriesState() {
+export function NoTransactionsState() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (

@@ -58,7 +58,7 @@ export function getBusinessDefaults(
 }
 
 /** The id exists before the first save, so that saving twice cannot take two numbers. */
-export function createBlankValues(
+export function createBlankInvoice(
   { kind = 'invoice', contactId, projectId }: RouteParams['InvoiceEditor'],
   business: Business,
   lastTaxTerms: LastTaxTerms[],
@@ -78,7 +78,7 @@ export function createBlankValues(
   };
 }
 
-export function createDuplicateValues(
+export function createDuplicateInvoice(
   { invoice, lines }: InvoiceDetails,
   { paymentTermsDays }: Business,
   lastRate: DecimalText | null,

@@ -36,7 +36,7 @@ export function getDefaultCategoryValues(
 }
 
 /** The id exists before the first save, so that saving twice cannot add two rows. */
-export function createBlankValues(
+export function createBlankTransaction(
   { type = 'expense', contactId, projectId }: TransactionEditorParams,
   business: Business,
   recentCategories: Category[],
@@ -65,7 +65,7 @@ export function createBlankValues(
   };
 }
 
-export function createDuplicateValues(
+export function createDuplicateTransaction(
   original: TransactionValues,
   today: IsoDate,
 ): TransactionValues {
@@ -79,9 +79,11 @@ export function createDuplicateValues(
 }
 
 /** For "Save and add another": keeps the fields that consecutive transactions usually share. */
-export function createNextValues(saved: TransactionValues): TransactionValues {
+export function createNextTransaction(
+  saved: TransactionValues,
+): TransactionValues {
   return {
-    ...createDuplicateValues(saved, saved.date),
+    ...createDuplicateTransaction(saved, saved.date),
     isRefund: false,
     amount: null,
     taxPct: null,
