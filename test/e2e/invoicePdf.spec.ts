@@ -40,6 +40,22 @@ test('60 lines appear once each, followed by one total', async () => {
   ]);
 });
 
+test('each page carries the invoice number and its page number', async () => {
+  const text = await printDescription(createLabels(60).join('\n'));
+  expect(text.match(/Invoice · INV-0001|\d \/ \d/g).sort()).toEqual([
+    '1 / 2',
+    '2 / 2',
+    'Invoice · INV-0001',
+    'Invoice · INV-0001',
+  ]);
+});
+
+test('CSS syntax in a title prints as text in the page margin', async () => {
+  const invoiceTitle = `Bill';}\\</style>`;
+  const text = await printDescription('Design', { business: { invoiceTitle } });
+  expect(text).toContain(`${invoiceTitle} · INV-0001`);
+});
+
 test('a 90-line description continues across pages', async () => {
   const labels = createLabels(90);
   const text = await printDescription(labels.join('\n'));

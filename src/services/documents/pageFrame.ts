@@ -3,6 +3,7 @@ import type { SellerDetails } from '../../domain/business';
 import { i18n } from '../../i18n/i18n';
 import type { Services } from '../services';
 import { findLogo } from '../storage/repositories/storedFiles';
+import { buildPageNumberStyles } from './pageNumbers';
 import { PAGE_PARTIALS } from './pagePartials';
 import { buildPageStyles } from './pageStyles';
 
@@ -61,7 +62,9 @@ const FRAME_TEMPLATE = `<!DOCTYPE html>
 /** A complete HTML document that loads nothing from outside itself. */
 export function renderPage(frame: PageFrame, body: PageBody): string {
   const styleSheet =
-    buildPageStyles(frame.seller.brandColor) + (body.styles ?? '');
+    buildPageStyles(frame.seller.brandColor) +
+    buildPageNumberStyles(`${frame.title} · ${frame.subtitle}`) +
+    (body.styles ?? '');
   return Mustache.render(
     FRAME_TEMPLATE,
     { ...body.view, frame, styleSheet, language: i18n.language },

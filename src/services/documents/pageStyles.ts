@@ -10,8 +10,8 @@ const { colors, tones } = lightPalette;
 // Each class below is available to every document's body.
 const PAGE_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
-html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
-body {
+html {
+  -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%;
   color: var(--text);
   font: 9.5pt/1.4 Roboto, -apple-system, 'Helvetica Neue', 'Noto Sans', Arial, sans-serif;
   word-break: break-word;
