@@ -21,6 +21,31 @@ test('the largest exact total keeps its last cent', () => {
   );
 });
 
+test.each([
+  ['en-US', '9007199254740993', '9,007,199,254,740,993'],
+  ['en-US', '-999999999999999999.05', '-999,999,999,999,999,999.05'],
+  ['en-US', '0.1234567890123456', '0.1234567890123456'],
+  [
+    'de-DE',
+    '1234567890123456789012345.5',
+    '1.234.567.890.123.456.789.012.345,5',
+  ],
+  ['en-IN', '9007199254740993', '9,00,71,99,25,47,40,993'],
+  ['ar-EG', '9007199254740993.01', '٩٬٠٠٧٬١٩٩٬٢٥٤٬٧٤٠٬٩٩٣٫٠١'],
+])('%s keeps every digit of %s', (languageTag, value, expected) => {
+  expect(getFormatters(languageTag).formatNumber(value)).toBe(expected);
+});
+
+test('a price above 2^53 keeps every digit', () => {
+  expect(american.formatUnitPrice('9007199254740993', 'USD')).toBe(
+    '$9,007,199,254,740,993.00',
+  );
+});
+
+test('a value beyond the range of a double is an error', () => {
+  expect(() => american.formatNumber('1'.repeat(400))).toThrow(RangeError);
+});
+
 test('a unit price keeps decimals beyond those of its currency', () => {
   expect(usFormatters.formatUnitPrice('0.0875', 'USD')).toBe('$0.0875');
 });

@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize';
+import range from 'lodash/range';
 import { getCurrency } from '../domain/money/currencies';
 import type { DecimalText } from '../domain/money/decimal';
 import { type MinorUnits, toMajorText } from '../domain/money/money';
@@ -22,6 +23,21 @@ export function createNumberFormatters(languageTag: string) {
     options => JSON.stringify(options),
   );
 
+  /** Writes the ASCII `digits` over those of `layout`, in the locale's numerals. */
+  function replaceDigits(layout: string, digits: string): string {
+    const numerals = range(10).map(digit => getFormat({}).format(digit));
+    const [prefix, ...separators] = layout.split(
+      new RegExp(numerals.join('|')),
+    );
+    if (separators.length !== digits.length) {
+      throw new RangeError(`Cannot format a value of ${digits.length} digits.`);
+    }
+    const parts = separators.map(
+      (separator, index) => numerals[Number(digits[index])] + separator,
+    );
+    return prefix + parts.join('');
+  }
+
   function formatExactly(value: DecimalText, currency?: string): string {
     const [whole = '', typedFraction = ''] = value.split('.');
     const minDecimals = currency ? getCurrency(currency).decimals : 0;
@@ -31,23 +47,14 @@ export function createNumberFormatters(languageTag: string) {
       minimumFractionDigits: fraction.length,
       maximumFractionDigits: fraction.length,
     });
-    if (!fraction || whole.length + fraction.length <= EXACT_DIGIT_COUNT) {
+    const digits = whole.replace('-', '') + fraction;
+    if (digits.length <= EXACT_DIGIT_COUNT) {
       return format.format(Number(value));
     }
-
-    // Hermes formats only doubles, so a longer value is formatted in two parts.
-    const fractionFormat = getFormat({
-      minimumIntegerDigits: fraction.length,
-      useGrouping: false,
-    });
-    const text = format.format(Number(whole));
-    const zeros = fractionFormat.format(0);
-    const index = text.lastIndexOf(zeros);
-    return (
-      text.slice(0, index) +
-      fractionFormat.format(Number(fraction)) +
-      text.slice(index + zeros.length)
-    );
+    // Hermes formats only doubles, so a longer value takes the layout of a double
+    // of its length. Rounding a run of fives cannot change that length.
+    const layout = format.format(Number(whole.replace(/\d/g, '5')));
+    return replaceDigits(layout, digits);
   }
 
   function formatMoney(amount: MinorUnits, currency: string): string {
