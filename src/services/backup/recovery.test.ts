@@ -91,6 +91,17 @@ describe('opening', () => {
     ).toBe(MIGRATIONS.length);
   });
 
+  test('succeeds when an older snapshot cannot be pruned after a migration', async () => {
+    const { device } = await createClosedBooks();
+    await (await openDatabase(device, [...MIGRATIONS, []])).destroy();
+    jest.spyOn(device.databases, 'remove').mockRejectedValue(new Error('EIO'));
+
+    const db = await openDatabase(device, [...MIGRATIONS, [], []]);
+
+    expect(await readSchemaVersion(db)).toBe(MIGRATIONS.length + 2);
+    await db.destroy();
+  });
+
   test('keeps the books as they were when a migration fails', async () => {
     const { device, dump } = await createClosedBooks();
     const failingMigration = [

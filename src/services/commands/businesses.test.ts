@@ -185,3 +185,16 @@ test('deleting a business larger than one batch keeps only the other business’
   });
   expect(await books.getFigures()).toMatchObject({ expenses: 5_00 });
 });
+
+test('adding a business succeeds when it cannot be made the active one', async () => {
+  jest
+    .spyOn(books.services.keyValues, 'setItem')
+    .mockRejectedValue(new Error('ENOSPC'));
+
+  const shop = await addBusiness(books.services, {
+    name: 'Shop',
+    baseCurrency: 'USD',
+  });
+
+  expect(await listBusinesses(books.db)).toEqual([books.business, shop]);
+});

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import {
   type Business,
   BUSINESS_DEFAULTS,
@@ -82,10 +83,13 @@ export async function addBusiness(
   input: BusinessInput,
 ): Promise<Business> {
   const business = await saveBusiness(services, input);
-  await services.settings.updateSettings({
-    activeBusinessId: business.id,
-    isShowingAllBusinesses: false,
-  });
+  // The business is committed, so an error here would invite a retry that duplicates it.
+  await services.settings
+    .updateSettings({
+      activeBusinessId: business.id,
+      isShowingAllBusinesses: false,
+    })
+    .catch(noop);
   return business;
 }
 

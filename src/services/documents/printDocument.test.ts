@@ -46,3 +46,9 @@ test('only the latest 20 files are kept', async () => {
   expect(await device.files.getSize(paths[0])).toBeNull();
   expect(await device.files.getSize(paths[1])).not.toBeNull();
 });
+
+test('a failed clean-up does not fail the print', async () => {
+  const device = createDevice();
+  jest.spyOn(device.files, 'list').mockRejectedValue(new Error('EIO'));
+  expect(await printDocument(device, RENDERED)).toMatch(/\.pdf$/);
+});

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { toSafeFileName } from '../../domain/fileName';
 import { createId } from '../../domain/ids';
 import type { DeviceServices } from '../device/deviceServices';
@@ -42,7 +43,8 @@ export async function printDocument(
   const destination: FilePath = `${OUTPUT_DIRECTORY}/${createId()}/${fileName}`;
   const paperSize = getPaperSize(locale.countryCode);
   await pdfPrinter.printToFile({ html, paperSize, destination });
-  await removeOldPdfs(files);
+  // The PDF exists either way, and the next launch removes whatever this leaves.
+  await removeOldPdfs(files).catch(noop);
   return destination;
 }
 

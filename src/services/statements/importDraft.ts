@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import type { DecimalText } from '../../domain/money/decimal';
 import { type ProgressListener, scaleProgress } from '../concurrency/progress';
 import type { PickedFile } from '../device/pickers';
@@ -76,7 +77,7 @@ export async function openDraft(
     services.files,
     file,
     scaleProgress(onProgress, 0, 0.3),
-  ).finally(() => services.files.remove(file.path));
+  ).finally(() => services.files.remove(file.path).catch(noop));
   const settings = await loadLayoutSettings(services.db, source.layoutKey);
   const input = {
     businessId,

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { UserError } from '../../../domain/errors';
 import type { DatabaseStore } from '../../device/sql';
 import {
@@ -41,7 +42,10 @@ async function migrateWithSnapshot(
     }
     throw error;
   }
-  await pruneSnapshots(device.databases, 'beforeMigration', snapshotName);
+  // The books are migrated, so one snapshot too many must not keep them closed.
+  await pruneSnapshots(device.databases, 'beforeMigration', snapshotName).catch(
+    noop,
+  );
 }
 
 /** Opens and migrates the books. A file that cannot be used is left untouched. */
