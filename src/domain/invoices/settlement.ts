@@ -1,4 +1,5 @@
 import type { IsoDate, IsoDateTime } from '../dates/isoDate';
+import { ValidationError } from '../errors';
 import { type MinorUnits, prorateAmount, sumAmounts } from '../money/money';
 import type { Invoice, StoredInvoiceStatus } from './invoice';
 
@@ -75,6 +76,28 @@ export function applySettlement(
         remaining: ZERO_SHARE,
       };
   }
+}
+
+/** Only a payment can precede its invoice, as a deposit. */
+export function assertValidSettlementDate(
+  { kind, date }: Pick<Settlement, 'kind' | 'date'>,
+  { issueDate }: Pick<Invoice, 'issueDate'>,
+  field = 'date',
+) {
+  if (kind !== 'payment' && date < issueDate) {
+    throw new ValidationError({
+      field,
+      key: 'invoices.errors.dateBeforeInvoice',
+    });
+  }
+}
+
+/** The date that a credit note or write-off starts with. An invoice can be dated ahead. */
+export function getDefaultSettlementDate(
+  { issueDate }: Pick<Invoice, 'issueDate'>,
+  today: IsoDate,
+): IsoDate {
+  return issueDate > today ? issueDate : today;
 }
 
 export function sumSettlements(

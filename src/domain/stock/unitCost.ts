@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
 import type { IsoDate } from '../dates/isoDate';
 import {
@@ -31,38 +32,73 @@ export function calculateUnitCost(
   );
 }
 
-/** The weighted average, or the restock's own cost when nothing was in stock. */
+/**
+ * The unit cost of `stock` after `lot` has joined it or, with a negative quantity,
+ * left it. Units that arrive while nothing is in stock bring their own cost.
+ */
 export function calculateAverageUnitCost(
   stock: StockLot,
-  restock: StockLot,
+  lot: StockLot,
 ): DecimalText {
-  if (stock.quantity <= 0) {
-    return restock.unitCost;
+  if (stock.quantity <= 0 && lot.quantity > 0) {
+    return lot.unitCost;
   }
-  return calculateUnitCost(
-    calculateStockValue([stock, restock]),
-    stock.quantity + restock.quantity,
-  );
+  const quantity = stock.quantity + lot.quantity;
+  if (quantity <= 0 || lot.unitCost === stock.unitCost) {
+    return stock.unitCost;
+  }
+  const value = calculateStockValue([stock, lot]);
+  return value.lt(0) ? '0' : calculateUnitCost(value, quantity);
+}
+
+export type CostedMovement = Pick<
+  StockMovement,
+  'itemId' | 'kind' | 'stockChange' | 'unitCost'
+>;
+
+const EMPTY_STOCK: StockLot = { quantity: 0, unitCost: '0' };
+
+function applyMovement(
+  stock: StockLot,
+  { kind, stockChange, unitCost }: CostedMovement,
+): StockLot {
+  const isStatedCost = kind === 'opening' || kind === 'costChange';
+  return {
+    quantity: stock.quantity + stockChange,
+    unitCost: isStatedCost
+      ? unitCost
+      : calculateAverageUnitCost(stock, { quantity: stockChange, unitCost }),
+  };
 }
 
 /**
- * Replays `movements` in recorded order. Returns the final unit cost, and the
- * adjustments priced at the unit cost of their moment.
+ * Each of `movements`, in recorded order, moves its own cost in or out. The
+ * remaining units therefore hold the cost that has not reached profit yet.
  */
-export function replayUnitCost(movements: StockMovement[]) {
-  const stock: StockLot = { quantity: 0, unitCost: '0' };
-  const adjustments: StockMovement[] = [];
-  for (const movement of movements) {
-    if (movement.kind === 'opening' || movement.kind === 'costChange') {
-      stock.unitCost = movement.unitCost;
-    } else if (movement.kind === 'restock') {
-      stock.unitCost = calculateAverageUnitCost(stock, movement);
-    } else if (movement.kind === 'adjustment') {
-      adjustments.push({ ...movement, unitCost: stock.unitCost });
-    }
-    stock.quantity += movement.stockChange;
-  }
-  return { unitCost: stock.unitCost, adjustments };
+export function replayUnitCost(movements: CostedMovement[]): DecimalText {
+  return movements.reduce(applyMovement, EMPTY_STOCK).unitCost;
+}
+
+/** By item id. */
+export function replayUnitCosts(
+  movements: CostedMovement[],
+): Record<string, DecimalText> {
+  return mapValues(groupBy(movements, 'itemId'), replayUnitCost);
+}
+
+/** Returns `movements` with each adjustment at the unit cost of its moment. */
+export function repriceAdjustments(
+  movements: StockMovement[],
+): StockMovement[] {
+  let stock = EMPTY_STOCK;
+  return movements.map(movement => {
+    const repriced =
+      movement.kind === 'adjustment'
+        ? { ...movement, unitCost: stock.unitCost }
+        : movement;
+    stock = applyMovement(stock, repriced);
+    return repriced;
+  });
 }
 
 /** The value of each day's net decrease. Days without one are absent. */

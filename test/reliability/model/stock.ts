@@ -38,25 +38,55 @@ export function divideCost(totalCost, quantity: number): string {
   return totalCost.div(quantity).round(6).toFixed();
 }
 
-export function getAverageCost(stock, restock): string {
-  return stock.quantity <= 0
-    ? restock.unitCost
-    : divideCost(getValue([stock, restock]), stock.quantity + restock.quantity);
+/** The value that is left, divided by the units that are left. */
+function getAverageCost(stock, lot): string {
+  const quantity = stock.quantity + lot.quantity;
+  if (lot.quantity > 0 && stock.quantity <= 0) {
+    return lot.unitCost;
+  }
+  if (quantity <= 0) {
+    return stock.unitCost;
+  }
+  const value = getValue([stock, lot]);
+  return value.gt(0) ? divideCost(value, quantity) : '0';
 }
 
-/** Averages the movements again in recorded order. Sold lines keep their cost. */
-export function recalculateAverageCost(model: Model, item) {
-  const movements = listMovements(model, item);
-  for (const [index, movement] of movements.entries()) {
-    if (movement.kind === 'statedCost') {
-      item.unitCost = movement.unitCost;
-    } else if (movement.kind === 'restock') {
-      const quantity = countUnits(movements.slice(0, index));
-      item.unitCost = getAverageCost({ ...item, quantity }, movement);
-    } else if (movement.kind === 'adjustment') {
+/** Averages the movements in recorded order. Only a changed restock reprices the adjustments. */
+export function recalculateAverageCost(
+  model: Model,
+  item,
+  { isRestockChanged = false } = {},
+) {
+  let quantity = 0;
+  for (const movement of listMovements(model, item)) {
+    if (movement.kind === 'adjustment' && isRestockChanged) {
       movement.unitCost = item.unitCost;
     }
+    if (movement.kind === 'statedCost') {
+      item.unitCost = movement.unitCost;
+    } else if (movement.isCounted) {
+      item.unitCost = getAverageCost({ ...item, quantity }, movement);
+      quantity += movement.quantity;
+    }
   }
+}
+
+export function recalculateAverageCosts(model: Model) {
+  model.items.forEach(item => recalculateAverageCost(model, item));
+}
+
+/** Consecutive corrections on one day and at one cost are a single movement. */
+export function adjustQuantity(model: Model, item, change: number) {
+  const last = listMovements(model, item).at(-1);
+  const isMerged =
+    last.kind === 'adjustment' &&
+    last.date === model.today &&
+    last.unitCost === item.unitCost;
+  const movement = isMerged
+    ? last
+    : addMovement(model, item, { kind: 'adjustment' });
+  movement.quantity += change;
+  remove(model.movements, { kind: 'adjustment', quantity: 0 });
 }
 
 /** `direction` is -1 for a sale and 1 for a return. A line keeps its first unit cost. */
@@ -76,6 +106,7 @@ export function setSoldLines(model: Model, ownerId, lines, direction = -1) {
     movement.quantity =
       direction * sumBy(itemLines, line => Number(line.quantity));
   }
+  recalculateAverageCosts(model);
 }
 
 /** Negative for returned goods. */

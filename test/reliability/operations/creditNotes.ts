@@ -12,7 +12,7 @@ import {
   sumSettled,
 } from '../model/documents';
 import { getTotals, hasValidPricing } from '../model/pricing';
-import { setSoldLines } from '../model/stock';
+import { recalculateAverageCosts, setSoldLines } from '../model/stock';
 import { defineDocumentOperation } from './documentOperation';
 import { createRecordId, pickDate, pickLikelyRecord, pickRate } from './inputs';
 import type { Operations } from './operation';
@@ -46,6 +46,7 @@ function returnGoods(model: Model, creditNote) {
     });
     Object.assign(movement, pick(sale, 'unitCost', 'isCounted'));
   }
+  recalculateAverageCosts(model);
 }
 
 function findCredit(model: Model, creditNote) {
@@ -82,6 +83,7 @@ export const creditNoteOperations: Operations = {
       return (
         canCredit(invoice) &&
         isDateAllowed(model, input.issueDate) &&
+        input.issueDate >= invoice.issueDate &&
         hasValidPricing(model, content) &&
         amount > 0 &&
         amount + sumSettled(invoice, 'creditNote') <=

@@ -8,9 +8,11 @@ import { deleteTransaction } from '../../../src/services/commands/transactions/d
 import { findById, upsertRecord } from '../model/books';
 import {
   addMovement,
+  adjustQuantity,
   getQuantity,
   listMovements,
   listStockLosses,
+  recalculateAverageCosts,
 } from '../model/stock';
 import { pickDecimal, pickIdentity, pickRecord } from './inputs';
 import type { Operations } from './operation';
@@ -43,7 +45,7 @@ export const itemOperations: Operations = {
       }
       if (item.kind === 'physical') {
         const change = quantity - getQuantity(model, item);
-        addMovement(model, item, { kind: 'adjustment', quantity: change });
+        adjustQuantity(model, item, change);
       }
     },
   },
@@ -58,10 +60,7 @@ export const itemOperations: Operations = {
       findById(model.items, itemId).kind === 'physical',
     runCommand: adjustStock,
     updateModel(model, { itemId, change }) {
-      addMovement(model, findById(model.items, itemId), {
-        kind: 'adjustment',
-        quantity: change,
-      });
+      adjustQuantity(model, findById(model.items, itemId), change);
     },
   },
 
@@ -103,6 +102,7 @@ export const itemOperations: Operations = {
     updateModel(model, { itemId, date }) {
       const losses = listStockLosses(model, findById(model.items, itemId));
       pullAll(model.movements, find(losses, { date }).adjustments);
+      recalculateAverageCosts(model);
     },
   },
 };

@@ -93,9 +93,14 @@ export const paymentOperations: Operations = {
       invoiceId: pickLikelyRecord(random, model.documents, isUnpaidInvoice).id,
       date: pickDate(model, random),
     }),
-    isAllowed: (model, { invoiceId, date }) =>
-      isUnpaidInvoice(findById(model.documents, invoiceId)) &&
-      isDateAllowed(model, date),
+    isAllowed(model, { invoiceId, date }) {
+      const invoice = findById(model.documents, invoiceId);
+      return (
+        isUnpaidInvoice(invoice) &&
+        isDateAllowed(model, date) &&
+        date >= invoice.issueDate
+      );
+    },
     runCommand: writeOffInvoice,
     updateModel(model, { invoiceId, date }) {
       const invoice = findById(model.documents, invoiceId);

@@ -20,8 +20,6 @@ import {
 import {
   addMovement,
   divideCost,
-  getAverageCost,
-  getQuantity,
   recalculateAverageCost,
 } from '../model/stock';
 import {
@@ -87,16 +85,15 @@ export const restockOperations: Operations = {
       const lot = getLot(model, input);
       const movement = find(model.movements, { ownerId: input.id });
       if (!movement) {
-        const quantity = getQuantity(model, item);
-        item.unitCost = getAverageCost({ ...item, quantity }, lot);
         addMovement(model, item, {
           ...lot,
           kind: 'restock',
           ownerId: input.id,
         });
+        recalculateAverageCost(model, item);
       } else if (!isMatch(movement, lot)) {
         Object.assign(movement, lot);
-        recalculateAverageCost(model, item);
+        recalculateAverageCost(model, item, { isRestockChanged: true });
       }
     },
   },
@@ -110,7 +107,9 @@ export const restockOperations: Operations = {
     updateModel(model, { id }) {
       const [restock] = remove(model.restocks, { id });
       remove(model.movements, { ownerId: id });
-      recalculateAverageCost(model, findById(model.items, restock.itemId));
+      recalculateAverageCost(model, findById(model.items, restock.itemId), {
+        isRestockChanged: true,
+      });
     },
   },
 };

@@ -88,8 +88,9 @@ export const settlementOperations: Operations = {
       };
     },
     isAllowed(model, input) {
-      const { invoice } = getSettlement(model, input);
+      const { invoice, settlement } = getSettlement(model, input);
       return (
+        (settlement.kind === 'payment' || input.date >= invoice.issueDate) &&
         isDateAllowed(model, input.date) &&
         hasRequiredRate(model, { ...invoice, ...input }) &&
         isValidLink(model.categories, input.categoryId, invoice)

@@ -6,6 +6,7 @@ import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import { ValueRow } from '../../../components/ui/ValueRow';
 import type { Invoice } from '../../../domain/invoices/invoice';
+import { getDefaultSettlementDate } from '../../../domain/invoices/settlement';
 import { useWriteOffInvoice } from '../../../state/invoices';
 import { useToday } from '../../../state/today';
 import { useInitialBalanceText } from './useInitialBalanceText';
@@ -19,7 +20,10 @@ export function WriteOffForm({ invoice, onDone }: WriteOffFormProps) {
   const { t } = useTranslation();
   const writeOffInvoice = useWriteOffInvoice();
   const balanceText = useInitialBalanceText(invoice);
-  const form = useSheetForm({ invoiceId: invoice.id, date: useToday() });
+  const form = useSheetForm({
+    invoiceId: invoice.id,
+    date: getDefaultSettlementDate(invoice, useToday()),
+  });
   const handleConfirm = useSubmit(form, async values => {
     await writeOffInvoice(values);
     onDone();

@@ -14,6 +14,7 @@ import type {
   InvoiceInput,
   LineInput,
 } from '../../../domain/invoices/invoiceInput';
+import { getDefaultSettlementDate } from '../../../domain/invoices/settlement';
 import type { DecimalText } from '../../../domain/money/decimal';
 import type { RouteParams } from '../../navigation';
 
@@ -104,7 +105,7 @@ export function createCreditValues(
   return {
     ...toInvoiceInput({ ...invoice, discount }, lines),
     id: createId(),
-    issueDate: today,
+    issueDate: getDefaultSettlementDate(invoice, today),
     notes: null,
     isStockReturned: false,
   };

@@ -38,11 +38,12 @@ export const TotalsHeader = memo(function TotalsHeader({
         {title ?? countText}
       </Text>
       <Amounts gap="none">
-        {totals.map(({ currency, amount, pendingIncome }) => {
+        {totals.map(({ currency, amount, pendingIncome, stockLoss }) => {
           const hasPending = isNet && pendingIncome !== 0;
+          const hasStockLoss = stockLoss !== 0;
           return (
             <Column key={currency} gap="none">
-              {(amount !== 0 || !hasPending) && (
+              {(amount !== 0 || !(hasPending || hasStockLoss)) && (
                 <Text
                   variant="bodyStrong"
                   align="right"
@@ -55,6 +56,13 @@ export const TotalsHeader = memo(function TotalsHeader({
                 <Text variant="caption" align="right" color="textSecondary">
                   {t('transactions.pendingTotal', {
                     amount: formatMoney(pendingIncome, currency),
+                  })}
+                </Text>
+              )}
+              {hasStockLoss && (
+                <Text variant="caption" align="right" color="textSecondary">
+                  {t('transactions.stockLossTotal', {
+                    amount: formatMoney(stockLoss, currency),
                   })}
                 </Text>
               )}

@@ -41,6 +41,11 @@ function listBadges(row: TransactionListRow, today: IsoDate) {
       isShown: source === 'creditNote',
     },
     {
+      key: 'row.noMoneyMoved',
+      tone: 'neutral',
+      isShown: source === 'stockLoss',
+    },
+    {
       key: 'row.outsideProfit',
       tone: 'neutral',
       isShown: isOutsideProfit(treatment),

@@ -8,11 +8,8 @@ import {
   upsertInvoice,
 } from '../../storage/repositories/invoices/invoices';
 import { listSettlements } from '../../storage/repositories/invoices/settlements';
-import {
-  listOwnedMovements,
-  removeMovements,
-} from '../../storage/repositories/stock/stockMovements';
 import { type CommandContext, defineCommand } from '../defineCommand';
+import { reverseDocumentMovements } from '../stock/reverseMovements';
 import {
   DRAFT_FIELDS,
   getDocumentInStatus,
@@ -20,15 +17,10 @@ import {
 } from './documentSteps';
 import { issueDocument } from './issueDocument';
 
-async function reverseStockMovements({ db }: CommandContext, id: string) {
-  const movements = await listOwnedMovements(db, { column: 'invoiceId', id });
-  await removeMovements(db, movements);
-}
-
 /** Keeps the number, and reverses what the document did to stock. */
 export async function voidDocument(context: CommandContext, id: string) {
   const document = await getInvoice(context.db, id);
-  await reverseStockMovements(context, id);
+  await reverseDocumentMovements(context, id);
   await upsertInvoice(context.db, {
     ...document,
     status: 'void',
@@ -69,7 +61,7 @@ export const returnInvoiceToDraft = defineCommand(
     if (settlements.length > 0 || children.length > 0) {
       throw new UserError('invoices.errors.invalidStatus');
     }
-    await reverseStockMovements(context, id);
+    await reverseDocumentMovements(context, id);
     const { parentId } = document;
     await upsertInvoice(context.db, { ...document, ...DRAFT_FIELDS, parentId });
     await recordEvent(context, id, 'unsent');

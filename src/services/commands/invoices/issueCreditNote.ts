@@ -8,6 +8,7 @@ import {
   type DocumentContent,
 } from '../../../domain/invoices/invoiceInput';
 import { priceDocument } from '../../../domain/invoices/pricing';
+import { assertValidSettlementDate } from '../../../domain/invoices/settlement';
 import { getLineTaxRate } from '../../../domain/invoices/totals';
 import { assertDateWithinOneYear } from '../../../domain/transactions/transactionInput';
 import { getBusiness } from '../../storage/repositories/businesses';
@@ -93,6 +94,11 @@ export const issueCreditNote = defineCommand(
     const invoice = await getDocumentInStatus(context, invoiceId, {
       invoice: ['sent', 'paid'],
     });
+    assertValidSettlementDate(
+      { kind: 'creditNote', date },
+      invoice,
+      'issueDate',
+    );
     const business = await getBusiness(db, invoice.businessId);
     await assertItemsInBusiness(context, business.id, lines);
     const pricing = priceDocument(

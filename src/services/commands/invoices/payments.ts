@@ -6,7 +6,10 @@ import {
   paymentInputSchema,
   writeOffInputSchema,
 } from '../../../domain/invoices/invoiceInput';
-import type { Settlement } from '../../../domain/invoices/settlement';
+import {
+  assertValidSettlementDate,
+  type Settlement,
+} from '../../../domain/invoices/settlement';
 import { readAmount } from '../../../domain/money/amountInput';
 import { assertDateWithinOneYear } from '../../../domain/transactions/transactionInput';
 import { getBusiness } from '../../storage/repositories/businesses';
@@ -150,7 +153,12 @@ export const writeOffInvoice = defineCommand(
     const invoice = await getDocumentInStatus(context, invoiceId, {
       invoice: ['sent'],
     });
-    const amount = invoice.balance;
-    return addSettlement(context, invoice, { kind: 'writeOff', amount, date });
+    const writeOff = {
+      kind: 'writeOff',
+      amount: invoice.balance,
+      date,
+    } as const;
+    assertValidSettlementDate(writeOff, invoice);
+    return addSettlement(context, invoice, writeOff);
   },
 );

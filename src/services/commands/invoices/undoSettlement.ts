@@ -12,6 +12,7 @@ import {
 } from '../../storage/repositories/invoices/settlements';
 import { removeTransaction } from '../../storage/repositories/transactions/transactions';
 import { defineCommand } from '../defineCommand';
+import { reverseTransactionMovements } from '../stock/reverseMovements';
 import { getDocumentInStatus, recordEvent } from './documentSteps';
 import { voidDocument } from './invoiceStatus';
 import { reconcileInvoice } from './reconcileInvoice';
@@ -30,6 +31,7 @@ export const undoSettlement = defineCommand(
 
     await removeSettlement(db, id);
     if (settlement.transactionId) {
+      await reverseTransactionMovements(context, [settlement.transactionId]);
       await removeTransaction(db, settlement.transactionId);
     }
     if (settlement.creditNoteId) {

@@ -1,3 +1,4 @@
+import { assertValidSettlementDate } from '../../../domain/invoices/settlement';
 import {
   assertDateWithinOneYear,
   invoiceTransactionInputSchema,
@@ -33,6 +34,11 @@ export const updateInvoiceTransaction = defineCommand(
     const { db } = context;
     assertDateWithinOneYear(date, context.today);
     const settlement = await getSettlement(db, 'transactionId', id);
+    const invoice = await getInvoice(db, settlement.invoiceId);
+    // Schema version 1 allowed any date, and such a record must stay editable.
+    if (date !== settlement.date) {
+      assertValidSettlementDate({ ...settlement, date }, invoice);
+    }
     const existing = await getTransaction(db, id);
     const { baseCurrency } = await getBusiness(db, existing.businessId);
     const category =
@@ -48,7 +54,6 @@ export const updateInvoiceTransaction = defineCommand(
     });
     await replaceAttachments(context, id, attachments);
     await upsertSettlement(db, { ...settlement, date });
-    const invoice = await getInvoice(db, settlement.invoiceId);
     await updatePaymentFees(
       context,
       baseCurrency,

@@ -19,6 +19,7 @@ import {
   type CommandServices,
   runInTransaction,
 } from '../defineCommand';
+import { reverseTransactionMovements } from '../stock/reverseMovements';
 import { deleteTransaction } from '../transactions/deleteTransaction';
 import { storeTransaction } from '../transactions/storeTransaction';
 import { removeNamedRecords } from './namedRecords';
@@ -61,14 +62,17 @@ async function undoBatch(context: CommandContext, rows: RowToUndo[]) {
       await returnToPending(context, transactionId, row);
     }
   }
-  const createdIds = rows.flatMap(row => [
-    row.effect === 'added' && row.transactionId,
-    row.feeTransactionId,
-  ]);
+  const createdIds = compact(
+    rows.flatMap(row => [
+      row.effect === 'added' && row.transactionId,
+      row.feeTransactionId,
+    ]),
+  );
+  await reverseTransactionMovements(context, createdIds);
   await removeImportBatch(
     context.db,
     rows.map(row => row.sequence),
-    compact(createdIds),
+    createdIds,
   );
 }
 

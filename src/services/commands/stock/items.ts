@@ -46,7 +46,7 @@ function buildCountMovement(
   };
 }
 
-/** Corrects the count. Consecutive corrections on one day merge into one movement. */
+/** Corrects the count. Consecutive corrections on one day and at one cost merge into one movement. */
 export const adjustStock = defineCommand(
   adjustmentInputSchema,
   async (context, { itemId, change }) => {
@@ -57,7 +57,11 @@ export const adjustStock = defineCommand(
     }
     let quantity = change;
     const lastMovement = await findLastMovement(db, itemId);
-    if (lastMovement?.kind === 'adjustment' && lastMovement.date === today) {
+    if (
+      lastMovement?.kind === 'adjustment' &&
+      lastMovement.date === today &&
+      Decimal(lastMovement.unitCost).eq(item.unitCost)
+    ) {
       quantity += lastMovement.quantity;
       const merged = { ...lastMovement, quantity, stockChange: quantity };
       const storeMovements = quantity === 0 ? removeMovements : upsertMovements;

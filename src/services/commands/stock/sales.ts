@@ -15,6 +15,7 @@ import {
 } from '../../storage/repositories/stock/stockMovements';
 import { createNotFoundError } from '../../storage/sqlHelpers';
 import type { CommandContext } from '../defineCommand';
+import { recalculateUnitCosts } from './recalculateUnitCosts';
 
 export interface SoldLine {
   itemId: string;
@@ -41,6 +42,8 @@ interface SalePlan {
   cost: MinorUnits;
   movements: StockMovement[];
   obsoleteMovements: StockMovement[];
+  /** Those of `movements` that can change their item's unit cost. */
+  revaluingMovements: StockMovement[];
 }
 
 function buildMovement(
@@ -69,6 +72,17 @@ function buildMovement(
   };
 }
 
+/** A new movement at the current unit cost leaves the average as it is. */
+function canChangeUnitCost(
+  movement: StockMovement,
+  item: Item,
+  existing: StockMovement | undefined,
+): boolean {
+  return existing
+    ? movement.stockChange !== existing.stockChange
+    : movement.unitCost !== item.unitCost;
+}
+
 /**
  * Builds one movement for each item. Planning is separate from `storeSale`
  * because the owner's row needs the cost and the movements need that row.
@@ -85,23 +99,31 @@ export async function planSale(
   const existing = sale.isNewOwner
     ? []
     : await listOwnedMovements(db, sale.owner);
-  const movements = items.map(item =>
-    buildMovement(
-      sale,
-      item,
-      existing.find(movement => movement.itemId === item.id),
-    ),
-  );
+  const movements: StockMovement[] = [];
+  const revaluingMovements: StockMovement[] = [];
+  for (const item of items) {
+    const previous = existing.find(({ itemId }) => itemId === item.id);
+    const movement = buildMovement(sale, item, previous);
+    movements.push(movement);
+    if (canChangeUnitCost(movement, item, previous)) {
+      revaluingMovements.push(movement);
+    }
+  }
   return {
     cost: toMinorUnits(calculateStockValue(movements).neg(), sale.baseCurrency),
     movements,
+    revaluingMovements,
     obsoleteMovements: existing.filter(
       ({ itemId }) => !itemIds.includes(itemId),
     ),
   };
 }
 
-export async function storeSale({ db }: CommandContext, plan: SalePlan) {
-  await removeMovements(db, plan.obsoleteMovements);
-  await upsertMovements(db, plan.movements);
+export async function storeSale(context: CommandContext, plan: SalePlan) {
+  await removeMovements(context.db, plan.obsoleteMovements);
+  await upsertMovements(context.db, plan.movements);
+  await recalculateUnitCosts(context, [
+    ...plan.obsoleteMovements,
+    ...plan.revaluingMovements,
+  ]);
 }

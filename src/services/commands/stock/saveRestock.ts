@@ -30,7 +30,7 @@ import {
   storeTransaction,
   toCategoryFields,
 } from '../transactions/storeTransaction';
-import { recalculateUnitCost } from './recalculateUnitCost';
+import { repriceStock } from './repriceStock';
 
 /** Records a purchase of stock: money out that reaches profit later, as cost of goods. */
 export const saveRestock = defineCommand(
@@ -98,7 +98,7 @@ export const saveRestock = defineCommand(
       previous.quantity !== quantity ||
       previous.unitCost !== movement.unitCost
     ) {
-      await recalculateUnitCost(context, itemId);
+      await repriceStock(context, itemId);
     }
     await replaceAttachments(context, id, input.attachments);
     await storeLastRate(context, baseCurrency, transaction, existing);

@@ -3,10 +3,7 @@ import { type MinorUnits, toMinorUnits } from '../../../domain/money/money';
 import { calculateDailyLosses } from '../../../domain/stock/unitCost';
 import { getBusiness } from '../../storage/repositories/businesses';
 import { getItem } from '../../storage/repositories/stock/items';
-import {
-  listAdjustmentsSinceFirstRestock,
-  removeMovements,
-} from '../../storage/repositories/stock/stockMovements';
+import { listAdjustmentsSinceFirstRestock } from '../../storage/repositories/stock/stockMovements';
 import {
   listOwnedTransactions,
   removeTransaction,
@@ -17,6 +14,7 @@ import {
   storeTransaction,
   toCategoryFields,
 } from '../transactions/storeTransaction';
+import { reverseMovements } from './reverseMovements';
 
 async function getLossAmountsByDate(
   { db }: CommandContext,
@@ -97,8 +95,8 @@ export async function undoStockLoss(
     context.db,
     itemId,
   );
-  await removeMovements(
-    context.db,
+  await reverseMovements(
+    context,
     adjustments.filter(adjustment => adjustment.date === date),
   );
   await syncStockLosses(context, itemId);

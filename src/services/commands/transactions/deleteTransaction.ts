@@ -6,7 +6,8 @@ import {
 } from '../../storage/repositories/transactions/transactions';
 import { defineCommand } from '../defineCommand';
 import { undoSettlement } from '../invoices/undoSettlement';
-import { recalculateUnitCost } from '../stock/recalculateUnitCost';
+import { repriceStock } from '../stock/repriceStock';
+import { reverseTransactionMovements } from '../stock/reverseMovements';
 import { undoStockLoss } from '../stock/stockLosses';
 
 /** Also reverses what the transaction did to stock or to its invoice. */
@@ -15,13 +16,14 @@ export const deleteTransaction = defineCommand(
   async (context, { id }) => {
     const { source, itemId, date } = await getTransaction(context.db, id);
     if (source === 'manual') {
+      await reverseTransactionMovements(context, [id]);
       await removeTransaction(context.db, id);
     } else if (itemId === null) {
       const settlement = await getSettlement(context.db, 'transactionId', id);
       await undoSettlement(context, { id: settlement.id });
     } else if (source === 'restock') {
       await removeTransaction(context.db, id);
-      await recalculateUnitCost(context, itemId);
+      await repriceStock(context, itemId);
     } else {
       await undoStockLoss(context, itemId, date);
     }

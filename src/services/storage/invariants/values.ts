@@ -25,7 +25,7 @@ function isKnownCurrency(column: Column) {
 }
 
 /** An optional minus, then digits with at most one dot between them. */
-function isDecimal(column: Column) {
+export function isDecimal(column: Column) {
   return sql`(${column} GLOB '[0-9]*' OR ${column} GLOB '-[0-9]*')
     AND ${column} GLOB '*[0-9]'
     AND ${column} NOT GLOB '?*[^0-9.]*'

@@ -16,15 +16,19 @@ export async function applyMigrations(
   migrations: readonly Migration[] = MIGRATIONS,
 ) {
   let version = fromVersion;
-  for (const statements of migrations.slice(fromVersion)) {
+  for (const steps of migrations.slice(fromVersion)) {
     version += 1;
     await db.transaction().execute(async transaction => {
       // The background check's connection may have run it in the meantime.
       if ((await readSchemaVersion(transaction)) >= version) {
         return;
       }
-      for (const statement of statements) {
-        await sql.raw(statement).execute(transaction);
+      for (const step of steps) {
+        if (typeof step === 'string') {
+          await sql.raw(step).execute(transaction);
+        } else {
+          await step(transaction);
+        }
       }
       await sql`PRAGMA user_version = ${sql.lit(version)}`.execute(transaction);
     });

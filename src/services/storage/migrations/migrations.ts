@@ -1,3 +1,4 @@
+import type { Database } from '../schema';
 import { businessStatements } from './initial/businesses';
 import { derivedTableStatements } from './initial/derivedTables';
 import { importStatements } from './initial/imports';
@@ -6,10 +7,15 @@ import { recurrenceStatements } from './initial/recurrences';
 import { replacementStatements } from './initial/replacements';
 import { stockStatements } from './initial/stock';
 import { transactionStatements } from './initial/transactions';
+import { stockLossStatements } from './version2/stockLosses';
 import { taxRateStatements } from './version2/taxRates';
+import { averageUnitCostsAgain } from './version2/unitCosts';
 
-/** The SQL statements that raise the schema version by one. */
-export type Migration = readonly string[];
+/** A SQL statement, or a function where exact decimal arithmetic is needed. */
+type MigrationStep = string | ((transaction: Database) => Promise<void>);
+
+/** The steps that raise the schema version by one. */
+export type Migration = readonly MigrationStep[];
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -23,5 +29,5 @@ export const MIGRATIONS: readonly Migration[] = [
     ...importStatements,
     ...replacementStatements,
   ],
-  [...taxRateStatements],
+  [...taxRateStatements, ...stockLossStatements, averageUnitCostsAgain],
 ];

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import type { DecimalText } from '../../../../domain/money/decimal';
 import {
   type Item,
   ITEM_KINDS,
@@ -82,6 +84,15 @@ export async function updateItem(
   changes: Partial<Pick<WritableItem, 'unitCost' | 'isArchived'>>,
 ) {
   await db.updateTable('items').set(changes).where('id', '=', id).execute();
+}
+
+export async function updateUnitCosts(
+  db: Database,
+  unitCostsById: Record<string, DecimalText>,
+) {
+  await sql`UPDATE items SET unitCost = costs.value
+    FROM json_each(${JSON.stringify(unitCostsById)}) AS costs
+    WHERE items.id = costs.key`.execute(db);
 }
 
 export async function removeItem(db: Database, id: string) {

@@ -1,5 +1,6 @@
 import type { StockMovement } from '../../../../domain/stock/item';
 import type { Database } from '../../schema';
+import { selectJsonList } from '../../sqlHelpers';
 
 /** The record that a sale, return or restock movement belongs to. */
 export interface MovementOwner {
@@ -25,6 +26,23 @@ export function listOwnedMovements(
     .execute();
 }
 
+/** The movements of these transactions and of those that deleting them cascades to. */
+export function listDependentMovements(
+  db: Database,
+  transactionIds: string[],
+): Promise<StockMovement[]> {
+  const ids = selectJsonList(transactionIds);
+  const childIds = db
+    .selectFrom('transactions')
+    .select('id')
+    .where('parentId', 'in', ids);
+  return selectMovements(db)
+    .where(build =>
+      build('transactionId', 'in', ids).or('transactionId', 'in', childIds),
+    )
+    .execute();
+}
+
 /** The sales of an invoice, followed by the returns of its credit notes. */
 export function listInvoiceMovements(
   db: Database,
@@ -46,9 +64,13 @@ function selectItemMovements(db: Database, itemId: string) {
 
 export function listItemMovements(
   db: Database,
-  itemId: string,
+  itemIds: string[],
 ): Promise<StockMovement[]> {
-  return selectItemMovements(db, itemId).orderBy('sequence').execute();
+  return selectMovements(db)
+    .where('itemId', 'in', itemIds)
+    .orderBy('itemId')
+    .orderBy('sequence')
+    .execute();
 }
 
 export function findLastMovement(db: Database, itemId: string) {

@@ -85,7 +85,13 @@ describe('criteria', () => {
 
   test('the total keeps pending income apart from the net', async () => {
     expect(await listFilterTotals(books.db, toFilter(), TODAY)).toEqual([
-      { currency: 'USD', transactionCount: 5, amount: 0, pendingIncome: 9_00 },
+      {
+        currency: 'USD',
+        transactionCount: 5,
+        amount: 0,
+        pendingIncome: 9_00,
+        stockLoss: 0,
+      },
     ]);
   });
 

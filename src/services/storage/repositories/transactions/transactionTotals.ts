@@ -15,18 +15,25 @@ import { findIndexCondition } from './transactionSearch';
 export interface ListTotal {
   currency: string;
   transactionCount: number;
-  /** The sum of the rows' listed amounts. */
+  /** Money in minus money out, or the sum of the filter's figure. */
   amount: MinorUnits;
   pendingIncome: MinorUnits;
+  /** The stock losses that `amount` leaves out. Zero in the list of a figure. */
+  stockLoss: MinorUnits;
 }
 
 export type DayTotal = ListTotal & { date: IsoDate };
 
 const DAY_TOTALS_JSON = sql.raw(
   aggregateJsonRows(
-    ['date', 'currency', 'transactionCount', 'amount', 'pendingIncome'].map(
-      name => [name, name],
-    ),
+    [
+      'date',
+      'currency',
+      'transactionCount',
+      'amount',
+      'pendingIncome',
+      'stockLoss',
+    ].map(name => [name, name]),
   ),
 );
 
@@ -48,11 +55,32 @@ function canUseDailyTotals(filter: TransactionFilter): boolean {
   );
 }
 
-/** Sums by business first, in index order, so that only those sums are sorted by currency. */
+/**
+ * `netAmount` counts a stock loss as money out, though that money left with the
+ * restock. These rows cancel it, which costs one read of a small index.
+ */
+function selectStockLossCorrections(
+  filter: TransactionFilter,
+  condition: Expression<SqlBool>,
+  dateColumn: Expression<unknown>,
+) {
+  if (filter.figure) {
+    return sql``;
+  }
+  return sql`UNION ALL
+    SELECT businessId ${dateColumn}, 0, baseAmount, 0, baseAmount
+    FROM transactions INDEXED BY stockLosses WHERE source = 'stockLoss' AND ${condition}`;
+}
+
+/**
+ * Sums by business first, in index order, so that only those sums are sorted by currency.
+ * `indexedCondition` selects the same rows as `condition`, through the search index.
+ */
 function selectTotals(
   filter: TransactionFilter,
   condition: Expression<SqlBool>,
   grouping: 'currency' | 'currencyAndDate',
+  indexedCondition = condition,
 ) {
   const [table, count] = canUseDailyTotals(filter)
     ? [sql`dailyTotals`, sql`sum(transactionCount)`]
@@ -60,11 +88,13 @@ function selectTotals(
   const dateColumn = grouping === 'currency' ? sql`` : sql`, date`;
   return sql<ListTotal>`
     SELECT baseCurrency AS currency ${dateColumn}, sum(transactionCount) AS transactionCount,
-      sum(amount) AS amount, sum(pendingIncome) AS pendingIncome
+      sum(amount) AS amount, sum(pendingIncome) AS pendingIncome, sum(stockLoss) AS stockLoss
     FROM (
       SELECT businessId ${dateColumn}, ${count} AS transactionCount,
-        sum(${buildListedAmount(filter.figure)}) AS amount, sum(pendingIncome) AS pendingIncome
-      FROM ${table} AS transactions WHERE ${condition} GROUP BY businessId ${dateColumn}
+        sum(${buildListedAmount(filter.figure)}) AS amount, sum(pendingIncome) AS pendingIncome,
+        0 AS stockLoss
+      FROM ${table} AS transactions WHERE ${indexedCondition} GROUP BY businessId ${dateColumn}
+      ${selectStockLossCorrections(filter, condition, dateColumn)}
     ) CROSS JOIN businesses ON businesses.id = businessId
     GROUP BY baseCurrency ${dateColumn}`;
 }
@@ -79,10 +109,12 @@ export async function listFilterTotals(
     filter.search ?? '',
     'total',
   );
-  const condition = buildFilterCondition(filter, today, indexCondition);
-  const { rows } = await selectTotals(filter, condition, 'currency').execute(
-    db,
-  );
+  const { rows } = await selectTotals(
+    filter,
+    buildFilterCondition(filter, today, null),
+    'currency',
+    buildFilterCondition(filter, today, indexCondition),
+  ).execute(db);
   return rows.map(assertExactRow);
 }
 
@@ -96,6 +128,10 @@ export function selectDayTotals(
   return sql`SELECT ${DAY_TOTALS_JSON} FROM (${selectTotals(filter, condition, 'currencyAndDate')})`;
 }
 
-export function isExactTotal({ amount, pendingIncome }: ListTotal): boolean {
-  return Number.isSafeInteger(amount) && Number.isSafeInteger(pendingIncome);
+export function isExactTotal({
+  amount,
+  pendingIncome,
+  stockLoss,
+}: ListTotal): boolean {
+  return [amount, pendingIncome, stockLoss].every(Number.isSafeInteger);
 }

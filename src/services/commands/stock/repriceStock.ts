@@ -1,5 +1,8 @@
 import chunk from 'lodash/chunk';
-import { replayUnitCost } from '../../../domain/stock/unitCost';
+import {
+  replayUnitCost,
+  repriceAdjustments,
+} from '../../../domain/stock/unitCost';
 import { updateItem } from '../../storage/repositories/stock/items';
 import {
   listItemMovements,
@@ -11,14 +14,13 @@ import { syncStockLosses } from './stockLosses';
 // Keeps one statement below SQLite's limit of 32,766 parameters.
 const MOVEMENTS_PER_STATEMENT = 1000;
 
-/** Sold lines keep their cost. Losses are priced again, so a mistyped restock leaves no trace. */
-export async function recalculateUnitCost(
-  context: CommandContext,
-  itemId: string,
-) {
-  const movements = await listItemMovements(context.db, itemId);
-  const { unitCost, adjustments } = replayUnitCost(movements);
-  await updateItem(context.db, itemId, { unitCost });
+/** Follows an edited or deleted restock. Losses are priced again; sold lines keep their cost. */
+export async function repriceStock(context: CommandContext, itemId: string) {
+  const movements = repriceAdjustments(
+    await listItemMovements(context.db, [itemId]),
+  );
+  await updateItem(context.db, itemId, { unitCost: replayUnitCost(movements) });
+  const adjustments = movements.filter(({ kind }) => kind === 'adjustment');
   for (const batch of chunk(adjustments, MOVEMENTS_PER_STATEMENT)) {
     await upsertMovements(context.db, batch);
   }

@@ -1,0 +1,3 @@
+export const stockLossStatements = [
+  `CREATE INDEX stockLosses ON transactions (businessId, date) WHERE source = 'stockLoss'`,
+];
