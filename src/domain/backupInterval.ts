@@ -15,6 +15,6 @@ export function hasBackupIntervalElapsed(
   if (firstChangeAt === null) {
     return false;
   }
-  const firstChangeDate = toIsoDate(new Date(firstChangeAt));
+  const firstChangeDate = toIsoDate(firstChangeAt);
   return countDaysBetween(firstChangeDate, today) >= BACKUP_INTERVAL_DAYS;
 }

@@ -1,11 +1,12 @@
 import dayjs from 'dayjs';
 import memoize from 'lodash/memoize';
 import {
-  type IsoDateTime,
-  toIsoDate,
   addDays,
   type DateRange,
   type IsoDate,
+  type IsoDateTime,
+  isSameYear,
+  toIsoDate,
 } from '../domain/dates/isoDate';
 import { i18n } from './i18n';
 
@@ -50,17 +51,18 @@ export function createDateFormatters(languageTag: string) {
     if (date === addDays(today, -1)) {
       return i18n.t('common.yesterday');
     }
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-    return formatDate(date, isThisYear ? 'weekdayDayMonth' : 'medium');
+    return formatDate(
+      date,
+      isSameYear(date, today) ? 'weekdayDayMonth' : 'medium',
+    );
   }
 
   function formatDateRange({ from, to }: DateRange): string {
     if (from === to) {
       return formatDate(from);
     }
-    const isSameYear = from.slice(0, 4) === to.slice(0, 4);
     return i18n.t('common.dateRange', {
-      from: formatDate(from, isSameYear ? 'dayMonth' : 'medium'),
+      from: formatDate(from, isSameYear(from, to) ? 'dayMonth' : 'medium'),
       to: formatDate(to),
     });
   }
@@ -73,7 +75,7 @@ export function createDateFormatters(languageTag: string) {
   /** The date and time of `instant` in the phone's time zone. */
   function formatInstant(instant: IsoDateTime): string {
     return i18n.t('backup.dateTime', {
-      date: formatDate(toIsoDate(new Date(instant))),
+      date: formatDate(toIsoDate(instant)),
       time: formatTime(dayjs(instant).format('HH:mm')),
     });
   }

@@ -1,9 +1,10 @@
+import { getWeekEndingOn } from '../../domain/dates/intervals';
 import { StackActions } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useState } from 'react';
 import { SheetStackContext } from '../../components/modals/sheetContexts';
 import type { Business } from '../../domain/business';
-import { addDays, type IsoDate } from '../../domain/dates/isoDate';
+import { type IsoDate } from '../../domain/dates/isoDate';
 import { i18n } from '../../i18n/i18n';
 import type { RouteParams } from '../../screens/navigation';
 import type { Subject } from '../../services/reminders/notification';
@@ -23,7 +24,7 @@ function toRoute(
     case 'dailyLog':
       return ['TransactionEditor', {}];
     case 'weeklyCheckIn': {
-      const range = { from: addDays(today, -6), to: today };
+      const range = getWeekEndingOn(today);
       const title = i18n.t('reminders.weeklyCheckIn.screenTitle');
       return [
         'TransactionResults',

@@ -1,17 +1,12 @@
-import {
-  addDays,
-  countDaysBetween,
-  type DateRange,
-  type IsoDate,
-} from './isoDate';
+import { addDays, type DateRange, type IsoDate } from './isoDate';
 import { getPeriod } from './period';
 
 export type IntervalUnit = 'day' | 'week' | 'month' | 'year';
 
 export const DAYS_PER_WEEK = 7;
 
-export function countDays(range: DateRange): number {
-  return countDaysBetween(range.from, range.to) + 1;
+export function getWeekEndingOn(lastDate: IsoDate): DateRange {
+  return { from: addDays(lastDate, 1 - DAYS_PER_WEEK), to: lastDate };
 }
 
 /** The part of `range` up to and including `lastDate`. */

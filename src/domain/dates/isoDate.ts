@@ -23,12 +23,12 @@ export function isIsoDate(text: string): boolean {
   // An impossible day such as 30 February rolls over to another day number.
   return (
     /^[12]\d{3}-(0[1-9]|1[0-2])-\d{2}$/.test(text) &&
-    new Date(`${text}T00:00:00Z`).getUTCDate() === Number(text.slice(8))
+    new Date(`${text}T00:00:00Z`).getUTCDate() === getDayOfMonth(text)
   );
 }
 
 /** The calendar day of `instant` in the phone's time zone. */
-export function toIsoDate(instant: Date): IsoDate {
+export function toIsoDate(instant: Date | IsoDateTime): IsoDate {
   return dayjs(instant).format(ISO_DATE_FORMAT);
 }
 
@@ -52,6 +52,18 @@ export function countDaysBetween(from: IsoDate, to: IsoDate): number {
   return dayjs.utc(to).diff(dayjs.utc(from), 'day');
 }
 
+export function countDays(range: DateRange): number {
+  return countDaysBetween(range.from, range.to) + 1;
+}
+
+export function getDayOfMonth(date: IsoDate): number {
+  return Number(date.slice(8));
+}
+
+export function isSameYear(date: IsoDate, otherDate: IsoDate): boolean {
+  return date.slice(0, 4) === otherDate.slice(0, 4);
+}
+
 /** ISO weekday: 1 is Monday and 7 is Sunday. */
 export function getWeekday(date: IsoDate): number {
   return dayjs.utc(date).day() || 7;
@@ -62,6 +74,6 @@ export function isInRange(date: IsoDate, range: DateRange): boolean {
 }
 
 export function listDays(range: DateRange): IsoDate[] {
-  const length = countDaysBetween(range.from, range.to) + 1;
+  const length = countDays(range);
   return Array.from({ length }, (_, index) => addDays(range.from, index));
 }

@@ -1,7 +1,7 @@
 import {
   addDays,
   addMonths,
-  countDaysBetween,
+  countDays,
   type DateRange,
   type IsoDate,
 } from './isoDate';
@@ -46,7 +46,9 @@ export function getPeriod(
   const monthCount = MONTHS_PER_UNIT[unit];
   const startThisYear = `${date.slice(0, 4)}-${yearStart}`;
   const origin =
-    startThisYear <= date ? startThisYear : addMonths(startThisYear, -12);
+    startThisYear <= date
+      ? startThisYear
+      : addMonths(startThisYear, -MONTHS_PER_UNIT.year);
 
   // Offsets count from `origin`, so that a short month cannot shift later starts.
   let offset = 0;
@@ -66,7 +68,7 @@ export function getAdjacentPeriod(
   yearStart: YearStart = CALENDAR_YEAR_START,
 ): Period {
   if (period.unit === 'custom') {
-    const offset = direction * (countDaysBetween(period.from, period.to) + 1);
+    const offset = direction * countDays(period);
     return {
       unit: 'custom',
       from: addDays(period.from, offset),

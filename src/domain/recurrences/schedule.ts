@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '../dates/intervals';
 import range from 'lodash/range';
 import {
   addDays,
@@ -38,7 +39,7 @@ const MAX_INTERVAL_DAYS = {
 
 function getOccurrence({ frequency, startDate }: RepeatRule, index: number) {
   return frequency === 'weekly'
-    ? addDays(startDate, 7 * index)
+    ? addDays(startDate, DAYS_PER_WEEK * index)
     : addMonths(startDate, MONTH_COUNTS[frequency] * index);
 }
 

@@ -1,7 +1,8 @@
-import { countDays, truncateRange } from '../dates/intervals';
+import { truncateRange } from '../dates/intervals';
 import {
   addDays,
   addMonths,
+  countDays,
   type DateRange,
   type IsoDate,
 } from '../dates/isoDate';

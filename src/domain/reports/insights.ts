@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
-import { countDays, truncateRange } from '../dates/intervals';
-import type { DateRange, IsoDate } from '../dates/isoDate';
+import { truncateRange } from '../dates/intervals';
+import { countDays, type DateRange, type IsoDate } from '../dates/isoDate';
 import type { Figures } from '../figures';
 import { type MinorUnits, prorateAmount, sumAmounts } from '../money/money';
 

@@ -1,9 +1,5 @@
-import {
-  countDays,
-  DAYS_PER_WEEK,
-  type IntervalUnit,
-} from '../dates/intervals';
-import { addDays, addMonths, type DateRange } from '../dates/isoDate';
+import { getWeekEndingOn, type IntervalUnit } from '../dates/intervals';
+import { addMonths, countDays, type DateRange } from '../dates/isoDate';
 import { getPeriod, MONTHS_PER_UNIT, type Period } from '../dates/period';
 import type { Figures } from '../figures';
 
@@ -30,7 +26,7 @@ const MAX_MONTHLY_DAY_COUNT = 3 * 366;
 export function getBreakdownSpan({ unit, from, to }: Period): TrendSpan {
   switch (unit) {
     case 'day':
-      return { range: { from: addDays(to, 1 - DAYS_PER_WEEK), to }, unit };
+      return { range: getWeekEndingOn(to), unit };
     case 'month':
       return { range: { from, to }, unit: 'day' };
     case 'quarter':

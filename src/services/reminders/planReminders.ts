@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '../../domain/dates/intervals';
 import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
 import range from 'lodash/range';
@@ -82,7 +83,9 @@ function planWeeklyReminders({ since, settings }: PlanInput): Reminder[] {
   const sinceDate = toIsoDate(since);
   const firstDate = addDays(sinceDate, weekday - getWeekday(sinceDate));
   return range(MAX_PENDING_COUNT + 1)
-    .map(index => toReminder(message, addDays(firstDate, 7 * index), time))
+    .map(index =>
+      toReminder(message, addDays(firstDate, DAYS_PER_WEEK * index), time),
+    )
     .filter(reminder => reminder.fireAt > since);
 }
 

@@ -1,4 +1,4 @@
-import type { DateRange } from '../../domain/dates/isoDate';
+import { type DateRange, isSameYear } from '../../domain/dates/isoDate';
 import { getPeriod, type PeriodUnit } from '../../domain/dates/period';
 import { type FigureName, isOutgoingFigure } from '../../domain/figures';
 import type { Change, GrowthRanges } from '../../domain/reports/growth';
@@ -32,9 +32,11 @@ export function describeRange(
   if (isCalendarUnit(range, 'year')) {
     return formatDate(from, 'year');
   }
-  const isSameYear = from.slice(0, 4) === to.slice(0, 4);
   return i18n.t('common.dateRange', {
-    from: formatDate(from, isSameYear ? 'shortMonth' : 'shortMonthYear'),
+    from: formatDate(
+      from,
+      isSameYear(from, to) ? 'shortMonth' : 'shortMonthYear',
+    ),
     to: formatDate(to, 'shortMonthYear'),
   });
 }

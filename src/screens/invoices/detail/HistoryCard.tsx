@@ -46,7 +46,7 @@ export function HistoryCard({ details }: HistoryCardProps) {
             icon={EVENT_ICONS[entry.kind]}
             tone="neutral"
             title={t(`invoices.history.events.${entry.kind}`)}
-            subtitle={formatDate(toIsoDate(new Date(entry.occurredAt)))}
+            subtitle={formatDate(toIsoDate(entry.occurredAt))}
           />
         ),
       )}

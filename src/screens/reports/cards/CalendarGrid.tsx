@@ -1,10 +1,11 @@
+import { DAYS_PER_WEEK } from '../../../domain/dates/intervals';
 import times from 'lodash/times';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Row } from '../../../components/layout/Row';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import type { IsoDate } from '../../../domain/dates/isoDate';
+import { getDayOfMonth, type IsoDate } from '../../../domain/dates/isoDate';
 import { listWeekDates } from '../../../domain/dates/week';
 import {
   type CalendarDay,
@@ -17,8 +18,7 @@ import { getColor, type Theme } from '../../../theme/theme';
 // For levels 1 and up. The strongest still gives text a contrast of 4.5:1 in both themes.
 const LEVEL_ALPHA_HEXES = ['2E', '5C', '94', 'D1'];
 
-/** Seven full-size touch targets. */
-export const MIN_GRID_WIDTH = 7 * sizes.touchTarget;
+export const MIN_GRID_WIDTH = DAYS_PER_WEEK * sizes.touchTarget;
 
 function getLevelColor({ theme, $level }: { theme: Theme; $level: number }) {
   return $level === 0
@@ -51,7 +51,7 @@ export function CalendarGrid({
       >
         <DayTile $level={level} $isSelected={date === selectedDate}>
           <Text variant="small" color={level === 0 ? 'textSecondary' : 'text'}>
-            {formatNumber(Number(date.slice(8)))}
+            {formatNumber(getDayOfMonth(date))}
           </Text>
         </DayTile>
       </DayButton>

@@ -69,7 +69,7 @@ export function UndoImportForm({
     <>
       <Text variant="caption" color="textSecondary">
         {t('statements.history.importedOn', {
-          date: formatDate(toIsoDate(new Date(createdAt))),
+          date: formatDate(toIsoDate(createdAt)),
         })}
       </Text>
       {addedCount > 0 && (

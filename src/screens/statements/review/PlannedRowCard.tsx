@@ -1,3 +1,4 @@
+import { isSameYear } from '../../../domain/dates/isoDate';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardRow } from '../../../components/lists/CardRow';
@@ -24,7 +25,7 @@ export const PlannedRowCard = memo(function PlannedRowCard({
   const { formatDate, formatMoney, formatSignedMoney } = useFormatters();
   const { source, date, amount, fee, currency } = row;
   const { icon, iconColor, detail, badge } = getRowAppearance(row);
-  const isThisYear = date.slice(0, 4) === useToday().slice(0, 4);
+  const isThisYear = isSameYear(date, useToday());
   return (
     <CardRow
       icon={icon}
