@@ -1,13 +1,11 @@
 import { type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getCurrency } from '../../domain/money/currencies';
 import {
   Decimal,
   type DecimalText,
   MAX_DECIMALS,
-  roundDecimal,
 } from '../../domain/money/decimal';
-import { MAX_AMOUNT } from '../../domain/money/money';
+import { MAX_AMOUNT, roundToCurrency } from '../../domain/money/money';
 import { useFormatters } from '../../state/services';
 import type { FieldProps } from './fieldProps';
 import { NumberField } from './NumberField';
@@ -41,10 +39,9 @@ export function ExchangeRateField<Values extends FieldValues>({
     foreignAmount: DecimalText,
     rateToBase: DecimalText,
   ) {
-    const { decimals } = getCurrency(baseCurrency);
-    const baseAmount = roundDecimal(
+    const baseAmount = roundToCurrency(
       Decimal(foreignAmount).times(rateToBase),
-      decimals,
+      baseCurrency,
     );
     if (baseAmount.abs().gt(MAX_AMOUNT)) {
       return t('money.errors.amountTooLarge');

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { type MinorUnits, sumAmounts } from '../money/money';
+import { type MinorUnits, sumRecordAmounts } from '../money/money';
 import type { InvoiceEvent } from './invoice';
 import type { InvoiceDetails } from './invoiceDetails';
 import { canUndoSettlement, type Settlement } from './settlement';
@@ -32,7 +32,7 @@ function toSettlementEntry(
   );
   return {
     ...settlement,
-    fee: sumAmounts(fees.map(({ amount }) => amount)),
+    fee: sumRecordAmounts(fees),
     refund: booked?.isRefund ? booked.amount : 0,
     creditNoteNumber: children.find(({ id }) => id === settlement.creditNoteId)
       ?.number,

@@ -26,6 +26,10 @@ export function isWithinAmountLimit({ amount, currency }: Money): boolean {
   return Math.abs(amount) <= MAX_AMOUNT * 10 ** getCurrency(currency).decimals;
 }
 
+export function roundToCurrency(value: Decimal, currency: string): Decimal {
+  return roundDecimal(value, getCurrency(currency).decimals);
+}
+
 export function toMinorUnits(
   value: Decimal | DecimalText,
   currency: string,
@@ -51,6 +55,12 @@ export function toMajorUnits(amount: MinorUnits, currency: string): Decimal {
 
 export function sumAmounts(amounts: MinorUnits[]): MinorUnits {
   return amounts.reduce((total, amount) => assertExact(total + amount), 0);
+}
+
+export function sumRecordAmounts(
+  records: { amount: MinorUnits }[],
+): MinorUnits {
+  return sumAmounts(records.map(record => record.amount));
 }
 
 export function convertToBase(

@@ -1,5 +1,5 @@
 import { UserError } from '../errors';
-import { Decimal, toDecimalText } from './decimal';
+import { Decimal, type DecimalText } from './decimal';
 
 export type DecimalMark = '.' | ',';
 
@@ -86,7 +86,6 @@ export function parseNumber(typed: string, syntax: NumberSyntax): Decimal {
 }
 
 /** The text for an input field. `parseNumber` reads it back unchanged. */
-export function toInputText(value: Decimal | string, decimalMark: DecimalMark) {
-  const text = typeof value === 'string' ? value : toDecimalText(value);
-  return text.replace('.', decimalMark);
+export function toInputText(value: DecimalText, decimalMark: DecimalMark) {
+  return value.replace('.', decimalMark);
 }

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import type { Contact } from '../contact';
 import { addDays, type IsoDate } from '../dates/isoDate';
 import { getOverdueCutoff } from '../dates/overdue';
-import { type MinorUnits, sumAmounts } from '../money/money';
+import { type MinorUnits, sumRecordAmounts } from '../money/money';
 import type { PaymentTiming, PaymentTimings } from './paymentTiming';
 import {
   AGE_BUCKETS,
@@ -35,20 +35,18 @@ export function listBucketCutoffs(today: IsoDate): [AgeBucket, IsoDate][] {
   ];
 }
 
-function sumRows(rows: AgingRow[]): MinorUnits {
-  return sumAmounts(rows.map(row => row.amount));
-}
-
 export function summarizeAging(rows: AgingRow[]) {
-  const total = sumRows(rows);
+  const total = sumRecordAmounts(rows);
   return {
     total,
     kinds: RECEIVABLE_KINDS.map(kind => ({
       kind,
-      amount: sumRows(rows.filter(row => row.kind === kind)),
+      amount: sumRecordAmounts(rows.filter(row => row.kind === kind)),
     })),
     buckets: AGE_BUCKETS.map(bucket => {
-      const amount = sumRows(rows.filter(row => row.bucket === bucket));
+      const amount = sumRecordAmounts(
+        rows.filter(row => row.bucket === bucket),
+      );
       return { bucket, amount, ratio: total === 0 ? 0 : amount / total };
     }),
   };
@@ -69,8 +67,10 @@ export function listClientBalances(
       return {
         contactId: id,
         name,
-        total: sumRows(clientRows),
-        overdue: sumRows(clientRows.filter(row => row.bucket !== 'notDue')),
+        total: sumRecordAmounts(clientRows),
+        overdue: sumRecordAmounts(
+          clientRows.filter(row => row.bucket !== 'notDue'),
+        ),
         timing: timings.get(id),
       };
     },

@@ -6,7 +6,7 @@ import {
   isInRange,
   type IsoDate,
 } from '../dates/isoDate';
-import { type MinorUnits, sumAmounts } from '../money/money';
+import { type MinorUnits, sumAmounts, sumRecordAmounts } from '../money/money';
 import {
   type ExpectedPayment,
   type ForecastSources,
@@ -34,13 +34,9 @@ export interface Forecast extends DateRange, CashTotals {
   lateAmount: MinorUnits;
 }
 
-function sumPayments(payments: ExpectedPayment[]): MinorUnits {
-  return sumAmounts(payments.map(payment => payment.amount));
-}
-
 function calculateCashTotals(payments: ExpectedPayment[]): CashTotals {
-  const moneyIn = sumPayments(payments.filter(({ amount }) => amount > 0));
-  const net = sumPayments(payments);
+  const moneyIn = sumRecordAmounts(payments.filter(({ amount }) => amount > 0));
+  const net = sumRecordAmounts(payments);
   return { moneyIn, moneyOut: moneyIn - net, net };
 }
 
@@ -63,6 +59,6 @@ export function buildForecast(
     ...calculateCashTotals(allPayments),
     currency,
     weeks,
-    lateAmount: sumPayments(allPayments.filter(({ isLate }) => isLate)),
+    lateAmount: sumRecordAmounts(allPayments.filter(({ isLate }) => isLate)),
   };
 }

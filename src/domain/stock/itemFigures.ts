@@ -1,9 +1,8 @@
+import { roundToCurrency } from '../money/money';
 import type { CurrencyGroup } from '../business';
-import { getCurrency } from '../money/currencies';
 import {
   Decimal,
   type DecimalText,
-  roundDecimal,
   sumDecimals,
   toDecimalText,
 } from '../money/decimal';
@@ -42,7 +41,7 @@ export function calculateItemValue(
   const value = calculateStockValue([
     { quantity: Math.max(quantity, 0), unitCost },
   ]);
-  return roundDecimal(value, getCurrency(currency).decimals);
+  return roundToCurrency(value, currency);
 }
 
 /** One total for each currency that has a physical item. */

@@ -3,7 +3,7 @@ import type { SellerDetails } from '../../../domain/business';
 import type { Invoice } from '../../../domain/invoices/invoice';
 import type { Settlement } from '../../../domain/invoices/settlement';
 import { type DecimalText, MAX_DECIMALS } from '../../../domain/money/decimal';
-import { type MinorUnits, sumAmounts } from '../../../domain/money/money';
+import { type MinorUnits, sumRecordAmounts } from '../../../domain/money/money';
 import { i18n } from '../../../i18n/i18n';
 import type { InvoiceSource } from './invoiceSource';
 
@@ -115,8 +115,7 @@ function listBalanceRows(source: TotalsSource): AmountRow[] {
   if (settlements.length === 0) {
     return [];
   }
-  const refund =
-    sumAmounts(settlements.map(({ amount }) => amount)) - invoice.total;
+  const refund = sumRecordAmounts(settlements) - invoice.total;
   return compact([
     ...settlements.map(settlement => toSettlementRow(source, settlement)),
     refund > 0 && { label: i18n.t('documents.totals.refund'), amount: refund },
