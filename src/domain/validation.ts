@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { isIsoDate } from './dates/isoDate';
-import { type ErrorKey, type FieldIssue, ValidationError } from './errors';
+import { type ErrorKey } from './errors';
 import { isCurrencyCode } from './money/currencies';
 import { Decimal, hasAtMostDecimals, isDecimalText } from './money/decimal';
 import { MAX_AMOUNT } from './money/money';
@@ -99,38 +99,3 @@ export const idInputSchema = z.object({ id: idSchema });
 export const reassignInputSchema = z
   .object({ id: idSchema, replacementId: optionalIdSchema })
   .refine(input => input.id !== input.replacementId);
-
-function isErrorKey(message: string): message is ErrorKey {
-  return message.includes('.errors.');
-}
-
-function toFieldIssue(issue: z.core.$ZodIssue): FieldIssue {
-  const field = issue.path.join('.');
-  const key = isErrorKey(issue.message)
-    ? issue.message
-    : 'common.errors.invalid';
-  switch (issue.code) {
-    case 'too_big':
-      return { field, key, params: { maximum: Number(issue.maximum) } };
-    case 'too_small':
-      return { field, key, params: { minimum: Number(issue.minimum) } };
-    case 'custom':
-      return { field, key, params: issue.params };
-    default:
-      return { field, key };
-  }
-}
-
-export function validateInput<Schema extends z.ZodType>(
-  schema: Schema,
-  input: z.input<Schema>,
-): z.output<Schema> {
-  const result = schema.safeParse(input);
-  if (result.success) {
-    return result.data;
-  }
-  const [firstIssue, ...otherIssues] = result.error.issues.map(toFieldIssue);
-  throw firstIssue
-    ? new ValidationError(firstIssue, ...otherIssues)
-    : result.error;
-}

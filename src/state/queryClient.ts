@@ -19,6 +19,18 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
+/** Returns the unsubscribe function. */
+export function subscribeToQueryErrors(
+  queryClient: QueryClient,
+  listener: (error: unknown) => void,
+) {
+  return queryClient.getQueryCache().subscribe(event => {
+    if (event.type === 'updated' && event.action.type === 'error') {
+      listener(event.action.error);
+    }
+  });
+}
+
 /** Fetches each enabled query that has no data, or that a mutation marked stale. */
 export function refetchStaleQueries(queryClient: QueryClient) {
   return queryClient.refetchQueries(

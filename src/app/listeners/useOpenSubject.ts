@@ -2,14 +2,13 @@ import { getWeekEndingOn } from '../../domain/dates/intervals';
 import { StackActions } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useState } from 'react';
-import { SheetStackContext } from '../../components/modals/sheetContexts';
+import { useSheetStack } from '../../components/modals/sheetContexts';
 import type { Business } from '../../domain/business';
 import { type IsoDate } from '../../domain/dates/isoDate';
 import { i18n } from '../../i18n/i18n';
 import type { RouteParams } from '../../screens/navigation';
 import type { Subject } from '../../services/reminders/notification';
 import { useToday } from '../../state/today';
-import { useRequiredContext } from '../../state/useRequiredContext';
 import { navigationRef } from '../navigation/navigationRef';
 import { type ScreenName, useCurrentScreenName } from './useCurrentScreenName';
 
@@ -57,10 +56,7 @@ export function useOpenSubject(
 ): (subject: Subject) => void {
   const [subject, setSubject] = useState<Subject | null>(null);
   const today = useToday();
-  const { topSheetId } = useRequiredContext(
-    SheetStackContext,
-    'SheetStackContext',
-  );
+  const { topSheetId } = useSheetStack();
   const canNavigate =
     useCurrentScreenName() !== null && topSheetId === undefined;
 

@@ -1,7 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useBooksLifecycle } from '../../state/booksLifecycle';
-import { createQueryClient } from '../../state/queryClient';
+import {
+  createQueryClient,
+  subscribeToQueryErrors,
+} from '../../state/queryClient';
 
 /** The query cache. Checks each query error for corruption, which opening does not always detect. */
 export function BooksQueryProvider({ children }: PropsWithChildren) {
@@ -9,12 +12,7 @@ export function BooksQueryProvider({ children }: PropsWithChildren) {
   const { handleDatabaseError } = useBooksLifecycle();
 
   useEffect(
-    () =>
-      queryClient.getQueryCache().subscribe(event => {
-        if (event.type === 'updated' && event.action.type === 'error') {
-          handleDatabaseError(event.action.error);
-        }
-      }),
+    () => subscribeToQueryErrors(queryClient, handleDatabaseError),
     [queryClient, handleDatabaseError],
   );
 

@@ -1,3 +1,4 @@
+import { subscribeToQueryErrors } from '../../state/queryClient';
 import { useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, useCallback, useEffect, useMemo } from 'react';
 import {
@@ -14,11 +15,7 @@ function useErrorReporting({ reportError }: Diagnostics) {
   const queryClient = useQueryClient();
   useEffect(
     () =>
-      queryClient.getQueryCache().subscribe(event => {
-        if (event.type === 'updated' && event.action.type === 'error') {
-          void reportError(event.action.error, 'query');
-        }
-      }),
+      subscribeToQueryErrors(queryClient, error => reportError(error, 'query')),
     [queryClient, reportError],
   );
   useEffect(

@@ -10,11 +10,10 @@ import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { useRequiredContext } from '../../state/useRequiredContext';
 import { spacing } from '../../theme/scales';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetBackground } from './SheetBackground';
-import { SheetStateContext, SheetStackContext } from './sheetContexts';
+import { SheetStateContext, useSheetStack } from './sheetContexts';
 import { SheetHandle } from './SheetHandle';
 import { useBackButton } from './useBackButton';
 
@@ -47,10 +46,7 @@ export function SheetSurface({
   const sheetRef = useRef<BottomSheet>(null);
   const [hasOpened, setHasOpened] = useState(false);
   const animatedIndex = useSharedValue(-1);
-  const { topSheetId, registerSheet } = useRequiredContext(
-    SheetStackContext,
-    'SheetStackContext',
-  );
+  const { topSheetId, registerSheet } = useSheetStack();
   const isTopSheet = topSheetId === id;
   useBackButton(isTopSheet, onClose);
 

@@ -1,3 +1,4 @@
+import { useRequiredContext } from '../../state/useRequiredContext';
 import { createContext } from 'react';
 
 interface SheetStack {
@@ -7,6 +8,10 @@ interface SheetStack {
 }
 
 export const SheetStackContext = createContext<SheetStack | null>(null);
+
+export function useSheetStack(): SheetStack {
+  return useRequiredContext(SheetStackContext, 'SheetStackContext');
+}
 
 /** The state of the sheet around a component. Null outside a sheet. */
 export const SheetStateContext = createContext<'opening' | 'open' | null>(null);

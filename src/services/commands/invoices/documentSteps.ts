@@ -8,37 +8,19 @@ import {
   type InvoiceEventKind,
   type InvoiceKind,
   type InvoiceLine,
-  type InvoiceParties,
   NUMBERING_FIELDS,
   type StoredInvoiceStatus,
 } from '../../../domain/invoices/invoice';
 import { updateBusiness } from '../../storage/repositories/businesses';
-import { getContact } from '../../storage/repositories/contacts';
 import {
   getInvoice,
   insertInvoiceEvent,
   isNumberTaken,
 } from '../../storage/repositories/invoices/invoices';
 import { listItemsById } from '../../storage/repositories/stock/items';
-import type { Database } from '../../storage/schema';
 import { createNotFoundError } from '../../storage/sqlHelpers';
 import type { CommandContext } from '../defineCommand';
 import type { SoldLine } from '../stock/sales';
-
-const PARTY_FIELDS = ['name', 'email', 'phone', 'address', 'taxId'] as const;
-
-const SELLER_FIELDS = [
-  ...PARTY_FIELDS,
-  'brandColor',
-  'invoiceTitle',
-  'taxLabel',
-  'paymentInstructions',
-  'invoiceFooter',
-  'iban',
-  'bic',
-  'upiId',
-  'paymentLink',
-] as const;
 
 /** The state of a document that has not been sent or settled. */
 export const DRAFT_FIELDS = {
@@ -53,22 +35,6 @@ export const DRAFT_FIELDS = {
   paidDate: null,
   lastReminderAt: null,
 } satisfies Partial<Invoice>;
-
-/** The current details of both parties, which sending copies into the document. */
-export async function readParties(
-  db: Database,
-  business: Business,
-  contactId: string | null,
-): Promise<InvoiceParties> {
-  if (contactId === null) {
-    throw new UserError('invoices.errors.clientRequired');
-  }
-  const contact = await getContact(db, contactId);
-  return {
-    seller: pick(business, SELLER_FIELDS),
-    client: pick(contact, PARTY_FIELDS),
-  };
-}
 
 export async function takeDocumentNumber(
   { db }: CommandContext,

@@ -1,3 +1,4 @@
+import { readParties } from '../../storage/repositories/invoices/invoiceParties';
 import type { Invoice } from '../../../domain/invoices/invoice';
 import { getBusiness } from '../../storage/repositories/businesses';
 import {
@@ -6,7 +7,7 @@ import {
 } from '../../storage/repositories/invoices/invoices';
 import type { CommandContext } from '../defineCommand';
 import { planSale, storeSale } from '../stock/sales';
-import { readParties, toSoldLines } from './documentSteps';
+import { toSoldLines } from './documentSteps';
 import { reconcileInvoice } from './reconcileInvoice';
 
 /**

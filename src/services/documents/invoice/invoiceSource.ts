@@ -1,3 +1,4 @@
+import { readParties } from '../../storage/repositories/invoices/invoiceParties';
 import type { PartyDetails } from '../../../domain/contact';
 import { type IsoDate, toIsoDate } from '../../../domain/dates/isoDate';
 import type {
@@ -11,7 +12,6 @@ import {
 } from '../../../domain/invoices/totals';
 import type { MinorUnits } from '../../../domain/money/money';
 import { type Formatters, getFormatters } from '../../../i18n/formatters';
-import { readParties } from '../../commands/invoices/documentSteps';
 import type { Services } from '../../services';
 import { getBusiness } from '../../storage/repositories/businesses';
 import { getContact } from '../../storage/repositories/contacts';
