@@ -21,11 +21,14 @@ export const radii = {
 
 export const sizes = {
   gutter: spacing.lg,
+  rowIcon: 36,
   touchTarget: 44,
   control: 48,
   floatingButton: 56,
   tabBar: 64,
 } as const;
+
+export const SCRIM_OPACITY = 0.55;
 
 /** Style objects, because styled-components turns `box-shadow` into iOS-only properties. */
 export const shadows = {

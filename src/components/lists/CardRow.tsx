@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { radii, shadows, spacing } from '../../theme/scales';
 import { getColor, type ThemeColor } from '../../theme/theme';
 import { Row } from '../layout/Row';
-import type { IconName } from '../ui/Icon';
+import { Icon, type IconName } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
 import { OptionalTouchable } from '../ui/OptionalTouchable';
 import { Text } from '../ui/Text';
@@ -20,6 +20,8 @@ interface CardRowProps {
   valueColor?: ThemeColor;
   /** Shown under the value. */
   valueDetail?: ReactNode;
+  /** Marks a row that opens another screen. */
+  hasChevron?: boolean;
   /** Controls beside the row, outside its touch area. */
   actions?: ReactNode;
   onPress?: () => void;
@@ -34,6 +36,7 @@ export function CardRow({
   value,
   valueColor,
   valueDetail,
+  hasChevron = false,
   actions,
   onPress,
 }: CardRowProps) {
@@ -48,6 +51,7 @@ export function CardRow({
             </Text>
           )}
           {valueDetail}
+          {hasChevron && <Icon name="chevron-right" color="textMuted" />}
         </RowTexts>
       </Body>
       {actions && <Actions gap="xs">{actions}</Actions>}

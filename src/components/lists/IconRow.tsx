@@ -16,7 +16,7 @@ interface IconRowProps extends PropsWithChildren {
 export function IconRow({ icon, color, onPress, children }: IconRowProps) {
   return (
     <Container onPress={onPress}>
-      <IconCircle icon={icon} color={color} size={36} />
+      <IconCircle icon={icon} color={color} size={sizes.rowIcon} />
       {children}
     </Container>
   );

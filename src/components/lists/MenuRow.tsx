@@ -31,7 +31,7 @@ export function MenuRow({
       aria-checked={isSelected}
       onPress={onPress}
     >
-      {icon && <IconCircle icon={icon} color={color} size={36} />}
+      {icon && <IconCircle icon={icon} color={color} size={sizes.rowIcon} />}
       <Column gap="none" isFlexible>
         <Text variant="bodyStrong" numberOfLines={2}>
           {label}

@@ -12,6 +12,11 @@ import { SearchBox } from '../ui/SearchBox';
 import { Text } from '../ui/Text';
 import { SheetHeader } from './SheetHeader';
 
+// Enough rows to fill a tall phone.
+const INITIAL_ROW_COUNT = 14;
+// In viewport heights.
+const RENDER_WINDOW_SIZE = 5;
+
 export interface CreateOptionAction {
   label: string;
   /** `name` is what was typed in the search box, and may be empty. */
@@ -81,8 +86,8 @@ export function SearchableOptions<Value>({
         ListFooterComponent={name && createRow ? createRow : footer}
         ListHeaderComponent={name ? null : createRow || null}
         ListEmptyComponent={emptyMessage || null}
-        initialNumToRender={14}
-        windowSize={5}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={RENDER_WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           paddingHorizontal: sizes.gutter,

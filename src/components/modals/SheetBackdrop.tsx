@@ -1,3 +1,4 @@
+import { SCRIM_OPACITY } from '../../theme/scales';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, {
   interpolate,
@@ -5,8 +6,6 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
-
-const OPEN_OPACITY = 0.55;
 
 interface SheetBackdropProps {
   /** -1 while the sheet is closed, 0 while it is open. */
@@ -20,7 +19,7 @@ export function SheetBackdrop({ animatedIndex, onPress }: SheetBackdropProps) {
     opacity: interpolate(
       animatedIndex.value,
       [-1, 0],
-      [0, OPEN_OPACITY],
+      [0, SCRIM_OPACITY],
       'clamp',
     ),
   }));

@@ -5,7 +5,6 @@ import { CardRow } from '../../components/lists/CardRow';
 import { joinDetails } from '../../components/lists/joinDetails';
 import { Badge } from '../../components/ui/Badge';
 import { FloatingAddButton } from '../../components/ui/FloatingAddButton';
-import { Icon } from '../../components/ui/Icon';
 import { Notice } from '../../components/ui/Notice';
 import { formatDocumentNumber } from '../../domain/invoices/invoice';
 import { useBusinesses, useScope } from '../../state/scope';
@@ -42,7 +41,7 @@ export function BusinessesScreen() {
                 <Badge tone="positive" label={t('businesses.active')} />
               )
             }
-            valueDetail={<Icon name="chevron-right" color="textMuted" />}
+            hasChevron
             onPress={() =>
               navigation.navigate('BusinessEditor', { id: business.id })
             }

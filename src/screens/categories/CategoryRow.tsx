@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { CardRow } from '../../components/lists/CardRow';
 import { joinDetails } from '../../components/lists/joinDetails';
 import { useBusinessLabel } from '../../components/lists/useBusinessLabel';
-import { Icon } from '../../components/ui/Icon';
 import type { Category } from '../../domain/category';
 import { isOutsideProfit } from '../../domain/transactions/transaction';
 import { useAppNavigation } from '../navigation';
@@ -27,7 +26,7 @@ export function CategoryRow({ category }: CategoryRowProps) {
           t('transactions.row.outsideProfit'),
         category.isDeductibleByDefault && t('transactions.editor.deductible'),
       ])}
-      valueDetail={<Icon name="chevron-right" color="textMuted" />}
+      hasChevron
       onPress={() => navigation.navigate('CategoryEditor', { id: category.id })}
     />
   );

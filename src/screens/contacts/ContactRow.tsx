@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { CardRow } from '../../components/lists/CardRow';
 import { joinDetails } from '../../components/lists/joinDetails';
 import { useBusinessLabel } from '../../components/lists/useBusinessLabel';
-import { Icon } from '../../components/ui/Icon';
 import type { Contact } from '../../domain/contact';
 import { useAppNavigation } from '../navigation';
 
@@ -32,7 +31,7 @@ export const ContactRow = memo(function ContactRow({
         businessLabel,
         contact.email ?? contact.phone,
       ])}
-      valueDetail={<Icon name="chevron-right" color="textMuted" />}
+      hasChevron
       onPress={() => navigation.navigate('ContactDetail', { id: contact.id })}
     />
   );

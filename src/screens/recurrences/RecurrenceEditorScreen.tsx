@@ -1,5 +1,9 @@
+import { type Category } from '../../domain/category';
 import { ScreenLoader } from '../../components/layout/ScreenLoader';
-import { toTransactionInput } from '../../domain/transactions/transactionDetails';
+import {
+  toTransactionInput,
+  type TransactionDetails,
+} from '../../domain/transactions/transactionDetails';
 import { useRecurrenceEditorData } from '../../state/recurrences';
 import { useScope } from '../../state/scope';
 import { useToday } from '../../state/today';
@@ -19,6 +23,26 @@ export function RecurrenceEditorScreen({
 }: ScreenProps<'RecurrenceEditor'>) {
   const today = useToday();
   const { activeBusiness } = useScope();
+  function createNewValues(
+    source: TransactionDetails | undefined,
+    recentCategories: Category[],
+  ) {
+    if (source) {
+      return createTransactionValues(toTransactionInput(source), today);
+    }
+    const blankValues = createBlankTransaction(
+      {},
+      activeBusiness,
+      recentCategories,
+      today,
+    );
+    return {
+      ...createTransactionValues(blankValues, today),
+      startDate: null,
+      nextDate: today,
+    };
+  }
+
   return (
     <ScreenLoader query={useRecurrenceEditorData(params)}>
       {({
@@ -43,30 +67,13 @@ export function RecurrenceEditorScreen({
           );
         }
 
-        let initialValues;
-        if (recurrence) {
-          initialValues = toTransactionValues(recurrence);
-        } else if (transactionDetails) {
-          initialValues = createTransactionValues(
-            toTransactionInput(transactionDetails),
-            today,
-          );
-        } else {
-          const blankValues = createBlankTransaction(
-            {},
-            activeBusiness,
-            recentCategories,
-            today,
-          );
-          initialValues = {
-            ...createTransactionValues(blankValues, today),
-            startDate: null,
-            nextDate: today,
-          };
-        }
         return (
           <TransactionRecurrenceForm
-            initialValues={initialValues}
+            initialValues={
+              recurrence
+                ? toTransactionValues(recurrence)
+                : createNewValues(transactionDetails, recentCategories)
+            }
             saved={recurrence}
             recentCategories={recentCategories}
           />

@@ -30,7 +30,7 @@ export function RecurrenceStatusBadge({
     return (
       <Badge
         tone="negative"
-        label={t(`recurrences.problem.${missingRecord}.badge`)}
+        label={t(`recurrences.missingRecord.${missingRecord}.badge`)}
       />
     );
   }

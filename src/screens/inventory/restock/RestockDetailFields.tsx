@@ -1,9 +1,9 @@
+import { NotesField } from '../../../components/forms/NotesField';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AttachmentsField } from '../../../components/forms/AttachmentsField';
 import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { ContactField } from '../../../components/forms/ContactField';
-import { TextField } from '../../../components/forms/TextField';
 import { TaxInputFields } from '../../transactions/tax/TaxInputFields';
 import { useRecentTaxRates } from '../../transactions/tax/useRecentTaxRates';
 import type { RestockValues } from './restockValues';
@@ -41,12 +41,7 @@ export function RestockDetailFields({
       />
       <AttachmentsField control={control} name="attachments" />
       {!hasTaxChips && <TaxInputFields hint={t('inventory.restock.taxHint')} />}
-      <TextField
-        control={control}
-        name="notes"
-        kind="multiline"
-        label={t('common.notes')}
-      />
+      <NotesField control={control} name="notes" />
     </CollapsibleCard>
   );
 }

@@ -9,8 +9,6 @@ import { Text } from '../../../components/ui/Text';
 import type { Tone } from '../../../theme/colors';
 import { sizes, spacing } from '../../../theme/scales';
 
-const ICON_SIZE = 36;
-
 interface HistoryRowProps {
   icon: IconName;
   tone: Tone;
@@ -31,7 +29,7 @@ export function HistoryRow({
   return (
     <Row>
       <Body groupLabel={`${title} ${subtitle}`} onPress={onPress}>
-        <IconCircle icon={icon} color={tone} size={ICON_SIZE} />
+        <IconCircle icon={icon} color={tone} size={sizes.rowIcon} />
         <Column gap="none" isFlexible>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" color="textSecondary">

@@ -1,7 +1,7 @@
+import { NotesField } from '../../../components/forms/NotesField';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/forms/DateField';
-import { TextField } from '../../../components/forms/TextField';
 import { Card } from '../../../components/ui/Card';
 import { addDays, countDaysBetween } from '../../../domain/dates/isoDate';
 import type { InvoiceValues } from './invoiceValues';
@@ -46,11 +46,9 @@ export function DatesCard({ kind }: DatesCardProps) {
             : undefined
         }
       />
-      <TextField
+      <NotesField
         control={control}
         name="notes"
-        kind="multiline"
-        label={t('common.notes')}
         hint={t('invoices.editor.notesHint')}
       />
     </Card>

@@ -1,9 +1,9 @@
+import { NotesField } from '../../../components/forms/NotesField';
 import { useTranslation } from 'react-i18next';
 import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { ContactField } from '../../../components/forms/ContactField';
 import { ProjectField } from '../../../components/forms/ProjectField';
 import { SwitchField } from '../../../components/forms/SwitchField';
-import { TextField } from '../../../components/forms/TextField';
 import { useEditorForm } from '../../../components/forms/useEditorForm';
 import { Card } from '../../../components/ui/Card';
 import type { RecurrenceDetails } from '../../../domain/recurrences/recurrence';
@@ -65,11 +65,9 @@ export function InvoiceRecurrenceForm({
           Boolean(initialValues.notes) || initialValues.isTaxIncluded
         }
       >
-        <TextField
+        <NotesField
           control={control}
           name="notes"
-          kind="multiline"
-          label={t('common.notes')}
           hint={t('invoices.editor.notesHint')}
         />
         <SwitchField

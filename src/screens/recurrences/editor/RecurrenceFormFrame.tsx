@@ -46,7 +46,7 @@ export function RecurrenceFormFrame<Values extends FieldValues>({
         {missingRecord && (
           <Notice
             tone="negative"
-            message={t(`recurrences.problem.${missingRecord}.remedy`)}
+            message={t(`recurrences.missingRecord.${missingRecord}.remedy`)}
           />
         )}
         {recurrence?.isPaused && (

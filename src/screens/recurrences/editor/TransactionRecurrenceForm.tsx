@@ -1,6 +1,6 @@
+import { NotesField } from '../../../components/forms/NotesField';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../../components/forms/TextField';
 import { useEditorForm } from '../../../components/forms/useEditorForm';
 import { Card } from '../../../components/ui/Card';
 import type { Category } from '../../../domain/category';
@@ -57,12 +57,7 @@ export function TransactionRecurrenceForm({
             />
             <TransactionTaxField />
             <CategoryChipsField recentCategories={recentCategories} />
-            <TextField
-              control={control}
-              name="notes"
-              kind="multiline"
-              label={t('common.notes')}
-            />
+            <NotesField control={control} name="notes" />
           </Card>
         </>
       }

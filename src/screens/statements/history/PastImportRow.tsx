@@ -1,3 +1,4 @@
+import { useBusinessLabel } from '../../../components/lists/useBusinessLabel';
 import { useTranslation } from 'react-i18next';
 import { CardRow } from '../../../components/lists/CardRow';
 import { Sheet } from '../../../components/modals/Sheet';
@@ -5,7 +6,6 @@ import { useDisclosure } from '../../../components/modals/useDisclosure';
 import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import type { StatementImport } from '../../../domain/statementImport';
-import { useBusiness, useScope } from '../../../state/scope';
 import { useFormatters } from '../../../state/services';
 import { UndoImportForm } from './UndoImportForm';
 
@@ -22,10 +22,9 @@ interface PastImportRowProps {
 export function PastImportRow({ statementImport }: PastImportRowProps) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
-  const { businesses } = useScope();
   const { fileName, firstDate, lastDate, addedCount, matchedCount } =
     statementImport;
-  const business = useBusiness(statementImport.businessId);
+  const businessLabel = useBusinessLabel(statementImport.businessId);
   const undoSheet = useDisclosure();
   return (
     <>
@@ -48,7 +47,7 @@ export function PastImportRow({ statementImport }: PastImportRowProps) {
                 label={t('statements.history.matched', { count: matchedCount })}
               />
             )}
-            {businesses.length > 1 && <Badge label={business.name} />}
+            {businessLabel !== null && <Badge label={businessLabel} />}
           </>
         }
         actions={

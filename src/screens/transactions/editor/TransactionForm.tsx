@@ -1,8 +1,8 @@
+import { NotesField } from '../../../components/forms/NotesField';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { TextField } from '../../../components/forms/TextField';
 import { useEditorForm } from '../../../components/forms/useEditorForm';
 import { useSubmit } from '../../../components/forms/useSubmit';
 import { showToast } from '../../../components/modals/toast';
@@ -117,12 +117,7 @@ export function TransactionForm({
           {type === 'income' && (
             <StatusFields wasPending={saved?.status === 'pending'} />
           )}
-          <TextField
-            control={control}
-            name="notes"
-            kind="multiline"
-            label={t('common.notes')}
-          />
+          <NotesField control={control} name="notes" />
         </Card>
         {type === 'income' && (
           <SoldItemsCard

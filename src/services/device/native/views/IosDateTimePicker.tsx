@@ -2,7 +2,7 @@ import SystemPicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { radii, sizes, spacing } from '../../../../theme/scales';
+import { radii, SCRIM_OPACITY, sizes, spacing } from '../../../../theme/scales';
 import { getColor } from '../../../../theme/theme';
 import { typography } from '../../../../theme/typography';
 import type { DateTimePickerProps } from '../../views';
@@ -95,7 +95,7 @@ const Scrim = styled.Pressable`
   position: absolute;
   width: 100%;
   height: 100%;
-  opacity: 0.55;
+  opacity: ${SCRIM_OPACITY};
   background-color: ${getColor('scrim')};
 `;
 
