@@ -1,7 +1,8 @@
+import { calculateIncludedTax } from '../../src/domain/transactions/includedTax';
 import differenceBy from 'lodash/differenceBy';
 import { addDays, ALL_TIME, getWeekday } from '../../src/domain/dates/isoDate';
-import { Decimal, roundDecimal } from '../../src/domain/money/decimal';
-import { toMajorText } from '../../src/domain/money/money';
+import { Decimal } from '../../src/domain/money/decimal';
+import { toMajorText, toMinorUnits } from '../../src/domain/money/money';
 import type { Item } from '../../src/domain/stock/item';
 import { ensureSystemCategory } from '../../src/services/commands/categories';
 import { saveContact } from '../../src/services/commands/contacts';
@@ -16,6 +17,11 @@ import { createSampleBusiness, type Simulation } from './sampleBusiness';
 const TAX_PCT = 19;
 // Restocking stops this long before today, which leaves some items low.
 const DAYS_WITHOUT_RESTOCK = 22;
+
+// ISO weekdays: 1 is Monday.
+const RESTOCK_WEEKDAY = 1;
+const SHIPPING_WEEKDAY = 3;
+const MARKET_WEEKDAY = 6;
 
 const SHOP = {
   name: 'Ton & Form',
@@ -61,10 +67,11 @@ const ITEMS = [
   { name: 'Glaze guide (PDF)', kind: 'digital', salePrice: '14' },
 ] as const;
 
-function withIncludedTax(grossAmount: Decimal) {
-  const amount = roundDecimal(grossAmount, 2);
-  const tax = roundDecimal(amount.times(TAX_PCT).div(100 + TAX_PCT), 2);
-  return { amount: amount.toFixed(2), taxAmount: tax.toFixed(2) };
+function buildTaxedAmount(grossAmount: Decimal) {
+  const currency = SHOP.baseCurrency;
+  const amount = toMajorText(toMinorUnits(grossAmount, currency), currency);
+  const tax = calculateIncludedTax(amount, String(TAX_PCT), currency);
+  return { amount, taxAmount: toMajorText(tax, currency) };
 }
 
 async function payTaxOffice(context: CommandContext, shop: Shop) {
@@ -113,7 +120,7 @@ export async function createCeramicsShop(
     for (const item of await listLowStockItems(context.db, [businessId])) {
       const quantity = 20;
       await saveRestock(context, {
-        ...withIncludedTax(
+        ...buildTaxedAmount(
           Decimal(item.unitCost)
             .times(quantity)
             .times(100 + TAX_PCT)
@@ -132,7 +139,7 @@ export async function createCeramicsShop(
     const item = random.pickItem(differenceBy(items, lowItems, 'id'));
     const quantity = random.pickInteger(2, 6);
     await shop.addTransaction(context, 'Sales', {
-      ...withIncludedTax(Decimal(item.salePrice).times(quantity)),
+      ...buildTaxedAmount(Decimal(item.salePrice).times(quantity)),
       soldItems: [{ itemId: item.id, quantity }],
       notes,
     });
@@ -161,19 +168,23 @@ export async function createCeramicsShop(
     businessId,
     async recordDay(context, daysAgo) {
       const weekday = getWeekday(context.today);
-      if (weekday === 1 && daysAgo > DAYS_WITHOUT_RESTOCK) {
+      if (weekday === RESTOCK_WEEKDAY && daysAgo > DAYS_WITHOUT_RESTOCK) {
         await restockLowItems(context);
       }
-      if (weekday === 3 || weekday === 6 || daysAgo === 0) {
+      if (
+        weekday === SHIPPING_WEEKDAY ||
+        weekday === MARKET_WEEKDAY ||
+        daysAgo === 0
+      ) {
         await addSale(
           context,
-          weekday === 6 ? 'Saturday market' : 'Online orders',
+          weekday === MARKET_WEEKDAY ? 'Saturday market' : 'Online orders',
         );
       }
       if (context.today.endsWith('-04')) {
         await sendWholesaleInvoice(context);
         await shop.addTransaction(context, 'Rent and utilities', {
-          ...withIncludedTax(Decimal(238)),
+          ...buildTaxedAmount(Decimal(238)),
           vendor: 'Markthalle Leipzig',
           notes: 'Stall rent',
         });

@@ -1,4 +1,8 @@
-import { addDays, addMonths } from '../../src/domain/dates/isoDate';
+import {
+  addDays,
+  addMonths,
+  getDayOfMonth,
+} from '../../src/domain/dates/isoDate';
 import { saveContact } from '../../src/services/commands/contacts';
 import type { CommandContext } from '../../src/services/commands/defineCommand';
 import { recordPayment } from '../../src/services/commands/invoices/payments';
@@ -20,8 +24,14 @@ import {
 
 const DAYS_BETWEEN_INVOICES = 9;
 const DAYS_BETWEEN_PROJECT_COSTS = 25;
+const DAYS_BETWEEN_ROYALTIES = 40;
+const DAILY_EXPENSE_PROBABILITY = 0.25;
+
+// In days before today.
+const PRICE_INCREASE_AGE = 365;
 const OVERDUE_INVOICE_AGE = 45;
 const PART_PAID_INVOICE_AGE = 18;
+const PENDING_INCOME_AGE = 6;
 
 async function addClients(context: CommandContext, businessId: string) {
   const clients = [];
@@ -97,7 +107,7 @@ export async function createDesignStudio(
         {
           description: `${client.work}, hours`,
           quantity: String(random.pickInteger(9, 26)),
-          unitPrice: daysAgo > 365 ? '85' : '95',
+          unitPrice: daysAgo > PRICE_INCREASE_AGE ? '85' : '95',
         },
         {
           description: 'Revisions and final files',
@@ -136,7 +146,7 @@ export async function createDesignStudio(
 
   async function addExpenses(context: CommandContext, daysAgo: number) {
     for (const { day, category, ...bill } of MONTHLY_BILLS) {
-      if (day === Number(context.today.slice(8))) {
+      if (day === getDayOfMonth(context.today)) {
         const { categoryId, contactId } = await studio.addTransaction(
           context,
           category,
@@ -157,7 +167,7 @@ export async function createDesignStudio(
         }
       }
     }
-    if (random.pickBoolean(0.25) || daysAgo === 0) {
+    if (random.pickBoolean(DAILY_EXPENSE_PROBABILITY) || daysAgo === 0) {
       const { category, minimum, maximum, ...fields } = random.pickItem(
         NON_RECURRING_EXPENSES,
       );
@@ -186,13 +196,13 @@ export async function createDesignStudio(
       if (daysAgo % DAYS_BETWEEN_INVOICES === 0) {
         await sendNextInvoice(context, daysAgo);
       }
-      if (daysAgo % 40 === 0) {
+      if (daysAgo % DAYS_BETWEEN_ROYALTIES === 0) {
         await studio.addTransaction(context, 'Other income', {
           amount: random.pickAmount(180, 480),
           notes: 'Font licence royalties',
         });
       }
-      if (daysAgo === 6) {
+      if (daysAgo === PENDING_INCOME_AGE) {
         await studio.addTransaction(context, 'Services', {
           amount: '450',
           contactId: random.pickItem(clients).id,
