@@ -12,6 +12,8 @@ import { Text } from '../ui/Text';
 import type { ConfirmRequest } from './useConfirm';
 
 const FADE_MS = 120;
+// react-native-modal's backdrop can flicker on exit unless it hides at once.
+const BACKDROP_EXIT_MS = 1;
 
 // On iOS `onModalHide` fires while the modal is still presented.
 const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
@@ -35,7 +37,7 @@ export function ConfirmDialog({ request, onAnswer }: ConfirmDialogProps) {
       animationInTiming={FADE_MS}
       animationOutTiming={FADE_MS}
       backdropTransitionInTiming={FADE_MS}
-      backdropTransitionOutTiming={1}
+      backdropTransitionOutTiming={BACKDROP_EXIT_MS}
       statusBarTranslucent
       onBackButtonPress={handleCancel}
       {...{ [HIDDEN_EVENT]: () => onAnswer(answer === true) }}
