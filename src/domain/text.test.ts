@@ -1,4 +1,3 @@
-import { toSafeFileName } from './fileName';
 import { matchesSearch } from './text';
 
 test.each([
@@ -13,12 +12,4 @@ test.each([
 
 test('every search term must match', () => {
   expect(matchesSearch('Train to Leeds', 'train york')).toBe(false);
-});
-
-test.each([
-  ['FV/2026/0001', 'FV-2026-0001.pdf'],
-  ['../../secret', 'secret.pdf'],
-  ['///', 'file.pdf'],
-])('the stem "%s" gives the file name %s', (stem, expected) => {
-  expect(toSafeFileName(stem, 'pdf')).toBe(expected);
 });

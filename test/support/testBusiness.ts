@@ -1,3 +1,5 @@
+import { issueCreditNote } from '../../src/services/commands/invoices/issueCreditNote';
+import { saveProject } from '../../src/services/commands/projects';
 import { ALL_TIME } from '../../src/domain/dates/isoDate';
 import { toInvoiceInput } from '../../src/domain/invoices/copyInvoice';
 import { toTransactionInput } from '../../src/domain/transactions/transactionDetails';
@@ -79,6 +81,8 @@ export async function createTestBusiness(services, businessFields = {}) {
       const input = toTransactionInput(await getTransactionDetails(db, id));
       return saveTransaction(services, { ...input, ...changes });
     },
+    addProject: (fields = {}) =>
+      saveProject(services, { businessId, name: 'Website', ...fields }),
     addItem: (fields = {}) =>
       saveItem(services, { businessId, name: 'Mug', ...fields }),
     restockItem: (itemId, quantity, amount, fields = {}) =>
@@ -101,6 +105,14 @@ export async function createTestBusiness(services, businessFields = {}) {
     },
     payInvoice: (invoiceId, fields = {}) =>
       recordPayment(services, { invoiceId, date: TODAY, ...fields }),
+    creditInvoice: (invoiceId, lines, fields = {}) =>
+      issueCreditNote(services, {
+        invoiceId,
+        issueDate: TODAY,
+        lines,
+        ...fields,
+      }),
+
     getFigures: (range = ALL_TIME) => getFigures(db, group, range),
     getOutstanding: () => getOutstanding(db, group),
     getInvoice: id => getInvoice(db, id),

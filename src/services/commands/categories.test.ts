@@ -33,7 +33,7 @@ describe('moving a category outside profit', () => {
     expect(await books.getFigures()).toMatchObject({ profit: -100_00 });
   });
 
-  test('outlasts the deletion of the category', async () => {
+  test('persists after the category is deleted', async () => {
     await deleteCategory(books.services, { id: category.id });
     expect(await books.getFigures()).toMatchObject({ profit: 0 });
   });

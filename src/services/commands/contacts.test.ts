@@ -2,7 +2,6 @@ import { createLine, createTestBooks } from '../../../test/support/testBooks';
 import { getProject } from '../storage/repositories/projects';
 import { getContactSummary } from '../storage/repositories/reports/contactSummaries';
 import { deleteContact, saveContact } from './contacts';
-import { saveProject } from './projects';
 
 let books;
 let contactId;
@@ -56,11 +55,7 @@ describe('deleting a contact in use', () => {
   beforeEach(async () => {
     await books.addIncome('500', { contactId });
     invoice = await books.sendInvoice([createLine('1', '100')]);
-    project = await saveProject(books.services, {
-      businessId: books.businessId,
-      name: 'Website',
-      contactId,
-    });
+    project = await books.addProject({ contactId });
   });
 
   test('moves its figures to the replacement', async () => {

@@ -3,18 +3,10 @@ import {
   getProjectSummary,
   listProjectSummaries,
 } from '../storage/repositories/reports/projectSummaries';
-import { deleteProject, saveMilestone, saveProject } from './projects';
+import { deleteProject, saveMilestone } from './projects';
 
 let books;
 let projectId;
-
-function addProject(fields) {
-  return saveProject(books.services, {
-    businessId: books.businessId,
-    name: 'Website',
-    ...fields,
-  });
-}
 
 function getSummary(id = projectId) {
   return getProjectSummary(books.db, id);
@@ -22,7 +14,7 @@ function getSummary(id = projectId) {
 
 beforeEach(async () => {
   books = await createTestBooks();
-  projectId = (await addProject({ budget: '1000' })).id;
+  projectId = (await books.addProject({ budget: '1000' })).id;
 });
 
 describe('project figures', () => {
@@ -55,7 +47,7 @@ describe('project figures', () => {
   });
 
   test('rank projects by their profit', async () => {
-    const brochure = await addProject({ name: 'Brochure' });
+    const brochure = await books.addProject({ name: 'Brochure' });
     await books.addIncome('9', { projectId });
     await books.addIncome('50', { projectId: brochure.id });
     expect(
@@ -84,7 +76,7 @@ test('the next milestone is the earliest dated one that is not done', async () =
 
 test('a deadline before the start date is refused', async () => {
   await expect(
-    addProject({ startDate: '2026-07-02', deadline: '2026-07-01' }),
+    books.addProject({ startDate: '2026-07-02', deadline: '2026-07-01' }),
   ).rejects.toThrow('projects.errors.deadlineBeforeStart');
 });
 
@@ -97,7 +89,7 @@ describe('deleting a project in use', () => {
   });
 
   test('reassigns its transactions and invoices', async () => {
-    const { id: replacementId } = await addProject({ name: 'Brochure' });
+    const { id: replacementId } = await books.addProject({ name: 'Brochure' });
     await deleteProject(books.services, { id: projectId, replacementId });
     await books.payInvoice(invoice.id);
     expect(await getSummary(replacementId)).toMatchObject({

@@ -123,7 +123,7 @@ describe('low stock', () => {
     ]);
   });
 
-  test('is silent about an item entered low, until it sells', async () => {
+  test('does not notify of an item entered low, until it sells', async () => {
     const item = await addItem(2);
     await checkBooks();
     expect(notifier.displayed).toEqual([]);
@@ -131,7 +131,7 @@ describe('low stock', () => {
     expect(notifier.displayed).toHaveLength(1);
   });
 
-  test('is silent about an item that was never stocked', async () => {
+  test('does not notify of an item that was never stocked', async () => {
     await sellItem(await addItem(0), 1);
     expect(notifier.displayed).toEqual([]);
   });
@@ -192,7 +192,7 @@ describe('the background check', () => {
     ]);
   });
 
-  test('holds a night-time notification until the morning', async () => {
+  test('defers a night-time notification until the morning', async () => {
     await books.repeatExpense();
     for (const time of ['00:30', '06:30']) {
       device.clock.setTime(`2026-07-01T${time}`);

@@ -93,7 +93,7 @@ describe('with the daily reminder on', () => {
     return countBy(plan, ({ id }) => parseNotificationId(id).kind);
   }
 
-  test('distant follow-ups are not crowded out', () => {
+  test('distant follow-ups take priority over later daily reminders', () => {
     expect(countByKind(['2026-12-01'])).toEqual({ dailyLog: 45, invoice: 3 });
   });
 

@@ -8,7 +8,6 @@ import { groupByBaseCurrency } from '../../domain/business';
 import { getPeriod } from '../../domain/dates/period';
 import { toRowFilter } from '../../domain/reports/ranking';
 import { saveCategory } from '../commands/categories';
-import { saveProject } from '../commands/projects';
 import { readDashboard } from './readDashboard';
 
 const JUNE = getPeriod('month', TODAY);
@@ -32,10 +31,7 @@ async function sumListedAmounts(filter) {
 describe('with every kind of transaction', () => {
   beforeEach(async () => {
     const { services, businessId } = books;
-    const { id: projectId } = await saveProject(services, {
-      businessId,
-      name: 'Shop fit',
-    });
+    const { id: projectId } = await books.addProject({ name: 'Shop fit' });
     const loan = await saveCategory(services, {
       businessId,
       type: 'income',

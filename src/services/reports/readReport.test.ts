@@ -5,7 +5,6 @@ import {
 } from '../../../test/support/testBooks';
 import { getPeriod } from '../../domain/dates/period';
 import { voidInvoice } from '../commands/invoices/invoiceStatus';
-import { issueCreditNote } from '../commands/invoices/issueCreditNote';
 import { markIncomeReceived } from '../commands/transactions/markIncomeReceived';
 import { readComparison } from './readComparison';
 import { readReport } from './readReport';
@@ -96,12 +95,7 @@ describe('the tax summary', () => {
     const lines = [createLine('1', '100')];
     const { id: invoiceId } = await books.sendInvoice(lines, TAXED_IN_MAY);
     await books.payInvoice(invoiceId, { date: '2026-05-25' });
-    await issueCreditNote(books.services, {
-      invoiceId,
-      lines,
-      taxPct: '19',
-      issueDate: TODAY,
-    });
+    await books.creditInvoice(invoiceId, lines, { taxPct: '19' });
     expect(await getCollectedTax(JUNE)).toEqual({
       byPayment: -19_00,
       byInvoice: -19_00,
@@ -120,7 +114,7 @@ describe('the tax summary', () => {
   });
 });
 
-test('growth sets half of June against half of May', async () => {
+test('growth compares the first half of June with that of May', async () => {
   await books.addIncome('100', { date: '2026-05-15' });
   await books.addIncome('900', { date: '2026-05-16' });
   await books.addIncome('150');
@@ -137,7 +131,7 @@ test('two empty periods have no growth to show', async () => {
   expect((await readSection(JUNE)).growths).toEqual([]);
 });
 
-test('daily averages leave out the days still to come', async () => {
+test('daily averages exclude future days', async () => {
   await books.addExpense('150');
   await books.addExpense('900', { date: '2026-06-28' });
   expect((await readSection(JUNE)).insights).toMatchObject({

@@ -1,22 +1,13 @@
 import { sql } from 'kysely';
 import { createFilledBooks } from '../../../test/support/backupFixtures';
-import {
-  createLine,
-  createTestBooks,
-  TODAY,
-} from '../../../test/support/testBooks';
+import { createLine, createTestBooks } from '../../../test/support/testBooks';
 import { i18n } from '../../i18n/i18n';
-import { issueCreditNote } from '../commands/invoices/issueCreditNote';
 import { setPragmas } from './databases/connections';
 import { listViolatedInvariants } from './invariants';
 
 async function createBooks() {
   const books = await createFilledBooks();
-  await issueCreditNote(books.services, {
-    invoiceId: books.invoice.id,
-    issueDate: TODAY,
-    lines: [createLine('1', '10')],
-  });
+  await books.creditInvoice(books.invoice.id, [createLine('1', '10')]);
   const otherBooks = await createTestBooks({ name: 'Shop' }, books.services);
   await otherBooks.addItem({ name: 'Vase' });
   return books;

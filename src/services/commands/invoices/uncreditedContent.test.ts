@@ -1,13 +1,11 @@
 import {
   createLine,
   createTestBooks,
-  TODAY,
 } from '../../../../test/support/testBooks';
 import { getUncreditedContent } from '../../../domain/invoices/creditNote';
 import { calculateTotals } from '../../../domain/invoices/totals';
 import { getInvoiceDetails } from '../../storage/repositories/invoices/invoiceDetails';
 import { listCreditedLines } from '../../storage/repositories/invoices/invoices';
-import { issueCreditNote } from './issueCreditNote';
 import { voidCreditNote } from './undoSettlement';
 
 let books;
@@ -18,11 +16,8 @@ beforeEach(async () => {
 });
 
 function creditLine(line, fields = {}) {
-  return issueCreditNote(books.services, {
-    invoiceId: invoice.id,
-    issueDate: TODAY,
+  return books.creditInvoice(invoice.id, [line], {
     taxPct: invoice.taxPct,
-    lines: [line],
     ...fields,
   });
 }

@@ -102,44 +102,50 @@ test('additions are announced once', async () => {
   expect(await takeAdditions(books.services)).toEqual([]);
 });
 
-describe('a broken recurrence', () => {
-  const BREAKING_STEPS = {
-    async client() {
-      const recurrence = await books.repeatInvoice();
-      await deleteContact(books.services, { id: books.client.id });
-      return recurrence;
-    },
-    async category() {
-      const categoryId = await books.getCategoryId('Travel');
-      const recurrence = await books.repeatExpense({ categoryId });
-      await deleteCategory(books.services, { id: categoryId });
-      return recurrence;
-    },
-    async item() {
-      const item = await books.addItem();
-      const recurrence = await books.repeatInvoice({
-        lines: [createLine('1', '20', { itemId: item.id })],
-      });
-      await deleteItem(books.services, item);
-      return recurrence;
-    },
-  };
+describe('a blocked recurrence', () => {
+  async function repeatWithDeletedClient() {
+    const recurrence = await books.repeatInvoice();
+    await deleteContact(books.services, { id: books.client.id });
+    return recurrence;
+  }
 
-  test.each(Object.keys(BREAKING_STEPS))(
+  async function repeatWithDeletedCategory() {
+    const categoryId = await books.getCategoryId('Travel');
+    const recurrence = await books.repeatExpense({ categoryId });
+    await deleteCategory(books.services, { id: categoryId });
+    return recurrence;
+  }
+
+  async function repeatWithDeletedItem() {
+    const item = await books.addItem();
+    const recurrence = await books.repeatInvoice({
+      lines: [createLine('1', '20', { itemId: item.id })],
+    });
+    await deleteItem(books.services, item);
+    return recurrence;
+  }
+
+  test.each([
+    ['client', repeatWithDeletedClient],
+    ['category', repeatWithDeletedCategory],
+    ['item', repeatWithDeletedItem],
+  ])(
     'names its deleted %s and blocks no other',
-    async problem => {
-      const { id } = await BREAKING_STEPS[problem]();
+    async (expectedKind, createRecurrence) => {
+      const { id } = await createRecurrence();
       await books.repeatExpense();
       expect(await books.addOccurrencesOn('2026-07-01')).toEqual({
         addedCount: 1,
         blockedIds: [id],
       });
-      expect(findMissingRecord(await books.getRecurrence(id))).toBe(problem);
+      expect(findMissingRecord(await books.getRecurrence(id))).toBe(
+        expectedKind,
+      );
     },
   );
 
   test('adds its missed occurrences once repaired', async () => {
-    const { id } = await BREAKING_STEPS.category();
+    const { id } = await repeatWithDeletedCategory();
     await books.addOccurrencesOn('2026-08-01');
     await books.repeatExpense({ id });
     await books.addOccurrencesOn('2026-08-01');

@@ -7,6 +7,12 @@ import { createNotifeeModule } from '../../../../test/nativeModules/notifeeModul
 
 const TOMORROW = new Date(Date.now() + 86_400_000);
 
+// The values of Notifee's `AuthorizationStatus`.
+const NOT_DETERMINED = -1;
+const DENIED = 0;
+const AUTHORIZED = 1;
+const PROVISIONAL = 2;
+
 function loadNotifier(platform, apiLevel = 34) {
   const notifee = createNotifeeModule();
   startNativeRuntime(platform, {
@@ -101,13 +107,13 @@ test('cancel targets only the pending trigger', async () => {
 });
 
 test.each([
-  ['ios', 18, -1, 'undetermined'],
-  ['ios', 18, 0, 'denied'],
-  ['ios', 18, 1, 'granted'],
-  ['ios', 18, 2, 'granted'],
-  ['android', 32, 0, 'denied'],
-  ['android', 33, 0, 'undetermined'],
-  ['android', 33, 1, 'granted'],
+  ['ios', 18, NOT_DETERMINED, 'undetermined'],
+  ['ios', 18, DENIED, 'denied'],
+  ['ios', 18, AUTHORIZED, 'granted'],
+  ['ios', 18, PROVISIONAL, 'granted'],
+  ['android', 32, DENIED, 'denied'],
+  ['android', 33, DENIED, 'undetermined'],
+  ['android', 33, AUTHORIZED, 'granted'],
 ])(
   '%s %i status %i is %s before any request',
   async (platform, version, authorizationStatus, expected) => {
@@ -120,7 +126,9 @@ test.each([
 
 test('Android 13 stays denied after a refused request', async () => {
   const { notifee, notifier } = loadNotifier('android', 33);
-  notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: 0 });
+  notifee.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: DENIED,
+  });
 
   expect(await notifier.requestPermission()).toBe('denied');
   expect(await notifier.permissionState()).toBe('denied');

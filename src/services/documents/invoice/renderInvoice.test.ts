@@ -2,12 +2,10 @@ import { extractBodyText } from '../../../../test/support/htmlText';
 import {
   createLine,
   createTestBooks,
-  TODAY,
 } from '../../../../test/support/testBooks';
 import { saveBusiness } from '../../commands/businesses';
 import { saveContact } from '../../commands/contacts';
 import { voidInvoice } from '../../commands/invoices/invoiceStatus';
-import { issueCreditNote } from '../../commands/invoices/issueCreditNote';
 import { renderInvoice } from './renderInvoice';
 
 const LINES = [createLine('1', '100')];
@@ -39,11 +37,7 @@ async function setLogo(base64) {
 }
 
 function creditInvoice({ id }, amount) {
-  return issueCreditNote(books.services, {
-    invoiceId: id,
-    issueDate: TODAY,
-    lines: [createLine('1', amount)],
-  });
+  return books.creditInvoice(id, [createLine('1', amount)]);
 }
 
 describe('totals', () => {

@@ -4,7 +4,6 @@ import {
   TODAY,
 } from '../../../../../test/support/testBooks';
 import { voidInvoice } from '../../../commands/invoices/invoiceStatus';
-import { issueCreditNote } from '../../../commands/invoices/issueCreditNote';
 import { writeOffInvoice } from '../../../commands/invoices/payments';
 import { markIncomeReceived } from '../../../commands/transactions/markIncomeReceived';
 import { getClientStatement } from './clientStatements';
@@ -40,11 +39,7 @@ test('a payment lowers the balance by its amount before fees', async () => {
 test('a credit above the balance is followed by its refund', async () => {
   const { id: invoiceId } = await books.sendInvoice(LINES);
   await books.payInvoice(invoiceId, { amount: '80' });
-  await issueCreditNote(books.services, {
-    invoiceId,
-    issueDate: TODAY,
-    lines: [createLine('1', '50')],
-  });
+  await books.creditInvoice(invoiceId, [createLine('1', '50')]);
   expect((await listLines()).slice(2)).toEqual([
     ['creditNote', -5000, -3000],
     ['refund', 3000, 0],

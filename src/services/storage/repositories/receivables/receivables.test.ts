@@ -4,7 +4,6 @@ import {
   TODAY,
 } from '../../../../../test/support/testBooks';
 import { addDays } from '../../../../domain/dates/isoDate';
-import { listCategories } from '../categories';
 import { getPaymentTimings } from './paymentTimings';
 import { getAgingReport, listOutstandingReceivables } from './receivables';
 
@@ -58,14 +57,9 @@ describe('with invoices and pending income', () => {
   test('the total equals the outstanding figure', async () => {
     await books.addDraft(LINES);
     await books.sendInvoice(LINES, { kind: 'quote' });
-    const categories = await listCategories(books.db, [books.businessId]);
-    const outsideProfit = categories.find(
-      ({ type, treatment }) =>
-        type === 'income' && treatment === 'outsideProfit',
-    );
     await books.addIncome('900', {
       status: 'pending',
-      categoryId: outsideProfit.id,
+      categoryId: await books.getCategoryId('Transfer in'),
     });
     expect((await getReport()).aging.total).toBe(9100);
     expect((await books.getOutstanding()).total).toBe(9100);
