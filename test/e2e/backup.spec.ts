@@ -1,8 +1,5 @@
-import Papa from 'papaparse';
 import {
   cancelSaveFile,
-  chooseFile,
-  createImageFile,
   expect,
   finishShare,
   moveClock,
@@ -14,6 +11,7 @@ import {
 import {
   chooseBackupFile,
   executeOnBooks,
+  exportCsvRows,
   openDataScreen,
   saveBackupFile,
 } from './support/backup';
@@ -53,19 +51,12 @@ test('acceptance 9: the share sheet opens with the CSV files, and the transactio
   await addTransaction(page, 'Expense', '120');
   await expectTransactionCount(page, 2);
 
-  await openDataScreen(page, 'Export CSV');
-  await getButton(page, 'Export and share').click();
-  const { files } = await finishShare(page, 'completed');
+  const rowsByFile = await exportCsvRows(page);
 
-  expect(files.map(({ name }) => name)).toEqual(
+  expect(Object.keys(rowsByFile)).toEqual(
     expect.arrayContaining(['invoices.csv', 'line_items.csv', 'contacts.csv']),
   );
-  const text = files
-    .find(({ name }) => name === 'transactions.csv')
-    .buffer.toString();
-  expect(
-    Papa.parse(text, { header: true, skipEmptyLines: true }).data,
-  ).toMatchObject([
+  expect(rowsByFile['transactions.csv']).toMatchObject([
     { amount: '500.00', notes: 'Καφές, "crème"' },
     { amount: '-120.00' },
   ]);
@@ -74,12 +65,9 @@ test('acceptance 9: the share sheet opens with the CSV files, and the transactio
 test('acceptance 10: delete all data, then restore, and all records and attachments return', async ({
   page,
 }) => {
-  const receipt = await createImageFile(page, { name: 'receipt.png' });
   await openNewTransaction(page, 'Expense');
   await getTextbox(page, 'Amount').fill('120');
-  await getButton(page, 'More details').click();
-  await chooseFile(page, receipt, () => getButton(page, 'Files').click());
-  await expect(getButton(page, 'Open receipt.png')).toBeVisible();
+  const receipt = await attachReceipt(page, 'Files');
   await saveForm(page);
   const backup = await saveBackupFile(page);
 

@@ -9,6 +9,7 @@ import {
   chooseOption,
   getButton,
   getRadio,
+  getSwitch,
   getTextbox,
   openFromMore,
   openTab,
@@ -21,7 +22,7 @@ test('a new outside-profit category marks its entries', async ({ page }) => {
   await openFromMore(page, 'Categories');
   await getButton(page, 'Add category').click();
   await getTextbox(page, 'Name').fill('Loan repayment');
-  await page.getByRole('switch', { name: 'Outside profit' }).click();
+  await getSwitch(page, 'Outside profit').click();
   await getRadio(page, 'Teal').click();
   await getRadio(page, 'Bank').click();
   await saveForm(page);

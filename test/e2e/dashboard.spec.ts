@@ -1,11 +1,4 @@
-import {
-  chooseFile,
-  createImageFile,
-  expect,
-  reopenApp,
-  setClock,
-  test,
-} from './support';
+import { expect, reopenApp, setClock, test } from './support';
 import {
   addTransaction,
   createFirstBusiness,
@@ -27,6 +20,9 @@ import { getFigure, switchBusiness, tapChart } from './support/dashboard';
 import { addSentInvoice, getInvoiceRows } from './support/invoices';
 import { addBusiness, openBusinessEditor } from './support/records';
 
+// The position of June's bars, as a fraction of the year chart's width.
+const JUNE_X_RATIO = 0.52;
+
 test.beforeEach(({ page }) => createFirstBusiness(page));
 
 test('acceptance 1: profit calculation', async ({ page }) => {
@@ -38,10 +34,7 @@ test('acceptance 1: profit calculation', async ({ page }) => {
 
   await getButton(page, 'Add expense').click();
   await getTextbox(page, 'Amount').fill('120');
-  await getButton(page, 'More details').click();
-  const receipt = await createImageFile(page, { name: 'receipt.png' });
-  await chooseFile(page, receipt, () => getButton(page, 'Photos').click());
-  await expect(getButton(page, 'Open receipt.png')).toBeVisible();
+  await attachReceipt(page, 'Photos');
   await saveForm(page);
   await expect(getFigure(page, "Today's profit")).toContainText(/^\$380\.00/);
 
@@ -108,7 +101,7 @@ test.describe('with entries in May and June', () => {
     await getRadio(page, 'Year').click();
     await tapChart(
       page.getByRole('img', { name: 'May 2026: Income $70.00' }),
-      0.52,
+      JUNE_X_RATIO,
     );
     const readout = getGroup(page, 'June 2026');
     await expect(getFigure(readout, 'Income')).toContainText('$500.00');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, reopenApp, test } from './support';
 import { addTransaction, createFirstBusiness } from './support/books';
-import { getGroup, getButton, openTab } from './support/controls';
+import { getButton, getGroup, getSwitch, openTab } from './support/controls';
 import { addProject } from './support/records';
 
 function getHandle(page: Page, cardName: string) {
@@ -39,7 +39,7 @@ test('acceptance 11: dashboard customisation', async ({ page }) => {
   await expect(getGroup(page, 'Top projects')).toBeVisible();
 
   await getButton(page, 'Edit dashboard').click();
-  const toggle = page.getByRole('switch', { name: 'Top projects' });
+  const toggle = getSwitch(page, 'Top projects');
   await toggle.click();
   await expect(toggle).not.toBeChecked();
   await reopenApp(page);

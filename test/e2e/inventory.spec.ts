@@ -6,13 +6,14 @@ import {
   openNewTransaction,
 } from './support/books';
 import {
-  fillTextboxes,
   answerDialog,
+  fillTextboxes,
   getAlert,
   getButton,
   getHeading,
   getRadio,
   getSelect,
+  getSwitch,
   getTextbox,
   getVisibleText,
   openFromMore,
@@ -131,7 +132,7 @@ test('an expense becomes a restock and keeps its amount', async ({ page }) => {
 test('an archived item leaves the main list', async ({ page }) => {
   await getButton(page, /^Mug/).click();
   await getButton(page, 'Edit item').click();
-  await page.getByRole('switch', { name: 'Archived' }).click();
+  await getSwitch(page, 'Archived').click();
   await saveForm(page);
   await getButton(page, 'Back').click();
   await expect(getButton(page, /^Mug/)).toBeHidden();

@@ -8,7 +8,6 @@ import {
   getButton,
   getDialog,
   getHeading,
-  getRadio,
   getTextbox,
   getVisibleText,
   matchStart,
@@ -19,6 +18,7 @@ import {
 import {
   addDraft,
   addSentInvoice,
+  addStockLine,
   chooseInvoiceAction,
   getInvoiceSummary,
 } from './support/invoices';
@@ -95,8 +95,7 @@ test('a stock movement opens its invoice', async ({ page }) => {
   await openTab(page, 'Dashboard');
   await getButton(page, 'New invoice').click();
   await createOption(page, 'New client', 'Acme');
-  await getButton(page, 'From stock').click();
-  await getRadio(page, matchStart('Mug')).click();
+  await addStockLine(page, 'Mug');
   await saveForm(page);
   await chooseInvoiceAction(page, 'Mark as sent');
   await openFromMore(page, 'Inventory');

@@ -1,13 +1,14 @@
 import { expect, test } from './support';
 import { createFirstBusiness } from './support/books';
 import {
-  getGroup,
   chooseDate,
   chooseOption,
   getAlert,
   getButton,
+  getGroup,
   getHeading,
   getSelect,
+  getSwitch,
   getTextbox,
   getVisibleText,
   matchStart,
@@ -16,6 +17,7 @@ import {
 } from './support/controls';
 import {
   addDraft,
+  addStockLine,
   chooseInvoiceAction,
   fillNewInvoice,
   getInvoiceSummary,
@@ -56,7 +58,7 @@ test('a price of 15.00 that includes 19% tax totals 15.00', async ({
 }) => {
   await fillNewInvoice(page, { lines: [{ unitPrice: '15' }], taxPct: '19' });
   await getButton(page, 'More details').click();
-  await page.getByRole('switch', { name: 'Prices include tax' }).click();
+  await getSwitch(page, 'Prices include tax').click();
   await expect(getGroup(page, 'Total $15.00')).toBeVisible();
   await expect(
     getGroup(page, 'Includes Tax 19% on $12.61 $2.39'),
@@ -157,9 +159,7 @@ test.describe('a stock line', () => {
   test.beforeEach(async ({ page }) => {
     await addItem(page, { name: 'Mug', salePrice: '20', quantity: '2' });
     await fillNewInvoice(page, { lines: [] });
-    await getButton(page, 'From stock').click();
-    await page.getByRole('dialog').getByText('Mug').click();
-    await expect(getTextbox(page, 'Description')).toHaveValue('Mug');
+    await addStockLine(page, 'Mug');
   });
 
   test('converts its price into a foreign currency', async ({ page }) => {

@@ -19,12 +19,13 @@ import {
   getDialog,
   getHeading,
   getRadio,
+  getSwitch,
   getTextbox,
   openFromMore,
   saveForm,
 } from './support/controls';
 import { addSentInvoice, markPaid } from './support/invoices';
-import { addItem } from './support/records';
+import { addItem, addSoldItem } from './support/records';
 
 async function waitForFirstReminder(page: Page, localTime: string) {
   await expect
@@ -40,7 +41,7 @@ test.beforeEach(async ({ page }) => {
 test('the daily reminder fires at the chosen time and opens a new entry', async ({
   page,
 }) => {
-  await page.getByRole('switch', { name: 'Daily reminder' }).click();
+  await getSwitch(page, 'Daily reminder').click();
   await chooseDate(page, 'Daily reminder time', '20:30');
   await waitForFirstReminder(page, '2026-06-15T20:30');
 
@@ -59,7 +60,7 @@ test.describe('pressing the weekly check-in', () => {
   }
 
   test.beforeEach(async ({ page }) => {
-    await page.getByRole('switch', { name: 'Weekly check-in' }).click();
+    await getSwitch(page, 'Weekly check-in').click();
     await getRadio(page, 'Wed').click();
     await waitForFirstReminder(page, CHECK_IN_TIME);
   });
@@ -122,8 +123,7 @@ test('a low-stock notification opens its item', async ({ page }) => {
     threshold: '3',
   });
   await openNewTransaction(page, 'Income');
-  await getButton(page, 'Add item').click();
-  await getDialog(page, 'Choose an item').getByText('Mug').click();
+  await addSoldItem(page, 'Mug', '1');
   await expect(getTextbox(page, 'Amount')).toHaveValue(/^20/);
   await saveForm(page);
 

@@ -13,12 +13,15 @@ import {
   getDialog,
   getHeading,
   getRadio,
+  getSwitch,
   getVisibleText,
   openFromMore,
   openTab,
 } from './support/controls';
 
 const DENIAL_NOTICE = 'Notifications are off in system settings';
+const MAX_PENDING_COUNT = 48;
+const DARK_THEME_TEXT_COLOR = 'rgb(249, 250, 251)';
 
 test.beforeEach(async ({ page }) => {
   await createFirstBusiness(page);
@@ -29,7 +32,7 @@ test('acceptance 12: with notification permission denied, enabling the daily rem
 }) => {
   await setNotificationPermission(page, 'denied');
   await openFromMore(page, 'Settings');
-  await page.getByRole('switch', { name: 'Daily reminder' }).click();
+  await getSwitch(page, 'Daily reminder').click();
 
   await expect(getVisibleText(page, DENIAL_NOTICE)).toBeInViewport();
   await getButton(page, 'Open system settings').click();
@@ -41,11 +44,13 @@ test('allowing notifications later removes the notice and schedules the reminder
 }) => {
   await setNotificationPermission(page, 'denied');
   await openFromMore(page, 'Settings');
-  await page.getByRole('switch', { name: 'Daily reminder' }).click();
+  await getSwitch(page, 'Daily reminder').click();
   await setNotificationPermission(page, 'granted');
 
   await expect(getVisibleText(page, DENIAL_NOTICE)).toBeHidden();
-  await expect.poll(() => listPendingNotifications(page)).toHaveLength(48);
+  await expect
+    .poll(() => listPendingNotifications(page))
+    .toHaveLength(MAX_PENDING_COUNT);
 });
 
 test('the chosen appearance overrides the system and survives a restart', async ({
@@ -58,7 +63,7 @@ test('the chosen appearance overrides the system and survives a restart', async 
 
   await expect(getHeading(page, 'Dashboard')).toHaveCSS(
     'color',
-    'rgb(249, 250, 251)',
+    DARK_THEME_TEXT_COLOR,
   );
 });
 
@@ -71,7 +76,7 @@ test('after opting out of analytics nothing reaches the crash reporter', async (
     .poll(async () => JSON.stringify(await listDiagnosticReports(page)))
     .toContain('settingsViewed');
 
-  const analyticsSwitch = page.getByRole('switch', { name: 'Share analytics' });
+  const analyticsSwitch = getSwitch(page, 'Share analytics');
   await analyticsSwitch.click();
   await expect(analyticsSwitch).not.toBeChecked();
   const reportsAtOptOut = await listDiagnosticReports(page);

@@ -1,10 +1,4 @@
-import {
-  chooseFile,
-  createImageFile,
-  expect,
-  reopenApp,
-  test,
-} from './support';
+import { chooseFile, expect, reopenApp, test } from './support';
 import {
   addTransaction,
   createFirstBusiness,
@@ -120,11 +114,8 @@ test.describe('a new expense', () => {
   });
 
   test('keeps a receipt that opens after a restart', async ({ page }) => {
-    const receipt = await createImageFile(page, { name: 'receipt.png' });
     await getTextbox(page, 'Amount').fill('120');
-    await getButton(page, 'More details').click();
-    await chooseFile(page, receipt, () => getButton(page, 'Files').click());
-    await expect(getButton(page, 'Open receipt.png')).toBeVisible();
+    await attachReceipt(page, 'Files');
     await saveForm(page);
 
     await reopenApp(page);

@@ -1,3 +1,4 @@
+import { exportCsvRows } from '../support/backup';
 import { expect, extractPdfText, test } from '../support';
 import { createFirstBusiness, openNewTransaction } from '../support/books';
 import {
@@ -6,6 +7,7 @@ import {
   getButton,
   getHeading,
   getRadio,
+  getSwitch,
   getTextbox,
   matchStart,
   openFromMore,
@@ -13,6 +15,7 @@ import {
   saveForm,
 } from '../support/controls';
 import {
+  addStockLine,
   chooseInvoiceAction,
   getInvoiceSummary,
   markPaid,
@@ -20,7 +23,6 @@ import {
 } from '../support/invoices';
 import {
   expectFigures,
-  exportCsvRows,
   openYearReport,
   restoreOnNewPhone,
   sumColumn,
@@ -55,15 +57,13 @@ async function fillRestock(
   await fillTextboxes(page, { Quantity: quantity, 'Total cost': cost });
 }
 
-async function addStockLine(
+async function addPricedStockLine(
   page,
   itemName: string,
   quantity: string,
   unitPrice: string,
 ) {
-  await getButton(page, 'From stock').click();
-  await getRadio(page, matchStart(itemName)).click();
-  await expect(getTextbox(page, 'Description')).toHaveValue(itemName);
+  await addStockLine(page, itemName);
   await fillTextboxes(page, { Quantity: quantity, 'Unit price': unitPrice });
 }
 
@@ -123,8 +123,8 @@ test('a German craft seller keeps stock at two VAT rates', async ({ page }) => {
     await getButton(page, 'New invoice').click();
     await createOption(page, 'New client', 'Café Größe');
     await getTextbox(page, 'Tax').fill('19');
-    await addStockLine(page, 'Mug', '10', '18,50');
-    await addStockLine(page, 'Book', '5', '8,90');
+    await addPricedStockLine(page, 'Mug', '10', '18,50');
+    await addPricedStockLine(page, 'Book', '5', '8,90');
     await saveForm(page);
     const { files } = await sendDraft(page);
     // 185.00 × 1.19 + 44.50 × 1.07.
@@ -138,7 +138,7 @@ test('a German craft seller keeps stock at two VAT rates', async ({ page }) => {
     await getButton(page, 'Remove line').click();
     await getButton(page, /Mug/).click();
     await getTextbox(page, 'Quantity').fill('1');
-    await page.getByRole('switch', { name: 'Put the goods back' }).click();
+    await getSwitch(page, 'Put the goods back').click();
     await getButton(page, 'Issue credit note').click();
     await expect(getInvoiceSummary(page)).toContainText('22,02');
   });

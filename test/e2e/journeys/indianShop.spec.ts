@@ -1,3 +1,4 @@
+import { exportCsvRows } from '../support/backup';
 import sumBy from 'lodash/sumBy';
 import { expect, setClock, test } from '../support';
 import { createFirstBusiness } from '../support/books';
@@ -11,7 +12,6 @@ import {
 } from '../support/controls';
 import {
   expectFigures,
-  exportCsvRows,
   openYearReport,
   restoreOnNewPhone,
   sumColumn,

@@ -1,3 +1,4 @@
+import { exportCsvRows } from '../support/backup';
 import { expect, extractPdfText, setClock, test } from '../support';
 import { addTransaction, createFirstBusiness } from '../support/books';
 import {
@@ -17,7 +18,6 @@ import {
 } from '../support/invoices';
 import {
   expectFigures,
-  exportCsvRows,
   openYearReport,
   restoreOnNewPhone,
 } from '../support/journeys';

@@ -1,3 +1,4 @@
+import { BUSINESS_GROUPS } from '../support/records';
 import { chooseBackupFile, saveBackupFile } from '../support/backup';
 import { createFirstBusiness } from '../support/books';
 import {
@@ -8,15 +9,6 @@ import {
   pressDialogButton,
   pressMoreRow,
 } from './screenCase';
-
-const BUSINESS_GROUPS = [
-  'Contact details',
-  'Brand colour',
-  'Getting paid',
-  'Invoice wording',
-  'Numbering',
-  'Financial year',
-];
 
 async function openBackupSummary(page) {
   const file = await saveBackupFile(page);

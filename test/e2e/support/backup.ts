@@ -1,7 +1,8 @@
+import Papa from 'papaparse';
 import { expect, type Page } from '@playwright/test';
 import { getAlert, getButton, matchStart, openFromMore } from './controls';
 import { chooseFile } from './pickers';
-import { saveFile } from './sharing';
+import { finishShare, saveFile } from './sharing';
 
 export async function openDataScreen(page: Page, title: string) {
   await openFromMore(page, 'Settings');
@@ -16,6 +17,21 @@ export async function saveBackupFile(page: Page) {
   await expect(getAlert(page, 'Backup saved')).toBeVisible();
   await getButton(page, 'Back').click();
   return file;
+}
+
+/** Resolves to the rows of each exported file, by file name. */
+export async function exportCsvRows(page: Page) {
+  await openDataScreen(page, 'Export CSV');
+  await getButton(page, 'Export and share').click();
+  const { files } = await finishShare(page);
+  await getButton(page, 'Back').click();
+  return Object.fromEntries(
+    files.map(({ name, buffer }) => [
+      name,
+      Papa.parse(buffer.toString(), { header: true, skipEmptyLines: true })
+        .data,
+    ]),
+  );
 }
 
 export function chooseBackupFile(page: Page, file) {

@@ -1,3 +1,4 @@
+import { chooseFile, createImageFile } from './pickers';
 import { expect, type Page } from '@playwright/test';
 import {
   chooseDate,
@@ -39,6 +40,15 @@ export async function chooseCategory(page: Page, name: string) {
   const picker = getDialog(page, 'Category');
   await getTextbox(picker, 'Search').fill(name);
   await getRadio(picker, matchStart(name)).first().click();
+}
+
+/** Attaches `receipt.png` in the open editor, and resolves to that file. */
+export async function attachReceipt(page: Page, source: 'Files' | 'Photos') {
+  const receipt = await createImageFile(page, { name: 'receipt.png' });
+  await getButton(page, 'More details').click();
+  await chooseFile(page, receipt, () => getButton(page, source).click());
+  await expect(getButton(page, 'Open receipt.png')).toBeVisible();
+  return receipt;
 }
 
 interface TransactionFields {

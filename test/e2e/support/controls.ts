@@ -19,6 +19,10 @@ export function getRadio(scope: Scope, name: Name) {
   return scope.getByRole('radio', { name, exact: true });
 }
 
+export function getSwitch(scope: Scope, name: Name) {
+  return scope.getByRole('switch', { name });
+}
+
 export function getTextbox(scope: Scope, name: Name) {
   return scope.getByRole('textbox', { name, exact: true });
 }

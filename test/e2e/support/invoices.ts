@@ -1,13 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 import {
-  fillTextboxes,
-  getGroup,
   chooseDate,
   chooseOption,
   createOption,
+  fillTextboxes,
   getButton,
+  getGroup,
   getRadio,
   getTextbox,
+  matchStart,
   openTab,
   saveForm,
 } from './controls';
@@ -48,6 +49,12 @@ async function fillLine(
     await getButton(page, 'Different tax rate').click();
     await getTextbox(page, 'Tax on this line').fill(taxPct);
   }
+}
+
+export async function addStockLine(page: Page, itemName: string) {
+  await getButton(page, 'From stock').click();
+  await getRadio(page, matchStart(itemName)).click();
+  await expect(getTextbox(page, 'Description')).toHaveValue(itemName);
 }
 
 /** Ends in the editor, with nothing saved. */
@@ -115,14 +122,9 @@ export async function chooseInvoiceAction(page: Page, name: string) {
   await getButton(page.getByRole('dialog'), name).click();
 }
 
-async function confirmPayment(page: Page) {
-  await getButton(page, 'Confirm payment').click();
-  await expect(getButton(page, 'Confirm payment')).toBeHidden();
-}
-
 export async function markPaid(page: Page) {
   await getButton(page, 'Mark paid').click();
-  await confirmPayment(page);
+  await answerDialog(page, 'Confirm payment');
 }
 
 export async function recordPartPayment(
@@ -136,7 +138,7 @@ export async function recordPartPayment(
     await getButton(page, 'Add a bank fee').click();
     await getTextbox(page, 'Bank fee').fill(fee);
   }
-  await confirmPayment(page);
+  await answerDialog(page, 'Confirm payment');
 }
 
 /** The status and the leading amount of the document in view. */

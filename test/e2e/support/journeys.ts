@@ -1,10 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import sumBy from 'lodash/sumBy';
-import Papa from 'papaparse';
 import { resetApp } from './app';
-import { chooseBackupFile, openDataScreen, saveBackupFile } from './backup';
+import { chooseBackupFile, saveBackupFile } from './backup';
 import { getButton, getHeading, getRadio, openFromMore } from './controls';
-import { finishShare } from './sharing';
 
 export async function openYearReport(page: Page) {
   await openFromMore(page, 'Reports');
@@ -18,21 +16,6 @@ export async function expectFigures(
   for (const [label, amount] of Object.entries(amountsByLabel)) {
     await expect(getButton(page, `${label} ${amount}`).first()).toBeVisible();
   }
-}
-
-/** Resolves to the rows of each exported file, by file name. */
-export async function exportCsvRows(page: Page) {
-  await openDataScreen(page, 'Export CSV');
-  await getButton(page, 'Export and share').click();
-  const { files } = await finishShare(page);
-  await getButton(page, 'Back').click();
-  return Object.fromEntries(
-    files.map(({ name, buffer }) => [
-      name,
-      Papa.parse(buffer.toString(), { header: true, skipEmptyLines: true })
-        .data,
-    ]),
-  );
 }
 
 /** Sums a column of amounts with two decimals, in minor units. */

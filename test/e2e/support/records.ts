@@ -27,13 +27,16 @@ export async function addBusiness(
   await saveForm(page);
 }
 
-type BusinessGroup =
-  | 'Contact details'
-  | 'Brand colour'
-  | 'Getting paid'
-  | 'Invoice wording'
-  | 'Numbering'
-  | 'Financial year';
+export const BUSINESS_GROUPS = [
+  'Contact details',
+  'Brand colour',
+  'Getting paid',
+  'Invoice wording',
+  'Numbering',
+  'Financial year',
+] as const;
+
+type BusinessGroup = (typeof BUSINESS_GROUPS)[number];
 
 /** Opens the editor of a business and expands `groups`. */
 export async function openBusinessEditor(
