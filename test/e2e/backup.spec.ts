@@ -102,24 +102,45 @@ test('a new phone restores a backup from onboarding', async ({ page }) => {
   await expectTransactionCount(page, 1);
 });
 
-test('a cut-off file is refused with its cause, and a cancelled restore changes nothing', async ({
-  page,
-}) => {
-  const backup = await saveBackupFile(page);
-  await addTransaction(page, 'Expense', '120');
-  await openDataScreen(page, 'Restore');
+test.describe('choosing a backup that is older than the books', () => {
+  let backup;
 
-  await chooseBackupFile(page, {
-    ...backup,
-    buffer: backup.buffer.subarray(0, -200),
+  test.beforeEach(async ({ page }) => {
+    backup = await saveBackupFile(page);
+    await addTransaction(page, 'Expense', '120');
+    await openDataScreen(page, 'Restore');
   });
-  await expect(getAlert(page, 'This backup is cut off')).toBeVisible();
-  await chooseBackupFile(page, backup);
-  await expect(getButton(page, 'Replace all data')).toBeVisible();
-  await getButton(page, 'Cancel').click();
-  await getButton(page, 'Back').click();
 
-  await expectTransactionCount(page, 2);
+  async function chooseTruncatedBackup(page) {
+    await chooseBackupFile(page, {
+      ...backup,
+      buffer: backup.buffer.subarray(0, -200),
+    });
+    await expect(getAlert(page, 'This backup is cut off')).toBeVisible();
+  }
+
+  test('a truncated file is refused and changes nothing', async ({ page }) => {
+    await chooseTruncatedBackup(page);
+    await getButton(page, 'Back').click();
+
+    await expectTransactionCount(page, 2);
+  });
+
+  test('a whole file is accepted after a refused one', async ({ page }) => {
+    await chooseTruncatedBackup(page);
+    await chooseBackupFile(page, backup);
+
+    await expect(getButton(page, 'Replace all data')).toBeVisible();
+  });
+
+  test('a cancelled restore changes nothing', async ({ page }) => {
+    await chooseBackupFile(page, backup);
+    await expect(getButton(page, 'Replace all data')).toBeVisible();
+    await getButton(page, 'Cancel').click();
+    await getButton(page, 'Back').click();
+
+    await expectTransactionCount(page, 2);
+  });
 });
 
 test('the snapshot from before a restore undoes it', async ({ page }) => {
@@ -137,23 +158,28 @@ test('the snapshot from before a restore undoes it', async ({ page }) => {
   await expectTransactionCount(page, 2);
 });
 
-test('books from a newer version show the recovery screen, which retries and shares the file', async ({
-  page,
-}) => {
-  await executeOnBooks(page, ['PRAGMA user_version = 99']);
-  await reopenApp(page);
-  await expect(
-    page.getByText('A newer version of Sumleaf wrote these books'),
-  ).toBeVisible();
+test.describe('the recovery screen for books from a newer version', () => {
+  test.beforeEach(async ({ page }) => {
+    await executeOnBooks(page, ['PRAGMA user_version = 99']);
+    await reopenApp(page);
+    await expect(
+      page.getByText('A newer version of Sumleaf wrote these books'),
+    ).toBeVisible();
+  });
 
-  await getButton(page, 'Save the books file').click();
-  const { files } = await finishShare(page, 'completed');
-  expect(
-    Buffer.concat(files.map(({ buffer }) => buffer)).includes('Oak Studio'),
-  ).toBe(true);
+  test('shares the database file', async ({ page }) => {
+    await getButton(page, 'Save the books file').click();
+    const { files } = await finishShare(page, 'completed');
+    expect(
+      Buffer.concat(files.map(({ buffer }) => buffer)).includes('Oak Studio'),
+    ).toBe(true);
+  });
 
-  await getButton(page, 'Try again').click();
-  await expect(getAlert(page, 'still could not be opened')).toBeVisible();
+  test('reports a failed retry', async ({ page }) => {
+    await getButton(page, 'Try again').click();
+
+    await expect(getAlert(page, 'still could not be opened')).toBeVisible();
+  });
 });
 
 test('damaged books are restored from the recovery screen', async ({

@@ -48,18 +48,22 @@ test('numbering continues from a raised number, with a preview', async ({
   await expect(getButton(page, /^Oak Studio/)).toContainText('FV/2026/0214');
 });
 
-test('the brand color and the financial year are saved', async ({ page }) => {
-  await openBusinessEditor(page, 'Oak Studio', [
-    'Brand colour',
-    'Financial year',
-  ]);
+test('the brand color is saved', async ({ page }) => {
+  await openBusinessEditor(page, 'Oak Studio', ['Brand colour']);
   await getRadio(page, 'Violet').click();
-  await chooseOption(page, 'Start month', 'April');
-  await chooseOption(page, 'Start day', '6');
   await saveForm(page);
 
   await openBusinessEditor(page, 'Oak Studio', ['Brand colour']);
   await expect(getTextbox(page, 'Hex code')).toHaveValue('#8B5CF6');
+});
+
+test('the start of the financial year is saved', async ({ page }) => {
+  await openBusinessEditor(page, 'Oak Studio', ['Financial year']);
+  await chooseOption(page, 'Start month', 'April');
+  await chooseOption(page, 'Start day', '6');
+  await saveForm(page);
+
+  await openBusinessEditor(page, 'Oak Studio');
   await expect(getVisibleText(page, 'Starts on Apr 6')).toBeVisible();
 });
 

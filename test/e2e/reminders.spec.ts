@@ -102,17 +102,24 @@ test.describe('pressing the weekly check-in', () => {
   });
 });
 
-test('an invoice reminder opens its invoice, and paying it ends the reminders', async ({
-  page,
-}) => {
-  await addSentInvoice(page);
-  await waitForFirstReminder(page, '2026-06-30T09:00');
-  await reopenApp(page);
+test.describe('with a sent invoice', () => {
+  test.beforeEach(async ({ page }) => {
+    await addSentInvoice(page);
+    await waitForFirstReminder(page, '2026-06-30T09:00');
+    await reopenApp(page);
+    await setClock(page, '2026-06-30T09:00');
+    await getNotificationBanner(page, 'INV-0001 is 1 day overdue').click();
+  });
 
-  await setClock(page, '2026-06-30T09:00');
-  await getNotificationBanner(page, 'INV-0001 is 1 day overdue').click();
-  await markPaid(page);
-  await expect.poll(() => listPendingNotifications(page)).toEqual([]);
+  test('pressing its reminder opens it', async ({ page }) => {
+    await expect(getHeading(page, 'INV-0001')).toBeVisible();
+  });
+
+  test('paying it cancels the later reminders', async ({ page }) => {
+    await markPaid(page);
+
+    await expect.poll(() => listPendingNotifications(page)).toEqual([]);
+  });
 });
 
 test('a low-stock notification opens its item', async ({ page }) => {

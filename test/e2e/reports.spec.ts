@@ -120,19 +120,27 @@ test('the tax on an unpaid invoice is owed only by invoice date', async ({
   await expect(card).toContainText('Tax still owed$19.00');
 });
 
-test('businesses are added up and compared by profit', async ({ page }) => {
-  await addTransaction(page, 'Expense', '40');
-  await addBusiness(page, { name: 'Market stall' });
-  await addTransaction(page, 'Income', '300');
-  await openFromMore(page, 'Reports');
-  await switchBusiness(page, 'All businesses');
-  await expect(getFigure(getGroup(page, 'Summary'), 'Profit')).toContainText(
-    '$260.00',
-  );
-  await expect(
-    getGroup(page, 'Business comparison').getByRole('button'),
-  ).toHaveText([
-    matchStart('Market stall$300.00'),
-    matchStart('Oak Studio-$40.00'),
-  ]);
+test.describe('a report on all businesses', () => {
+  test.beforeEach(async ({ page }) => {
+    await addTransaction(page, 'Expense', '40');
+    await addBusiness(page, { name: 'Market stall' });
+    await addTransaction(page, 'Income', '300');
+    await openFromMore(page, 'Reports');
+    await switchBusiness(page, 'All businesses');
+  });
+
+  test('adds up their profit', async ({ page }) => {
+    await expect(getFigure(getGroup(page, 'Summary'), 'Profit')).toContainText(
+      '$260.00',
+    );
+  });
+
+  test('ranks them by profit', async ({ page }) => {
+    await expect(
+      getGroup(page, 'Business comparison').getByRole('button'),
+    ).toHaveText([
+      matchStart('Market stall$300.00'),
+      matchStart('Oak Studio-$40.00'),
+    ]);
+  });
 });

@@ -36,28 +36,46 @@ async function expectTransactions(page, expectedRows: RegExp[]) {
 
 test.beforeEach(({ page }) => createFirstBusiness(page));
 
-test('imports a statement, pays an invoice, adds nothing twice and undoes', async ({
-  page,
-}) => {
-  await addSentInvoice(page);
-  await chooseStatement(page, BANK_FILE);
-  await expect(page.getByLabel('Money out $8.40')).toBeVisible();
-  await expect(getButton(page, /^ACME LTD/)).toContainText('Pays INV-0001');
-  await finishImport(page, 4);
-  await expectTransactions(page, [/INV-0001/, /Cafe/, /Cafe/, /Cafe/]);
-  await openTab(page, 'Invoices');
-  await expect(getInvoiceRows(page)).toContainText('Paid');
+test.describe('a statement with the payment of an invoice', () => {
+  test.beforeEach(async ({ page }) => {
+    await addSentInvoice(page);
+    await chooseStatement(page, BANK_FILE);
+  });
 
-  await chooseStatement(page, BANK_FILE);
-  await expect(getRadio(page, 'Already there 4')).toBeVisible();
-  await getButton(page, 'Done').click();
+  test('is reviewed with its total and its match', async ({ page }) => {
+    await expect(page.getByLabel('Money out $8.40')).toBeVisible();
+    await expect(getButton(page, /^ACME LTD/)).toContainText('Pays INV-0001');
+  });
 
-  await page.getByLabel('Undo').click();
-  await answerDialog(page, 'Undo import');
-  await expect(getHeading(page, 'Past imports')).toBeHidden();
-  await expectTransactions(page, []);
-  await openTab(page, 'Invoices');
-  await expect(getInvoiceRows(page)).toContainText('Sent');
+  test('adds a transaction for each row', async ({ page }) => {
+    await finishImport(page, 4);
+
+    await expectTransactions(page, [/INV-0001/, /Cafe/, /Cafe/, /Cafe/]);
+  });
+
+  test('adds nothing a second time', async ({ page }) => {
+    await finishImport(page, 4);
+    await chooseStatement(page, BANK_FILE);
+
+    await expect(getRadio(page, 'Already there 4')).toBeVisible();
+    await getButton(page, 'Done').click();
+    await expect(page.getByLabel('Undo')).toHaveCount(1);
+  });
+
+  test('pays the invoice until the import is undone', async ({ page }) => {
+    await finishImport(page, 4);
+    await openTab(page, 'Invoices');
+    await expect(getInvoiceRows(page)).toContainText('Paid');
+
+    await openFromMore(page, 'Import statement');
+    await page.getByLabel('Undo').click();
+    await answerDialog(page, 'Undo import');
+
+    await expect(getHeading(page, 'Past imports')).toBeHidden();
+    await expectTransactions(page, []);
+    await openTab(page, 'Invoices');
+    await expect(getInvoiceRows(page)).toContainText('Sent');
+  });
 });
 
 test('asks how an ambiguous date is written, and remembers the answer', async ({
