@@ -1,9 +1,9 @@
-import { calculateIncludedTax } from '../../src/domain/transactions/includedTax';
 import differenceBy from 'lodash/differenceBy';
 import { addDays, ALL_TIME, getWeekday } from '../../src/domain/dates/isoDate';
 import { Decimal } from '../../src/domain/money/decimal';
 import { toMajorText, toMinorUnits } from '../../src/domain/money/money';
 import type { Item } from '../../src/domain/stock/item';
+import { calculateIncludedTax } from '../../src/domain/transactions/includedTax';
 import { ensureSystemCategory } from '../../src/services/commands/categories';
 import { saveContact } from '../../src/services/commands/contacts';
 import type { CommandContext } from '../../src/services/commands/defineCommand';

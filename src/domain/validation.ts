@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { isIsoDate } from './dates/isoDate';
-import { type ErrorKey } from './errors';
+import type { ErrorKey } from './errors';
 import { isCurrencyCode } from './money/currencies';
 import { Decimal, hasAtMostDecimals, isDecimalText } from './money/decimal';
 import { MAX_AMOUNT } from './money/money';

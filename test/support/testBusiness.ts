@@ -1,13 +1,13 @@
-import { issueCreditNote } from '../../src/services/commands/invoices/issueCreditNote';
-import { saveProject } from '../../src/services/commands/projects';
 import { ALL_TIME } from '../../src/domain/dates/isoDate';
 import { toInvoiceInput } from '../../src/domain/invoices/copyInvoice';
 import { toTransactionInput } from '../../src/domain/transactions/transactionDetails';
 import { saveBusiness } from '../../src/services/commands/businesses';
 import { saveContact } from '../../src/services/commands/contacts';
 import { markInvoiceSent } from '../../src/services/commands/invoices/invoiceStatus';
+import { issueCreditNote } from '../../src/services/commands/invoices/issueCreditNote';
 import { recordPayment } from '../../src/services/commands/invoices/payments';
 import { saveInvoice } from '../../src/services/commands/invoices/saveInvoice';
+import { saveProject } from '../../src/services/commands/projects';
 import { saveItem } from '../../src/services/commands/stock/items';
 import { saveRestock } from '../../src/services/commands/stock/saveRestock';
 import { saveTransaction } from '../../src/services/commands/transactions/saveTransaction';

@@ -1,10 +1,10 @@
-import { getWeekEndingOn } from '../../domain/dates/intervals';
 import { StackActions } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useState } from 'react';
 import { useSheetStack } from '../../components/modals/sheetContexts';
 import type { Business } from '../../domain/business';
-import { type IsoDate } from '../../domain/dates/isoDate';
+import { getWeekEndingOn } from '../../domain/dates/intervals';
+import type { IsoDate } from '../../domain/dates/isoDate';
 import { i18n } from '../../i18n/i18n';
 import type { RouteParams } from '../../screens/navigation';
 import type { Subject } from '../../services/reminders/notification';

@@ -1,4 +1,3 @@
-import { subscribeToQueryErrors } from '../../state/queryClient';
 import { useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, useCallback, useEffect, useMemo } from 'react';
 import {
@@ -6,6 +5,7 @@ import {
   type Diagnostics,
 } from '../../services/diagnostics/diagnostics';
 import { DiagnosticsContext } from '../../state/diagnostics';
+import { subscribeToQueryErrors } from '../../state/queryClient';
 import { useServices } from '../../state/services';
 import { useSetting } from '../../state/settings';
 import { useAfterCommand } from '../../state/useAfterCommand';

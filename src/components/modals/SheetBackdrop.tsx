@@ -1,4 +1,3 @@
-import { SCRIM_OPACITY } from '../../theme/scales';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, {
   interpolate,
@@ -6,6 +5,7 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
+import { SCRIM_OPACITY } from '../../theme/scales';
 
 interface SheetBackdropProps {
   /** -1 while the sheet is closed, 0 while it is open. */

@@ -1,5 +1,5 @@
-import { useRequiredContext } from '../../state/useRequiredContext';
 import { createContext } from 'react';
+import { useRequiredContext } from '../../state/useRequiredContext';
 
 interface SheetStack {
   topSheetId: string | undefined;

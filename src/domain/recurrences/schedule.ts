@@ -1,5 +1,5 @@
-import { DAYS_PER_WEEK } from '../dates/intervals';
 import range from 'lodash/range';
+import { DAYS_PER_WEEK } from '../dates/intervals';
 import {
   addDays,
   addMonths,

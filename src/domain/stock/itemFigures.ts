@@ -1,4 +1,3 @@
-import { roundToCurrency } from '../money/money';
 import type { CurrencyGroup } from '../business';
 import {
   Decimal,
@@ -6,6 +5,7 @@ import {
   sumDecimals,
   toDecimalText,
 } from '../money/decimal';
+import { roundToCurrency } from '../money/money';
 import type { Item } from './item';
 import { calculateStockValue } from './unitCost';
 

@@ -1,5 +1,5 @@
-import { type Category } from '../../domain/category';
 import { ScreenLoader } from '../../components/layout/ScreenLoader';
+import type { Category } from '../../domain/category';
 import {
   toTransactionInput,
   type TransactionDetails,

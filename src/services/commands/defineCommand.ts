@@ -1,10 +1,10 @@
-import { validateInput } from '../../domain/validateInput';
 import type { z } from 'zod';
 import {
   type IsoDate,
   type IsoDateTime,
   toIsoDate,
 } from '../../domain/dates/isoDate';
+import { validateInput } from '../../domain/validateInput';
 import type { Services } from '../services';
 import { isForeignKeyError } from '../storage/sqlErrors';
 import { createNotFoundError } from '../storage/sqlHelpers';

@@ -1,9 +1,9 @@
-import { DAYS_PER_WEEK } from '../../domain/dates/intervals';
 import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
+import { DAYS_PER_WEEK } from '../../domain/dates/intervals';
 import {
   addDays,
   getWeekday,

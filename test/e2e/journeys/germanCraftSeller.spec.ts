@@ -1,5 +1,5 @@
-import { exportCsvRows } from '../support/backup';
 import { expect, extractPdfText, test } from '../support';
+import { exportCsvRows } from '../support/backup';
 import { createFirstBusiness, openNewTransaction } from '../support/books';
 import {
   createOption,

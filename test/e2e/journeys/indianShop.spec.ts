@@ -1,6 +1,6 @@
-import { exportCsvRows } from '../support/backup';
 import sumBy from 'lodash/sumBy';
 import { expect, setClock, test } from '../support';
+import { exportCsvRows } from '../support/backup';
 import { createFirstBusiness } from '../support/books';
 import {
   chooseOption,

@@ -1,5 +1,5 @@
-import { exportCsvRows } from '../support/backup';
 import { expect, extractPdfText, setClock, test } from '../support';
+import { exportCsvRows } from '../support/backup';
 import { addTransaction, createFirstBusiness } from '../support/books';
 import {
   answerDialog,

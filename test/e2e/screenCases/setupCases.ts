@@ -1,6 +1,6 @@
-import { BUSINESS_GROUPS } from '../support/records';
 import { chooseBackupFile, saveBackupFile } from '../support/backup';
 import { createFirstBusiness } from '../support/books';
+import { BUSINESS_GROUPS } from '../support/records';
 import {
   closeSheet,
   createScreenCase,

@@ -1,5 +1,5 @@
-import Papa from 'papaparse';
 import { expect, type Page } from '@playwright/test';
+import Papa from 'papaparse';
 import { getAlert, getButton, matchStart, openFromMore } from './controls';
 import { chooseFile } from './pickers';
 import { finishShare, saveFile } from './sharing';

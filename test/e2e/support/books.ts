@@ -1,4 +1,3 @@
-import { chooseFile, createImageFile } from './pickers';
 import { expect, type Page } from '@playwright/test';
 import {
   chooseDate,
@@ -12,6 +11,7 @@ import {
   openTab,
   saveForm,
 } from './controls';
+import { chooseFile, createImageFile } from './pickers';
 
 export async function createFirstBusiness(
   page: Page,

@@ -1,9 +1,9 @@
-import { NotesField } from '../../../components/forms/NotesField';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AttachmentsField } from '../../../components/forms/AttachmentsField';
 import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { ContactField } from '../../../components/forms/ContactField';
+import { NotesField } from '../../../components/forms/NotesField';
 import { TaxInputFields } from '../../transactions/tax/TaxInputFields';
 import { useRecentTaxRates } from '../../transactions/tax/useRecentTaxRates';
 import type { RestockValues } from './restockValues';

@@ -1,7 +1,7 @@
-import { NotesField } from '../../../components/forms/NotesField';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/forms/DateField';
+import { NotesField } from '../../../components/forms/NotesField';
 import { Card } from '../../../components/ui/Card';
 import { addDays, countDaysBetween } from '../../../domain/dates/isoDate';
 import type { InvoiceValues } from './invoiceValues';

@@ -1,7 +1,7 @@
-import { NotesField } from '../../../components/forms/NotesField';
 import { useTranslation } from 'react-i18next';
 import { CollapsibleCard } from '../../../components/forms/CollapsibleCard';
 import { ContactField } from '../../../components/forms/ContactField';
+import { NotesField } from '../../../components/forms/NotesField';
 import { ProjectField } from '../../../components/forms/ProjectField';
 import { SwitchField } from '../../../components/forms/SwitchField';
 import { useEditorForm } from '../../../components/forms/useEditorForm';

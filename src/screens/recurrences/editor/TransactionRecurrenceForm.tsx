@@ -1,6 +1,6 @@
-import { NotesField } from '../../../components/forms/NotesField';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { NotesField } from '../../../components/forms/NotesField';
 import { useEditorForm } from '../../../components/forms/useEditorForm';
 import { Card } from '../../../components/ui/Card';
 import type { Category } from '../../../domain/category';

@@ -1,10 +1,10 @@
-import { DAYS_PER_WEEK } from '../../../domain/dates/intervals';
 import times from 'lodash/times';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Row } from '../../../components/layout/Row';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { DAYS_PER_WEEK } from '../../../domain/dates/intervals';
 import { getDayOfMonth, type IsoDate } from '../../../domain/dates/isoDate';
 import { listWeekDates } from '../../../domain/dates/week';
 import {

@@ -1,6 +1,6 @@
-import { useBusinessLabel } from '../../../components/lists/useBusinessLabel';
 import { useTranslation } from 'react-i18next';
 import { CardRow } from '../../../components/lists/CardRow';
+import { useBusinessLabel } from '../../../components/lists/useBusinessLabel';
 import { Sheet } from '../../../components/modals/Sheet';
 import { useDisclosure } from '../../../components/modals/useDisclosure';
 import { Badge } from '../../../components/ui/Badge';

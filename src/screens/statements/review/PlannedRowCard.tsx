@@ -1,10 +1,10 @@
-import { isSameYear } from '../../../domain/dates/isoDate';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardRow } from '../../../components/lists/CardRow';
 import { joinDetails } from '../../../components/lists/joinDetails';
 import { Badge } from '../../../components/ui/Badge';
 import { Text } from '../../../components/ui/Text';
+import { isSameYear } from '../../../domain/dates/isoDate';
 import { isImportedRow } from '../../../services/statements/planning/summarizePlan';
 import type { PlannedRow } from '../../../services/statements/planning/types';
 import { useFormatters } from '../../../state/services';

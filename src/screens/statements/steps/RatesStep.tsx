@@ -1,4 +1,3 @@
-import { validateInput } from '../../../domain/validateInput';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ExchangeRateField } from '../../../components/forms/ExchangeRateField';
@@ -8,6 +7,7 @@ import { Card } from '../../../components/ui/Card';
 import type { IconAction } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { isCurrencyCode } from '../../../domain/money/currencies';
+import { validateInput } from '../../../domain/validateInput';
 import {
   type RatesInput,
   ratesInputSchema,

@@ -1,10 +1,10 @@
-import { NotesField } from '../../../components/forms/NotesField';
 import { useTranslation } from 'react-i18next';
 import { AttachmentsField } from '../../../components/forms/AttachmentsField';
 import { CategoryField } from '../../../components/forms/CategoryField';
 import { DateField } from '../../../components/forms/DateField';
 import { ExchangeRateField } from '../../../components/forms/ExchangeRateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { NotesField } from '../../../components/forms/NotesField';
 import { useEditorForm } from '../../../components/forms/useEditorForm';
 import { Card } from '../../../components/ui/Card';
 import {

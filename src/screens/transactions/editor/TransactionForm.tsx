@@ -1,8 +1,8 @@
-import { NotesField } from '../../../components/forms/NotesField';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { NotesField } from '../../../components/forms/NotesField';
 import { useEditorForm } from '../../../components/forms/useEditorForm';
 import { useSubmit } from '../../../components/forms/useSubmit';
 import { showToast } from '../../../components/modals/toast';

@@ -1,4 +1,3 @@
-import pick from 'lodash/pick';
 import type { Business } from '../../../domain/business';
 import { UserError } from '../../../domain/errors';
 import { createId } from '../../../domain/ids';

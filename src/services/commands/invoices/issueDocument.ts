@@ -1,6 +1,6 @@
-import { readParties } from '../../storage/repositories/invoices/invoiceParties';
 import type { Invoice } from '../../../domain/invoices/invoice';
 import { getBusiness } from '../../storage/repositories/businesses';
+import { readParties } from '../../storage/repositories/invoices/invoiceParties';
 import {
   listInvoiceLines,
   upsertInvoice,

@@ -1,4 +1,3 @@
-import { readParties } from '../../storage/repositories/invoices/invoiceParties';
 import type { PartyDetails } from '../../../domain/contact';
 import { type IsoDate, toIsoDate } from '../../../domain/dates/isoDate';
 import type {
@@ -16,6 +15,7 @@ import type { Services } from '../../services';
 import { getBusiness } from '../../storage/repositories/businesses';
 import { getContact } from '../../storage/repositories/contacts';
 import { getInvoiceDetails } from '../../storage/repositories/invoices/invoiceDetails';
+import { readParties } from '../../storage/repositories/invoices/invoiceParties';
 import type { Database } from '../../storage/schema';
 import { readLogoUri } from '../pageFrame';
 

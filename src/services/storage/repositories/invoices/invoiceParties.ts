@@ -1,9 +1,9 @@
-import { getContact } from '../contacts';
-import { type Database } from '../../schema';
-import { type InvoiceParties } from '../../../../domain/invoices/invoice';
-import { UserError } from '../../../../domain/errors';
-import { type Business } from '../../../../domain/business';
 import pick from 'lodash/pick';
+import type { Business } from '../../../../domain/business';
+import { UserError } from '../../../../domain/errors';
+import type { InvoiceParties } from '../../../../domain/invoices/invoice';
+import type { Database } from '../../schema';
+import { getContact } from '../contacts';
 
 const PARTY_FIELDS = ['name', 'email', 'phone', 'address', 'taxId'] as const;
 
