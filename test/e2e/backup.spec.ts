@@ -17,6 +17,7 @@ import {
 } from './support/backup';
 import {
   addTransaction,
+  attachReceipt,
   createFirstBusiness,
   getTransactionRows,
   openNewTransaction,

@@ -1,6 +1,7 @@
 import { expect, reopenApp, setClock, test } from './support';
 import {
   addTransaction,
+  attachReceipt,
   createFirstBusiness,
   getTransactionRows,
 } from './support/books';

@@ -1,6 +1,7 @@
 import { chooseFile, expect, reopenApp, test } from './support';
 import {
   addTransaction,
+  attachReceipt,
   createFirstBusiness,
   getTransactionRows,
   openNewTransaction,

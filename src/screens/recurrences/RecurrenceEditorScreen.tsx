@@ -23,6 +23,7 @@ export function RecurrenceEditorScreen({
 }: ScreenProps<'RecurrenceEditor'>) {
   const today = useToday();
   const { activeBusiness } = useScope();
+
   function createNewValues(
     source: TransactionDetails | undefined,
     recentCategories: Category[],

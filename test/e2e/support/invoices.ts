@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import {
+  answerDialog,
   chooseDate,
   chooseOption,
   createOption,
