@@ -8,17 +8,18 @@ import { Divider } from '../../components/ui/Divider';
 import { Notice } from '../../components/ui/Notice';
 import { TaskProgress } from '../../components/ui/TaskProgress';
 import { ValueRow } from '../../components/ui/ValueRow';
-import { saveBackup } from '../../services/backup/saveBackup';
-import { useFormatters, useServices } from '../../state/services';
+import { useBackup } from '../../state/backup';
+import { useFormatters } from '../../state/services';
 import { useSetting } from '../../state/settings';
 import { useProgressTask } from '../../state/useProgressTask';
 import { BooksContentsCard } from './BooksContentsCard';
+import { InconsistencyNotice } from './InconsistencyNotice';
 import { IntroCard } from './IntroCard';
 import { MissingFilesNotice } from './MissingFilesNotice';
 
 export function BackupScreen() {
   const { t } = useTranslation();
-  const services = useServices();
+  const { violatedInvariants, saveBackup } = useBackup();
   const { formatInstant } = useFormatters();
   const lastBackupAt = useSetting('lastBackupAt');
   const { progress, runTask, cancelTask } = useProgressTask();
@@ -26,7 +27,7 @@ export function BackupScreen() {
 
   const handleSave = withErrorToast(() =>
     runTask(async onProgress => {
-      const result = await saveBackup(services, onProgress);
+      const result = await saveBackup(onProgress);
       setMissingFileNames(result.missingFileNames);
       if (result.isSaved) {
         showToast(t('backup.create.saved'));
@@ -56,6 +57,7 @@ export function BackupScreen() {
       }
     >
       <ScrollBody>
+        <InconsistencyNotice violatedInvariants={violatedInvariants} />
         <MissingFilesNotice fileNames={missingFileNames} />
         <IntroCard
           icon="cellphone-lock"

@@ -13,6 +13,8 @@ export const backupHeaderSchema = z.object({
   createdAt: z.iso.datetime(),
   settings: z.record(z.string(), z.unknown()),
   rowCounts: z.record(z.string(), z.int()),
+  /** The invariants that the books already violated. A restore does not require them. */
+  waivedInvariants: z.array(z.string()).default([]),
 });
 
 export type BackupHeader = z.output<typeof backupHeaderSchema>;

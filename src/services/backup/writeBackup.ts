@@ -110,6 +110,7 @@ export function writeBackup(
   services: Pick<Services, 'db' | 'files' | 'clock' | 'settings'>,
   path: FilePath,
   onProgress?: ProgressListener,
+  waivedInvariants: BackupHeader['waivedInvariants'] = [],
 ): Promise<BackupResult> {
   const { files, clock, settings } = services;
   return withReadTransaction(services.db, async db => {
@@ -130,6 +131,7 @@ export function writeBackup(
         db,
         tables.map(({ name }) => name),
       ),
+      waivedInvariants,
     };
     const rowBytes = sum(Object.values(header.rowCounts)) * TYPICAL_ROW_BYTES;
     const addProgress = createProgressCounter(rowBytes + fileBytes, onProgress);

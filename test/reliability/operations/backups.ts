@@ -35,8 +35,13 @@ export const backupOperations: Operations = {
     weight: 2,
     isBooksPreserving: true,
     createInput: model => ({ id: createRecordId(model, 'backups') }),
-    runCommand: (services, input) =>
-      saveBackupTo(services, getBackupPath(input)),
+    async runCommand(services, input) {
+      await saveBackupTo(services, getBackupPath(input));
+      // `saveBackup` resolves even when it could not store this setting.
+      expect(services.settings.getSettings().lastBackupAt).toBe(
+        services.clock.now().toISOString(),
+      );
+    },
     updateModel: (model, { id }) =>
       model.backups.push({ id, books: copyBooks(model) }),
   },

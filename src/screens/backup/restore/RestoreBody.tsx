@@ -5,6 +5,7 @@ import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Notice } from '../../../components/ui/Notice';
 import { getFormatters } from '../../../i18n/formatters';
 import { ContentsCard } from '../ContentsCard';
+import { InconsistencyNotice } from '../InconsistencyNotice';
 import { MissingFilesNotice } from '../MissingFilesNotice';
 import { SnapshotsCard } from './SnapshotsCard';
 import type { RestoreFlow } from './useRestoreFlow';
@@ -44,6 +45,7 @@ export function RestoreBody({ flow, children }: RestoreBodyProps) {
         tone={target === 'empty' ? 'positive' : 'warning'}
         message={t(`backup.restore.${target}.notice`)}
       />
+      <InconsistencyNotice violatedInvariants={staged.violatedInvariants} />
       <MissingFilesNotice fileNames={staged.missingFileNames} />
       <ContentsCard
         title={t('backup.restore.summary')}

@@ -44,18 +44,22 @@ async function planFileMoves(
   return { fileMoves, missingFileNames };
 }
 
-/** Migrates the staging database `db`, requires every invariant, and describes what it holds. */
+/** Migrates the staging database `db`, requires each invariant that is not waived, and describes what it holds. */
 export async function checkStagedBooks(
   db: Database,
   files: FileStore,
   area: StagingArea,
+  waivedInvariants: string[],
   onProgress: ProgressListener,
 ): Promise<Omit<StagedRestore, 'createdAt' | 'settings'>> {
   const schemaVersion = await readSchemaVersion(db);
   assertSupportedVersion(schemaVersion);
   await applyMigrations(db, schemaVersion);
 
-  const [violatedName] = await listViolatedInvariants(db, onProgress);
+  const violatedInvariants = await listViolatedInvariants(db, onProgress);
+  const violatedName = violatedInvariants.find(
+    name => !waivedInvariants.includes(name),
+  );
   if (violatedName) {
     throw new UserError('backup.errors.inconsistent', {
       cause: i18n.t(`backup.invariants.${violatedName}`),
@@ -66,6 +70,7 @@ export async function checkStagedBooks(
   return {
     ...filePlan,
     area,
+    violatedInvariants,
     contents: await getBooksContents(db),
     databaseBytes: await getDatabaseSize(db),
   };

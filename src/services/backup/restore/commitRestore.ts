@@ -2,7 +2,10 @@ import noop from 'lodash/noop';
 import { createId } from '../../../domain/ids';
 import type { Services } from '../../services';
 import { replaceRowsFrom } from '../../storage/bulk/replaceRows';
-import { getDatabaseSize } from '../../storage/databases/connections';
+import {
+  getDatabaseSize,
+  withoutForeignKeys,
+} from '../../storage/databases/connections';
 import {
   createSnapshot,
   pruneSnapshots,
@@ -36,11 +39,17 @@ async function replaceBooks(services: Services, staged: StagedRestore) {
   try {
     await moveStagedFiles(files, staged);
     const sourcePath = databases.getPath(staged.area.databaseName);
-    await replaceRowsFrom(db, sourcePath, {
-      id,
-      kind: 'restore',
-      settings: staged.settings,
-    });
+    const replaceRows = () =>
+      replaceRowsFrom(db, sourcePath, {
+        id,
+        kind: 'restore',
+        settings: staged.settings,
+      });
+    if (staged.violatedInvariants.includes('linksResolve')) {
+      await withoutForeignKeys(db, replaceRows);
+    } else {
+      await replaceRows();
+    }
   } catch (error) {
     // A COMMIT can take effect and still report an error.
     const replacements = await listPendingReplacements(db);

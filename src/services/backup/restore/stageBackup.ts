@@ -75,6 +75,7 @@ export async function stageBackup(
           db,
           files,
           area,
+          header.waivedInvariants,
           scaleProgress(onProgress, 0.85, 1),
         )),
         createdAt: header.createdAt,

@@ -9,6 +9,7 @@ import {
   withDatabase,
 } from '../../storage/databases/connections';
 import type { Snapshot } from '../../storage/databases/snapshots';
+import { RECORD_INVARIANT_NAMES } from '../../storage/invariants';
 import { assertFreeSpace } from '../freeSpace';
 import { checkStagedBooks } from './checkStagedBooks';
 import {
@@ -33,8 +34,15 @@ export async function stageSnapshot(
       await assertFreeSpace(files, await getDatabaseSize(db));
       await copyDatabase(db, databases, area.databaseName);
     });
+    // Nobody can edit a snapshot, so its records are as consistent as the books were.
     const checkedBooks = await withDatabase(databases, area.databaseName, db =>
-      checkStagedBooks(db, files, area, scaleProgress(onProgress, 0.3, 1)),
+      checkStagedBooks(
+        db,
+        files,
+        area,
+        RECORD_INVARIANT_NAMES,
+        scaleProgress(onProgress, 0.3, 1),
+      ),
     );
     return { ...checkedBooks, createdAt: snapshot.createdAt, settings: {} };
   });

@@ -5,6 +5,7 @@ import type { Settings } from '../../../domain/settings';
 import type { DeviceServices } from '../../device/deviceServices';
 import type { FilePath, FileStore } from '../../device/files';
 import { createCopyName } from '../../storage/databases/databaseCopies';
+import type { InvariantName } from '../../storage/invariants';
 import type { BooksContents } from '../../storage/repositories/booksContents';
 import { isConstraintError, isCorruptionError } from '../../storage/sqlErrors';
 import { STAGING_DIRECTORY } from '../cleanup';
@@ -22,7 +23,7 @@ export interface StagingArea {
   filePathsById: Map<string, FilePath>;
 }
 
-/** Books that have passed every check. Commit them or discard them. */
+/** Books that have passed every required check. Commit them or discard them. */
 export interface StagedRestore {
   area: StagingArea;
   createdAt: IsoDateTime;
@@ -31,6 +32,8 @@ export interface StagedRestore {
   databaseBytes: number;
   fileMoves: { source: FilePath; destination: FilePath }[];
   missingFileNames: string[];
+  /** Each of these is waived. */
+  violatedInvariants: InvariantName[];
 }
 
 /** Never throws: the next launch removes whatever this leaves. */

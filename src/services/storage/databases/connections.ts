@@ -75,6 +75,19 @@ export function withReadTransaction<Result>(
   });
 }
 
+/** `connection` must be held, and outside a transaction, where the pragma has no effect. */
+export async function withoutForeignKeys(
+  connection: Database,
+  task: () => Promise<void>,
+) {
+  await setPragmas(connection, ['foreign_keys = OFF']);
+  try {
+    await task();
+  } finally {
+    await setPragmas(connection, ['foreign_keys = ON']);
+  }
+}
+
 /** Writes a consistent, compact copy of `db` as the new database `name`. */
 export async function copyDatabase(
   db: Database,
