@@ -195,6 +195,12 @@ export default defineConfig(
     },
   },
   {
+    // tsc excludes the tests, so only this rule finds an undefined name in them.
+    files: ['test/**/*.ts', '**/*.test.{ts,tsx}'],
+    languageOptions: { globals: { ...globals.jest, ...globals.browser } },
+    rules: { 'no-undef': 'error' },
+  },
+  {
     // Unit tests sit beside their code and use the helpers in test/.
     files: ['src/**/*.test.{ts,tsx}'],
     rules: { 'import-x/no-restricted-paths': 'off' },

@@ -37,13 +37,13 @@ test.each([
 });
 
 test('a price above 2^53 keeps every digit', () => {
-  expect(american.formatUnitPrice('9007199254740993', 'USD')).toBe(
+  expect(usFormatters.formatUnitPrice('9007199254740993', 'USD')).toBe(
     '$9,007,199,254,740,993.00',
   );
 });
 
 test('a value beyond the range of a double is an error', () => {
-  expect(() => american.formatNumber('1'.repeat(400))).toThrow(RangeError);
+  expect(() => usFormatters.formatNumber('1'.repeat(400))).toThrow(RangeError);
 });
 
 test('a unit price keeps decimals beyond those of its currency', () => {
