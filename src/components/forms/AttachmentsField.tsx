@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_ATTACHMENT_BYTES } from '../../domain/fileSize';
@@ -23,12 +24,15 @@ export function AttachmentsField<Values extends FieldValues>({
   const { pickers } = useServices();
   const { field, fieldState } = useController({ control, name });
   const files: FileInput[] = field.value;
+  // The list can change while a picked file is still being copied.
+  const latestFilesRef = useRef(files);
+  latestFilesRef.current = files;
 
   const attachFile = withErrorToast(
     async (selection: Promise<PickedFile | null>) => {
       const file = await selection;
       if (file) {
-        field.onChange([...files, file]);
+        field.onChange([...latestFilesRef.current, file]);
       }
     },
   );
