@@ -13,9 +13,11 @@ export function MoneyField<Values extends FieldValues>({
   currency,
   ...props
 }: MoneyFieldProps<Values>) {
+  const { decimals } = getCurrency(currency);
   return (
     <NumberField
-      maxDecimals={getCurrency(currency).decimals}
+      minDecimals={decimals}
+      maxDecimals={decimals}
       suffix={currency}
       {...props}
     />

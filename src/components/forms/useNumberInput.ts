@@ -14,7 +14,16 @@ export interface NumberInputOptions<Values extends FieldValues> extends Pick<
 > {
   /** Omit it for an integer, which the form holds as a number instead of decimal text. */
   maxDecimals?: number;
+  /** A saved value's fraction is padded to this length: `8.5` shows as `8.50`. */
+  minDecimals?: number;
   isRate?: boolean;
+}
+
+function padFraction(value: NumberValue, minDecimals: number): string {
+  return String(value ?? '').replace(
+    /\.(\d+)$/,
+    (_, fraction: string) => `.${fraction.padEnd(minDecimals, '0')}`,
+  );
 }
 
 function readText(
@@ -38,6 +47,7 @@ export function useNumberInput<Values extends FieldValues>({
   control,
   name,
   maxDecimals,
+  minDecimals = 0,
   isRate,
 }: NumberInputOptions<Values>) {
   const { decimalMark } = useFormatters();
@@ -58,7 +68,8 @@ export function useNumberInput<Values extends FieldValues>({
 
   // The typed text is dropped when the form sets another value.
   const typedText = typed?.value === value ? typed.text : undefined;
-  const text = typedText ?? toInputText(String(value ?? ''), decimalMark);
+  const text =
+    typedText ?? toInputText(padFraction(value, minDecimals), decimalMark);
 
   function changeText(nextText: string) {
     const result = readText(nextText, syntax, isInteger);
