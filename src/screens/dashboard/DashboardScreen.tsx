@@ -20,6 +20,7 @@ import { TodayProfitCard } from './cards/TodayProfitCard';
 import { TopCategoriesCard } from './cards/TopCategoriesCard';
 import { TopProjectsCard } from './cards/TopProjectsCard';
 import { type DashboardBlock, listDashboardBlocks } from './dashboardBlocks';
+import { NoCardsState } from './NoCardsState';
 import { QuickActions } from './QuickActions';
 
 const PERIOD_UNITS = ['day', 'month', 'quarter', 'year'] as const;
@@ -37,6 +38,7 @@ const BLOCK_COMPONENTS: Record<
 > = {
   quickActions: memo(QuickActions, ignoreProps),
   backupDueNotice: memo(BackupDueNotice, ignoreProps),
+  noCardsState: NoCardsState,
   todayProfit: memo(TodayProfitCard),
   profitAndLoss: memo(PeriodFiguresCard),
   incomeVersusExpenses: memo(IncomeVersusExpensesCard),

@@ -25,3 +25,11 @@ test('the period selector is left out when no card depends on it', () => {
     'periodStepper',
   );
 });
+
+test('an empty state follows the quick actions when every card is hidden', () => {
+  expect(listDashboardBlocks([])).toEqual([
+    'quickActions',
+    'backupDueNotice',
+    'noCardsState',
+  ]);
+});

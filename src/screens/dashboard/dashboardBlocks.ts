@@ -1,7 +1,11 @@
 import type { DashboardCardKey } from '../../domain/settings';
 
 export type DashboardBlock =
-  DashboardCardKey | 'quickActions' | 'backupDueNotice' | 'periodStepper';
+  | DashboardCardKey
+  | 'quickActions'
+  | 'backupDueNotice'
+  | 'periodStepper'
+  | 'noCardsState';
 
 const PERIOD_CARD_KEYS: DashboardBlock[] = [
   'profitAndLoss',
@@ -17,7 +21,8 @@ const PERIOD_CARD_KEYS: DashboardBlock[] = [
 export function listDashboardBlocks(
   cardKeys: DashboardCardKey[],
 ): DashboardBlock[] {
-  const blocks: DashboardBlock[] = [...cardKeys];
+  const blocks: DashboardBlock[] =
+    cardKeys.length > 0 ? [...cardKeys] : ['noCardsState'];
   const periodIndex = blocks.findIndex(key => PERIOD_CARD_KEYS.includes(key));
   if (periodIndex !== -1) {
     blocks.splice(periodIndex, 0, 'periodStepper');
