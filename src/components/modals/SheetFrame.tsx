@@ -6,6 +6,7 @@ import {
   SheetSurface,
   type SheetSurfaceProps,
 } from './SheetSurface';
+import { hideToast } from './toast';
 
 /**
  * Children mount only while the sheet shows. They render at the app's root,
@@ -27,6 +28,8 @@ export function SheetFrame(props: SheetSurfaceProps) {
     }
     Keyboard.dismiss();
     if (isOpen) {
+      // An earlier toast would cover the sheet's content.
+      hideToast();
       return;
     }
     const timer = setTimeout(

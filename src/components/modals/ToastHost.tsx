@@ -5,8 +5,9 @@ import { radii, shadows, sizes, spacing } from '../../theme/scales';
 import { Notice, type NoticeProps } from '../ui/Notice';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
-// Below the header, or above a floating button or pinned actions.
-const TOP_OFFSET = sizes.touchTarget + spacing.xxl;
+// Over the header, so that no field is covered.
+const TOP_OFFSET = spacing.sm;
+// Above a floating button or pinned actions.
 const BOTTOM_OFFSET = sizes.floatingButton + spacing.xxl;
 
 function renderNotice({

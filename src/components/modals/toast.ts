@@ -14,7 +14,8 @@ export function showToast(
   Toast.show({
     type: 'notice',
     // At the bottom an error would cover the fields of an open sheet.
-    position: tone === 'negative' ? 'top' : 'bottom',
+    // At the top a toast with an action would block the header's buttons.
+    position: tone === 'negative' && !action ? 'top' : 'bottom',
     props: { message, tone, action } satisfies NoticeProps,
     visibilityTime: hasShortDuration ? SHORT_DURATION_MS : LONG_DURATION_MS,
   });
