@@ -19,7 +19,7 @@ export function RowTexts({ title, subtitle, badges, children }: RowTextsProps) {
   return (
     <Container>
       <Titles>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
         {Boolean(subtitle) && (

@@ -24,12 +24,12 @@ export function ValueRow({
       onPress={onPress}
     >
       <Texts>
-        <Text
+        <Label
           variant={isTotal ? 'heading' : 'body'}
           color={isTotal ? 'text' : 'textSecondary'}
         >
           {label}
-        </Text>
+        </Label>
         <Value
           variant={isTotal ? 'heading' : 'bodyStrong'}
           color={color}
@@ -58,6 +58,11 @@ const Texts = styled.View`
   column-gap: ${spacing.md}px;
 `;
 
-const Value = styled(Text)`
+// The limit breaks a word that is wider than the row.
+const Label = styled(Text)`
+  max-width: 100%;
+`;
+
+const Value = styled(Label)`
   flex-grow: 1;
 `;

@@ -35,7 +35,7 @@ export function LinkedRecordList({
             }
           />
           <Text variant="figure" role="heading">
-            {t('projects.linked.entries')}
+            {t('common.tabs.Transactions')}
           </Text>
         </>
       }

@@ -66,12 +66,16 @@ export const ProjectCard = memo(function ProjectCard({
         {nextMilestoneTitle !== null && (
           <Row gap="xs">
             <Icon name="flag-outline" size={18} />
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {joinDetails([
-                t('projects.milestones.next', { title: nextMilestoneTitle }),
-                nextMilestoneDate && formatDate(nextMilestoneDate),
-              ])}
-            </Text>
+            <Column isFlexible>
+              <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                {t('projects.milestones.next', { title: nextMilestoneTitle })}
+              </Text>
+            </Column>
+            {nextMilestoneDate !== null && (
+              <Text variant="caption" color="textSecondary">
+                {formatDate(nextMilestoneDate)}
+              </Text>
+            )}
           </Row>
         )}
       </Card>

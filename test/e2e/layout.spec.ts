@@ -1,0 +1,34 @@
+import { waitUntilSettled } from './screenCases/screenCase';
+import { expect, test } from './support';
+import { createFirstBusiness } from './support/books';
+import {
+  getAlert,
+  getButton,
+  getHeading,
+  getVisibleText,
+} from './support/controls';
+import { addDraft } from './support/invoices';
+
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+
+test.use({ viewport: SMALL_VIEWPORT });
+
+test('an error toast stays above the welcome title', async ({ page }) => {
+  await getButton(page, 'Create business').click();
+  const toast = getAlert(page, 'Not saved yet');
+  await expect(toast).toBeInViewport({ ratio: 1 });
+  await waitUntilSettled(page);
+
+  const { y, height } = await toast.boundingBox();
+  const titleBox = await getHeading(page, 'Welcome to Sumleaf').boundingBox();
+  expect(y + height).toBeLessThan(titleBox.y);
+});
+
+test('a name without spaces wraps inside its row', async ({ page }) => {
+  const client = 'W'.repeat(60);
+  await createFirstBusiness(page);
+  await addDraft(page, { client });
+
+  const { x, width } = await getVisibleText(page, client).boundingBox();
+  expect(x + width).toBeLessThan(SMALL_VIEWPORT.width);
+});
