@@ -4,6 +4,7 @@ import type { IsoDate, IsoDateTime } from '../dates/isoDate';
 import { isPastDue } from '../dates/overdue';
 import type { DecimalText } from '../money/decimal';
 import type { MinorUnits } from '../money/money';
+import type { StoredTaxPart } from '../money/taxParts';
 
 /** Quotes and credit notes share the invoice's record, totals and template. */
 export type InvoiceKind = 'invoice' | 'quote' | 'creditNote';
@@ -52,6 +53,8 @@ export interface Invoice {
   taxTotal: MinorUnits;
   baseTotal: MinorUnits;
   baseTaxTotal: MinorUnits;
+  /** One for each rate in use. Null when no line is taxed. */
+  taxParts: StoredTaxPart[] | null;
   /** What is still owed. Zero unless this is a sent invoice. */
   balance: MinorUnits;
   baseBalance: MinorUnits;

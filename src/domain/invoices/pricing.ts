@@ -1,8 +1,19 @@
 import { UserError, ValidationError } from '../errors';
 import { readAmount, readExchangeRate } from '../money/amountInput';
-import { convertToBase, isWithinAmountLimit, MAX_AMOUNT } from '../money/money';
+import {
+  convertToBase,
+  isWithinAmountLimit,
+  MAX_AMOUNT,
+  type MinorUnits,
+} from '../money/money';
+import { toStoredTaxParts } from '../money/taxParts';
 import type { DocumentContent } from './invoiceInput';
-import { calculateExactSubtotal, calculateTotals } from './totals';
+import {
+  calculateExactSubtotal,
+  calculateTotals,
+  type InvoiceTotals,
+  listTaxParts,
+} from './totals';
 
 function assertValidSubtotal({ lines, discount }: DocumentContent) {
   const subtotal = calculateExactSubtotal(lines);
@@ -20,6 +31,16 @@ function assertValidSubtotal({ lines, discount }: DocumentContent) {
   }
 }
 
+export function buildDocumentTaxParts(
+  totals: InvoiceTotals,
+  toBase: (amount: MinorUnits) => MinorUnits,
+) {
+  const parts = listTaxParts(totals);
+  return parts.some(({ taxPct }) => taxPct !== '0')
+    ? toStoredTaxParts(parts, toBase)
+    : null;
+}
+
 /** Validates the sums of `content` and returns the money fields to store. */
 export function priceDocument(
   content: DocumentContent,
@@ -33,7 +54,8 @@ export function priceDocument(
     isTaxIncluded: content.isTaxIncluded,
     discount: readAmount('discount', content.discount, currency),
   };
-  const { total, taxTotal } = calculateTotals(content.lines, terms);
+  const totals = calculateTotals(content.lines, terms);
+  const { total, taxTotal } = totals;
   // A negative line at a higher tax rate can outweigh a positive subtotal.
   if (total < 0) {
     throw new UserError('invoices.errors.negativeSubtotal');
@@ -54,5 +76,13 @@ export function priceDocument(
     throw new UserError('invoices.errors.totalTooLarge');
   }
   const baseTaxTotal = toBase(taxTotal);
-  return { ...terms, fxRateToBase, total, taxTotal, baseTotal, baseTaxTotal };
+  return {
+    ...terms,
+    fxRateToBase,
+    total,
+    taxTotal,
+    baseTotal,
+    baseTaxTotal,
+    taxParts: buildDocumentTaxParts(totals, toBase),
+  };
 }

@@ -1,6 +1,6 @@
 import type { IsoDate, IsoDateTime } from '../dates/isoDate';
 import { ValidationError } from '../errors';
-import { type MinorUnits, prorateAmount, sumAmounts } from '../money/money';
+import { type MinorUnits, sumAmounts } from '../money/money';
 import type { Invoice, StoredInvoiceStatus } from './invoice';
 
 export type SettlementKind = 'payment' | 'creditNote' | 'writeOff';
@@ -17,65 +17,6 @@ export interface Settlement {
   transactionId: string | null;
   creditNoteId: string | null;
   createdAt: IsoDateTime;
-}
-
-/** Part of an invoice: money and tax in its currency, cost in the base currency. */
-export interface Share {
-  amount: MinorUnits;
-  tax: MinorUnits;
-  cost: MinorUnits;
-}
-
-/** Only a credit note states its own `tax` and `cost`. */
-type SettlementStep = Share & { kind: SettlementKind };
-
-const ZERO_SHARE: Share = { amount: 0, tax: 0, cost: 0 };
-
-export function isZeroShare({ amount, tax, cost }: Share): boolean {
-  return amount === 0 && tax === 0 && cost === 0;
-}
-
-function subtractShare(whole: Share, part: Share): Share {
-  return {
-    amount: whole.amount - part.amount,
-    tax: whole.tax - part.tax,
-    cost: whole.cost - part.cost,
-  };
-}
-
-/**
- * Splits the `unsettled` part of an invoice into what `step` books and what
- * remains. The step that clears the balance takes the whole remainder, so the
- * booked shares add up exactly. A negative booked amount is a refund.
- */
-export function applySettlement(
-  unsettled: Share,
-  step: SettlementStep,
-): { booked: Share; remaining: Share } {
-  switch (step.kind) {
-    case 'payment': {
-      if (step.amount === unsettled.amount) {
-        return { booked: unsettled, remaining: ZERO_SHARE };
-      }
-      const booked = {
-        amount: step.amount,
-        tax: prorateAmount(unsettled.tax, step.amount, unsettled.amount),
-        cost: prorateAmount(unsettled.cost, step.amount, unsettled.amount),
-      };
-      return { booked, remaining: subtractShare(unsettled, booked) };
-    }
-    case 'creditNote': {
-      const remainder = subtractShare(unsettled, step);
-      return remainder.amount > 0
-        ? { booked: ZERO_SHARE, remaining: remainder }
-        : { booked: remainder, remaining: ZERO_SHARE };
-    }
-    case 'writeOff':
-      return {
-        booked: { ...ZERO_SHARE, cost: unsettled.cost },
-        remaining: ZERO_SHARE,
-      };
-  }
 }
 
 /** Only a payment can precede its invoice, as a deposit. */

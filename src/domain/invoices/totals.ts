@@ -12,6 +12,7 @@ import {
   toMajorUnits,
   toMinorUnits,
 } from '../money/money';
+import type { TaxPart } from '../money/taxParts';
 import type { Invoice, InvoiceLine } from './invoice';
 
 export type PricedLine = Pick<InvoiceLine, 'quantity' | 'unitPrice' | 'taxPct'>;
@@ -115,4 +116,12 @@ export function calculateTotals(
     rounding: total - (subtotal - terms.discount + addedTax),
     total,
   };
+}
+
+export function listTaxParts({ taxGroups }: InvoiceTotals): TaxPart[] {
+  return taxGroups.map(({ taxPct, total, tax }) => ({
+    taxPct,
+    amount: total,
+    taxAmount: tax,
+  }));
 }

@@ -24,12 +24,12 @@ export const exchangeRateSchema = allowNull(
   createDecimalSchema('positive', MAX_DECIMALS.exchangeRate),
 );
 
-export const taxPctSchema = allowNull(
-  createDecimalSchema('nonNegative', MAX_DECIMALS.taxRate).refine(
-    taxPct => Decimal(taxPct).lte(100),
-    'money.errors.taxAbove100',
-  ),
-);
+export const requiredTaxPctSchema = createDecimalSchema(
+  'nonNegative',
+  MAX_DECIMALS.taxRate,
+).refine(taxPct => Decimal(taxPct).lte(100), 'money.errors.taxAbove100');
+
+export const taxPctSchema = allowNull(requiredTaxPctSchema);
 
 /** Converts the input at `field` without rounding. Null is zero. */
 export function readAmount(

@@ -3,6 +3,7 @@ import type { IsoDate } from '../dates/isoDate';
 import type { InvoiceLine } from '../invoices/invoice';
 import type { DecimalText } from '../money/decimal';
 import type { MinorUnits } from '../money/money';
+import type { IncludedTax } from '../transactions/includedTax';
 import { isMoneyIn, type TransactionType } from '../transactions/transaction';
 import type { Schedule } from './schedule';
 
@@ -33,8 +34,7 @@ export interface RecurrenceFields extends Schedule {
 
 export interface TransactionRecurrence extends RecurrenceFields {
   kind: TransactionType;
-  template: {
-    taxAmount: DecimalText | null;
+  template: IncludedTax & {
     isDeductible: boolean;
     soldItems: { itemId: string; quantity: number }[];
   };

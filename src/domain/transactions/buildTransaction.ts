@@ -4,14 +4,17 @@ import { createId } from '../ids';
 import { readExchangeRate } from '../money/amountInput';
 import type { DecimalText } from '../money/decimal';
 import { convertToBase, isWithinAmountLimit } from '../money/money';
+import type { TaxPart } from '../money/taxParts';
+import { resolveTaxRates } from './taxRates';
 import type { Transaction } from './transaction';
 
 export type TransactionFields = Pick<
   Transaction,
   'businessId' | 'type' | 'amount' | 'currency' | 'date'
 > &
-  Partial<Omit<Transaction, 'fxRateToBase'>> & {
+  Partial<Omit<Transaction, 'fxRateToBase' | 'taxParts'>> & {
     fxRateToBase?: DecimalText | null;
+    taxParts?: TaxPart[] | null;
   };
 
 /** Completes a new or edited record. Base amounts are rounded here and nowhere else. */
@@ -20,7 +23,13 @@ export function buildTransaction(
   baseCurrency: string,
   now: IsoDateTime,
 ): Transaction {
-  const { amount, currency, taxAmount = 0 } = fields;
+  const {
+    amount,
+    currency,
+    taxAmount = 0,
+    taxPct = null,
+    taxParts = null,
+  } = fields;
   const fxRateToBase = readExchangeRate(
     fields.fxRateToBase ?? null,
     currency,
@@ -58,6 +67,7 @@ export function buildTransaction(
     baseAmount,
     taxAmount,
     baseTaxAmount: toBase(taxAmount),
+    ...resolveTaxRates({ amount, taxAmount, taxPct, taxParts }, toBase),
     createdAt: fields.createdAt ?? now,
     updatedAt: now,
   };

@@ -2,25 +2,61 @@ import uniq from 'lodash/uniq';
 import {
   calculateExactSubtotal,
   calculateTotals,
+  listTaxParts,
   type PricedLine,
 } from '../invoices/totals';
 import { Decimal, type DecimalText } from '../money/decimal';
 import { type MinorUnits, toMajorText, toMinorUnits } from '../money/money';
+import type { TaxPart } from '../money/taxParts';
+import type { Transaction } from './transaction';
 
-/** The tax within an amount. `taxPct` takes precedence over `taxAmount`. */
+/** A `TaxPart` in major units. */
+export type TaxPartInput = Record<keyof TaxPart, DecimalText>;
+
+/** The tax within an amount. `taxPct` takes precedence over the other two. */
 export interface IncludedTax {
   taxPct: DecimalText | null;
   taxAmount: DecimalText | null;
+  /** The split of `taxAmount` by rate. */
+  taxParts: TaxPartInput[] | null;
 }
 
-function sumIncludedTax(
+export const NO_TAX: IncludedTax = {
+  taxPct: null,
+  taxAmount: null,
+  taxParts: null,
+};
+
+function toTaxPartInput(
+  { taxPct, amount, taxAmount }: TaxPart,
+  currency: string,
+): TaxPartInput {
+  return {
+    taxPct,
+    amount: toMajorText(amount, currency),
+    taxAmount: toMajorText(taxAmount, currency),
+  };
+}
+
+export function readTaxParts(
+  parts: TaxPartInput[],
+  currency: string,
+): TaxPart[] {
+  return parts.map(({ taxPct, amount, taxAmount }) => ({
+    taxPct,
+    amount: toMinorUnits(amount, currency),
+    taxAmount: toMinorUnits(taxAmount, currency),
+  }));
+}
+
+function calculateGrossTotals(
   parts: Omit<PricedLine, 'quantity'>[],
   currency: string,
-): MinorUnits {
+) {
   return calculateTotals(
     parts.map(part => ({ ...part, quantity: '1' })),
     { currency, taxPct: '0', isTaxIncluded: true, discount: 0 },
-  ).taxTotal;
+  );
 }
 
 export function calculateIncludedTax(
@@ -28,10 +64,36 @@ export function calculateIncludedTax(
   taxPct: DecimalText,
   currency: string,
 ): MinorUnits {
-  return sumIncludedTax([{ unitPrice: amount, taxPct }], currency);
+  return calculateGrossTotals([{ unitPrice: amount, taxPct }], currency)
+    .taxTotal;
 }
 
-/** A transaction stores only its tax amount. Finds the rate that reproduces it. */
+/** The input that saves the same tax and rates again. */
+export function toIncludedTax({
+  amount,
+  taxAmount,
+  taxPct,
+  taxParts,
+  currency,
+}: Transaction): IncludedTax {
+  const taxText = taxAmount === 0 ? null : toMajorText(taxAmount, currency);
+  // A pro rata share, such as an imported payment's, can miss its rate by a rounding.
+  if (
+    taxPct !== null &&
+    calculateIncludedTax(toMajorText(amount, currency), taxPct, currency) ===
+      taxAmount
+  ) {
+    return { taxPct, taxAmount: taxText, taxParts: null };
+  }
+  const parts = taxPct === null ? taxParts : [{ taxPct, amount, taxAmount }];
+  return {
+    taxPct: null,
+    taxAmount: taxText,
+    taxParts: parts && parts.map(part => toTaxPartInput(part, currency)),
+  };
+}
+
+/** For a transaction that has a tax amount but no rate: finds the rate that reproduces it. */
 export function findMatchingTaxRate(
   taxRates: DecimalText[],
   amount: DecimalText,
@@ -54,11 +116,11 @@ export function suggestIncludedTax(
 ): IncludedTax {
   const taxRates = uniq(lines.map(line => line.taxPct));
   if (taxRates.length === 1) {
-    return { taxPct: taxRates[0] ?? null, taxAmount: null };
+    return { ...NO_TAX, taxPct: taxRates[0] ?? null };
   }
   const subtotal = calculateExactSubtotal(lines);
   if (amount === null || subtotal.eq(0)) {
-    return { taxPct: null, taxAmount: null };
+    return NO_TAX;
   }
   const parts = lines.map(line => ({
     taxPct: line.taxPct,
@@ -67,8 +129,17 @@ export function suggestIncludedTax(
       .div(subtotal)
       .toFixed(),
   }));
+  const totals = calculateGrossTotals(parts, currency);
+  // Each rate's total is rounded on its own, so the first takes any difference.
+  const difference = toMinorUnits(amount, currency) - totals.total;
   return {
     taxPct: null,
-    taxAmount: toMajorText(sumIncludedTax(parts, currency), currency),
+    taxAmount: toMajorText(totals.taxTotal, currency),
+    taxParts: listTaxParts(totals).map((part, index) =>
+      toTaxPartInput(
+        index === 0 ? { ...part, amount: part.amount + difference } : part,
+        currency,
+      ),
+    ),
   };
 }

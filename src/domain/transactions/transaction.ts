@@ -2,6 +2,7 @@ import type { IsoDate, IsoDateTime } from '../dates/isoDate';
 import { isPastDue } from '../dates/overdue';
 import type { DecimalText } from '../money/decimal';
 import type { MinorUnits } from '../money/money';
+import type { StoredTaxPart } from '../money/taxParts';
 
 export const TRANSACTION_TYPES = ['income', 'expense'] as const;
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];
@@ -41,6 +42,10 @@ export interface Transaction {
   /** The tax contained in `amount`. */
   taxAmount: MinorUnits;
   baseTaxAmount: MinorUnits;
+  /** Null without tax, with several rates, or when only the tax amount is known. */
+  taxPct: DecimalText | null;
+  /** Null unless there are several rates. */
+  taxParts: StoredTaxPart[] | null;
   /** In the base currency. Negative for returned goods. */
   soldItemsCost: MinorUnits;
   date: IsoDate;

@@ -1,6 +1,7 @@
 import { toMajorText } from '../money/money';
 import type { StockMovement } from '../stock/item';
 import type { StoredFile } from '../storedFile';
+import { toIncludedTax } from './includedTax';
 import type { Transaction } from './transaction';
 import type { TransactionInput } from './transactionInput';
 
@@ -17,15 +18,14 @@ export function toTransactionInput({
   attachments,
   movements,
 }: TransactionDetails): Required<TransactionInput> {
-  const { amount, taxAmount, currency } = transaction;
+  const { amount, currency } = transaction;
   return {
     id: transaction.id,
     businessId: transaction.businessId,
     type: transaction.type,
     isRefund: transaction.isRefund,
     amount: toMajorText(amount, currency),
-    taxPct: null,
-    taxAmount: taxAmount === 0 ? null : toMajorText(taxAmount, currency),
+    ...toIncludedTax(transaction),
     currency,
     fxRateToBase: transaction.fxRateToBase,
     date: transaction.date,

@@ -7,12 +7,14 @@ import {
   exchangeRateSchema,
   optionalAmountSchema,
   readAmount,
+  requiredTaxPctSchema,
   taxPctSchema,
 } from '../money/amountInput';
 import type { DecimalText } from '../money/decimal';
 import { attachmentsSchema } from '../storedFile';
 import {
   allowNull,
+  createDecimalSchema,
   createIntegerSchema,
   currencySchema,
   dateSchema,
@@ -20,7 +22,11 @@ import {
   notesSchema,
   optionalIdSchema,
 } from '../validation';
-import { calculateIncludedTax, type IncludedTax } from './includedTax';
+import {
+  calculateIncludedTax,
+  type IncludedTax,
+  readTaxParts,
+} from './includedTax';
 import { STORED_INCOME_STATUSES, TRANSACTION_TYPES } from './transaction';
 
 const MAX_SOLD_LINE_COUNT = 500;
@@ -29,6 +35,19 @@ const soldItemSchema = z.object({
   itemId: idSchema,
   quantity: createIntegerSchema(1),
 });
+
+/** No field shows the parts, so invalid ones are dropped instead of blocking the save. */
+export const taxPartsSchema = allowNull(
+  z
+    .array(
+      z.object({
+        taxPct: requiredTaxPctSchema,
+        amount: createDecimalSchema('any'),
+        taxAmount: createDecimalSchema('any'),
+      }),
+    )
+    .max(MAX_SOLD_LINE_COUNT),
+).catch(null);
 
 /** The fields shared by every input that records a sum of money. */
 export const moneyMovementSchema = z.object({
@@ -40,6 +59,8 @@ export const moneyMovementSchema = z.object({
   taxPct: taxPctSchema,
   /** Ignored when `taxPct` is given. */
   taxAmount: optionalAmountSchema,
+  /** Ignored unless they add up to `amount` and `taxAmount`. */
+  taxParts: taxPartsSchema,
   date: dateSchema,
   contactId: optionalIdSchema,
   notes: notesSchema,
@@ -108,5 +129,10 @@ export function readAmountAndTax(
       key: 'money.errors.taxAboveAmount',
     });
   }
-  return { amount, taxAmount };
+  return {
+    amount,
+    taxAmount,
+    taxPct: input.taxPct,
+    taxParts: input.taxParts && readTaxParts(input.taxParts, currency),
+  };
 }

@@ -15,8 +15,8 @@ import {
   getTrend,
   listDailyFigures,
 } from '../storage/repositories/reports/figures';
-import { getInvoicedTax } from '../storage/repositories/reports/invoicedTax';
 import { listTotalsByLink } from '../storage/repositories/reports/rankings';
+import { getTaxByRate } from '../storage/repositories/reports/taxByRate';
 import type { Database } from '../storage/schema';
 import { readOverview } from './readOverview';
 
@@ -66,20 +66,20 @@ async function readSection(
   group: CurrencyGroup,
   { period, yearStart, today }: ReportRequest,
 ) {
-  const [overview, trend, days, clients, invoicedTax, growths] =
+  const [overview, trend, days, clients, taxByRate, growths] =
     await Promise.all([
       readOverview(db, group, period),
       getTrend(db, group, getMonthlySpan(period)),
       listDailyFigures(db, group, period),
       readClientRanking(db, group, period),
-      getInvoicedTax(db, group, period),
+      getTaxByRate(db, group, period),
       Promise.all(
         listGrowthRanges(period, today, yearStart).map(ranges =>
           readGrowth(db, group, ranges),
         ),
       ),
     ]);
-  const tax = summarizeTax(overview.figures, invoicedTax);
+  const tax = summarizeTax(overview.figures, taxByRate);
   return {
     ...overview,
     trend,

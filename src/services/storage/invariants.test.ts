@@ -65,3 +65,17 @@ test.each([
   expect(await listViolatedInvariants(db)).toEqual([name]);
   expect(i18n.exists(`backup.invariants.${name}`)).toBe(true);
 });
+
+test.each([
+  `'{}'`,
+  `'["19"]'`,
+  `json_set(taxParts, '$[0].baseTaxAmount', 1)`,
+  `json_remove(taxParts, '$[0].taxPct')`,
+])('taxPartsMatchAmounts detects: taxParts = %s', async expression => {
+  const { db, sendInvoice } = await createTestBooks();
+  await sendInvoice([createLine('1', '100')], { taxPct: '19' });
+
+  await sql.raw(`UPDATE invoices SET taxParts = ${expression}`).execute(db);
+
+  expect(await listViolatedInvariants(db)).toEqual(['taxPartsMatchAmounts']);
+});

@@ -30,6 +30,9 @@ interface Sequenced {
   sequence: Generated<number>;
 }
 
+type WithJsonColumns<Row, Column extends keyof Row> = Omit<Row, Column> &
+  Record<Column, string | null>;
+
 export type FigureColumn = FigureName | 'netAmount';
 
 type ItemTable = Omit<Item, 'quantity' | 'isLowAlertSent' | 'isLowStock'> & {
@@ -46,11 +49,11 @@ export interface Tables {
   milestones: Milestone;
   items: ItemTable & Searchable;
   stockMovements: StockMovement & Sequenced;
-  invoices: Omit<Invoice, 'parties'> & { parties: string | null } & Searchable;
+  invoices: WithJsonColumns<Invoice, 'parties' | 'taxParts'> & Searchable;
   invoiceLines: InvoiceLine & { invoiceId: string; position: number };
   invoiceEvents: InvoiceEvent;
   settlements: Settlement & Sequenced;
-  transactions: Transaction &
+  transactions: WithJsonColumns<Transaction, 'taxParts'> &
     Searchable &
     Sequenced &
     Record<FigureColumn, GeneratedAlways<number>>;

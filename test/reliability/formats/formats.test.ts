@@ -29,6 +29,10 @@ const EXPECTED_SUMMARY = {
       taxOwed: -94_00,
       profitExcludingTax: 261_00,
     },
+    taxByRate: {
+      receipts: { 10: 25_00, null: 38_00 },
+      purchases: { null: 152_00 },
+    },
     outstanding: { pendingIncome: 110_00, unpaidInvoices: 825_00 },
     items: { mug: { quantity: 83, unitCost: 8, isLowStock: true } },
     projects: { project: { income: 275_00, actualCost: 123_00 } },

@@ -3,6 +3,7 @@ import { findById, findSystemCategory, type Model } from './books';
 import { Exact, roundToInteger } from './money';
 import { getTotals } from './pricing';
 import { getSoldCost, setSoldLines } from './stock';
+import { addTaxByRate, negateTaxByRate, scaleTaxByRate } from './taxRates';
 import { removeTransaction } from './transactions';
 
 const NUMBERING = {
@@ -11,7 +12,7 @@ const NUMBERING = {
   creditNote: ['creditNotePrefix', 'nextCreditNoteNo'],
 };
 
-const EMPTY_SHARE = { amount: 0, tax: 0, cost: 0 };
+const EMPTY_SHARE = { amount: 0, tax: 0, cost: 0, taxByRate: {} };
 
 export function addDocument(model: Model, fields) {
   const business = findById(model.businesses, fields.businessId);
@@ -76,6 +77,7 @@ function getSettledShare(model: Model, settlement, open) {
     amount: settlement.amount,
     tax: prorateAmount(open.tax),
     cost: prorateAmount(open.cost),
+    taxByRate: scaleTaxByRate(open.taxByRate, prorateAmount),
   };
 }
 
@@ -88,6 +90,10 @@ export function listBookedShares(model: Model, invoice) {
       amount: open.amount - settled.amount,
       tax: open.tax - settled.tax,
       cost: open.cost - settled.cost,
+      taxByRate: addTaxByRate([
+        open.taxByRate,
+        negateTaxByRate(settled.taxByRate),
+      ]),
     };
     const isClosing = remainder.amount <= 0;
     open = isClosing ? EMPTY_SHARE : remainder;

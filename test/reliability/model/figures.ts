@@ -1,8 +1,9 @@
 import { filter, sumBy } from 'lodash';
 import type { Model } from './books';
 import { listBookedShares } from './documents';
-import { toBase, toMinor } from './money';
+import { getIncludedTax, toBase, toMinor } from './money';
 import { getSoldCost, listStockLosses } from './stock';
+import { addTaxByRate, scaleTaxByRate } from './taxRates';
 
 const POSTING_DEFAULTS = {
   projectId: null,
@@ -10,16 +11,20 @@ const POSTING_DEFAULTS = {
   isDeductible: false,
   tax: 0,
   cost: 0,
+  taxByRate: {},
+  isStockLoss: false,
 };
 
 function toPosting(model: Model, record) {
   const sign = record.isRefund ? -1 : 1;
   const convertAmount = text =>
     sign * toBase(model, record, toMinor(text, record.currency));
+  const tax = convertAmount(getIncludedTax(record));
   return {
     ...record,
     amount: convertAmount(record.amount),
-    tax: convertAmount(record.taxAmount),
+    tax,
+    taxByRate: { [record.taxPct ?? null]: tax },
     cost: getSoldCost(model, record),
   };
 }
@@ -27,7 +32,7 @@ function toPosting(model: Model, record) {
 function listInvoicePostings(model: Model, invoice) {
   return listBookedShares(model, invoice)
     .filter(({ settlement }) => settlement.transaction)
-    .map(({ settlement, amount, tax, cost }) => {
+    .map(({ settlement, amount, tax, cost, taxByRate }) => {
       const record = { ...invoice, ...settlement.transaction };
       return {
         ...record,
@@ -35,6 +40,9 @@ function listInvoicePostings(model: Model, invoice) {
         date: settlement.date,
         amount: toBase(model, record, amount),
         tax: toBase(model, record, tax),
+        taxByRate: scaleTaxByRate(taxByRate, value =>
+          toBase(model, record, value),
+        ),
         cost,
       };
     });
@@ -48,7 +56,12 @@ export function listPostings(model: Model) {
       toPosting(model, record),
     ),
     ...model.documents.flatMap(invoice => listInvoicePostings(model, invoice)),
-    ...losses.map(loss => ({ ...loss, type: 'expense', isDeductible: true })),
+    ...losses.map(loss => ({
+      ...loss,
+      type: 'expense',
+      isDeductible: true,
+      isStockLoss: true,
+    })),
   ].map(posting => ({
     ...POSTING_DEFAULTS,
     ...posting,
@@ -87,4 +100,25 @@ export function calculateFigures(postings) {
     taxOwed,
     profitExcludingTax: profit - taxOwed,
   };
+}
+
+export function calculateTaxByRate(postings) {
+  const sumByRate = figure =>
+    addTaxByRate(
+      postings
+        .filter(posting => calculateFigures([posting])[figure] !== 0)
+        .map(posting => posting.taxByRate),
+    );
+  return {
+    receipts: sumByRate('taxCollected'),
+    purchases: sumByRate('taxOnPurchases'),
+  };
+}
+
+/** Money in minus money out. */
+export function calculateListTotal(postings): number {
+  return sumBy(
+    filter(postings, { isPending: false, isStockLoss: false }),
+    ({ type, amount }) => (type === 'income' ? amount : -amount),
+  );
 }

@@ -35,6 +35,13 @@ export function toBase(model: Model, record, minorAmount: number): number {
   );
 }
 
+/** In major units. A rate takes precedence over a typed amount. */
+export function getIncludedTax({ amount, taxPct, taxAmount }) {
+  return taxPct
+    ? Exact(amount).times(taxPct).div(Exact(taxPct).plus(100))
+    : (taxAmount ?? 0);
+}
+
 export function hasRequiredRate(model: Model, record): boolean {
   return (
     record.currency === getBaseCurrency(model, record) ||
@@ -47,7 +54,7 @@ export function hasValidAmount(model: Model, input): boolean {
   return (
     amount.gt(0) &&
     amount.eq(amount.round(DECIMALS[input.currency])) &&
-    amount.gte(input.taxAmount ?? 0) &&
+    amount.gte(getIncludedTax(input)) &&
     hasRequiredRate(model, input)
   );
 }

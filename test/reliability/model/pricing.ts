@@ -18,7 +18,7 @@ export function getTotals({
 }) {
   const subtotal = getSubtotal(lines);
   const linesByRate = groupBy(lines, line => line.taxPct ?? taxPct ?? '0');
-  const totals = { amount: 0, tax: 0 };
+  const totals = { amount: 0, tax: 0, taxByRate: {} };
   for (const [percent, rateLines] of Object.entries(linesByRate)) {
     const rateSubtotal = getSubtotal(rateLines);
     const discountShare = subtotal.eq(0)
@@ -30,7 +30,8 @@ export function getTotals({
     const tax = gross.minus(gross.div(factor));
     // Drops the error of a repeating quotient, which could hide an exact half.
     totals.amount += toMinor(gross.round(40), currency);
-    totals.tax += toMinor(tax.round(40), currency);
+    totals.taxByRate[percent] = toMinor(tax.round(40), currency);
+    totals.tax += totals.taxByRate[percent];
   }
   return totals;
 }

@@ -2,7 +2,12 @@ import { filter, keyBy, mapValues, pick, sumBy } from 'lodash';
 import type { Model } from './books';
 import { shiftDays } from './calendar';
 import { getBalance, getStatus } from './documents';
-import { calculateFigures, listPostings } from './figures';
+import {
+  calculateFigures,
+  calculateListTotal,
+  calculateTaxByRate,
+  listPostings,
+} from './figures';
 import { toBase } from './money';
 import { getTotals } from './pricing';
 import { getQuantity } from './stock';
@@ -60,6 +65,8 @@ function summarizeBusiness(model: Model, business, postings) {
     ...pick(business, 'baseCurrency', ...COUNTERS),
     transactionCount: postings.length,
     figures,
+    listTotal: calculateListTotal(postings),
+    taxByRate: calculateTaxByRate(postings),
     recentFigures: calculateFigures(
       postings.filter(({ date }) => date >= from && date <= to),
     ),

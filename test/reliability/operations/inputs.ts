@@ -120,6 +120,7 @@ export function pickMoney(model: Model, random: Random, identity) {
     amount: random.pickBoolean(INVALID_PROBABILITY)
       ? random.pickItem(['0', '-5', '1.0001'])
       : pickDecimal(random, 900, decimals),
+    taxPct: pickTaxPct(random, 0.4),
     taxAmount: random.pickBoolean(0.4)
       ? pickDecimal(random, 40, decimals)
       : null,

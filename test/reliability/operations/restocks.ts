@@ -11,6 +11,7 @@ import {
 } from '../model/books';
 import { isDateAllowed } from '../model/calendar';
 import {
+  getIncludedTax,
   hasValidAmount,
   recordRateUse,
   toBase,
@@ -37,7 +38,7 @@ function getLot(model: Model, restock) {
   const convertAmount = text =>
     toBase(model, restock, toMinor(text, restock.currency));
   const netCost = toMajor(
-    convertAmount(restock.amount) - convertAmount(restock.taxAmount),
+    convertAmount(restock.amount) - convertAmount(getIncludedTax(restock)),
     getBaseCurrency(model, restock),
   );
   return {

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { pick } from 'lodash';
+import { keyBy, mapValues, pick } from 'lodash';
 import { ALL_TIME, toIsoDate } from '../../../src/domain/dates/isoDate';
 import { getInvoiceStatus } from '../../../src/domain/invoices/invoice';
 import {
@@ -11,7 +11,9 @@ import {
   getOutstanding,
 } from '../../../src/services/storage/repositories/reports/figures';
 import { listProjectSummaries } from '../../../src/services/storage/repositories/reports/projectSummaries';
+import { getTaxByRate } from '../../../src/services/storage/repositories/reports/taxByRate';
 import { listItems } from '../../../src/services/storage/repositories/stock/items';
+import { listFilterTotals } from '../../../src/services/storage/repositories/transactions/transactionTotals';
 import { COUNTERS, getRecentRange, mapById } from '../model/summary';
 
 async function readBusinessSummary({ db, clock }, business) {
@@ -23,11 +25,17 @@ async function readBusinessSummary({ db, clock }, business) {
     .select(['id', 'kind', 'number', 'status', 'dueDate', 'total', 'balance'])
     .where('businessId', '=', business.id)
     .execute();
+  const [listTotal] = await listFilterTotals(db, { businessIds }, today);
+  const { receipts, purchases } = await getTaxByRate(db, group, ALL_TIME);
   return {
     ...pick(business, 'baseCurrency', ...COUNTERS),
     transactionCount: (await countBusinessRecords(db, business.id))
       .transactions,
     figures: await getFigures(db, group, ALL_TIME),
+    listTotal: listTotal?.amount ?? 0,
+    taxByRate: mapValues({ receipts, purchases }, totals =>
+      mapValues(keyBy(totals, 'taxPct'), 'tax'),
+    ),
     recentFigures: await getFigures(db, group, getRecentRange(today)),
     outstanding: await getOutstanding(db, group),
     documents: mapById(documents, document => ({

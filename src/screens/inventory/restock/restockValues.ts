@@ -1,6 +1,7 @@
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import { createId } from '../../../domain/ids';
 import type { RestockInput } from '../../../domain/stock/item';
+import { NO_TAX } from '../../../domain/transactions/includedTax';
 import {
   toTransactionInput,
   type TransactionDetails,
@@ -27,8 +28,7 @@ export function createBlankRestock(
     itemId,
     quantity: null,
     amount: null,
-    taxPct: null,
-    taxAmount: null,
+    ...NO_TAX,
     currency,
     fxRateToBase: null,
     date: today,

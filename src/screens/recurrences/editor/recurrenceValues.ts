@@ -83,7 +83,6 @@ export function toTransactionValues(
   return {
     ...pick(recurrence, [...STORED_FIELDS, 'categoryId', 'isRefund']),
     ...template,
-    taxPct: null,
     type: recurrence.kind,
     amount: toMajorText(recurrence.amount, recurrence.currency),
     soldItems: template.soldItems.filter(

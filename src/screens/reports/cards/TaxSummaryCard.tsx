@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Column } from '../../../components/layout/Column';
@@ -15,6 +15,7 @@ import { sizes } from '../../../theme/scales';
 import { getColor } from '../../../theme/theme';
 import { useLabeledFigure } from '../common/useLabeledFigure';
 import type { ReportCardProps } from './cardProps';
+import { TaxRateRows } from './TaxRateRows';
 
 export function TaxSummaryCard({ section }: ReportCardProps) {
   const { t } = useTranslation();
@@ -43,13 +44,19 @@ export function TaxSummaryCard({ section }: ReportCardProps) {
           const canOpen = basis === 'paymentDate';
           const isTotal = name === 'taxOwed';
           return (
-            <RowSlot key={name} $isTotal={isTotal}>
-              <ValueRow
-                {...texts}
-                isTotal={isTotal}
-                onPress={canOpen ? onPress : undefined}
+            <Fragment key={name}>
+              <RowSlot $isTotal={isTotal}>
+                <ValueRow
+                  {...texts}
+                  isTotal={isTotal}
+                  onPress={canOpen ? onPress : undefined}
+                />
+              </RowSlot>
+              <TaxRateRows
+                totals={tax.rates[basis][name] ?? []}
+                currency={section.group.currency}
               />
-            </RowSlot>
+            </Fragment>
           );
         })}
       </Column>

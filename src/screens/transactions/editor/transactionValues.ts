@@ -2,6 +2,7 @@ import type { Business } from '../../../domain/business';
 import { type Category, isAssignableCategory } from '../../../domain/category';
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import { createId } from '../../../domain/ids';
+import { NO_TAX } from '../../../domain/transactions/includedTax';
 import type { TransactionType } from '../../../domain/transactions/transaction';
 import type { TransactionInput } from '../../../domain/transactions/transactionInput';
 
@@ -50,8 +51,7 @@ export function createBlankTransaction(
     type,
     isRefund: false,
     amount: null,
-    taxPct: null,
-    taxAmount: null,
+    ...NO_TAX,
     currency: business.baseCurrency,
     fxRateToBase: null,
     date: today,
@@ -86,8 +86,7 @@ export function createNextTransaction(
     ...createDuplicateTransaction(saved, saved.date),
     isRefund: false,
     amount: null,
-    taxPct: null,
-    taxAmount: null,
+    ...NO_TAX,
     contactId: null,
     notes: null,
     soldItems: [],

@@ -1,10 +1,9 @@
-import isEqual from 'lodash/isEqual';
-import pick from 'lodash/pick';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import {
   findMatchingTaxRate,
   type IncludedTax,
+  NO_TAX,
   suggestIncludedTax,
 } from '../../../domain/transactions/includedTax';
 import {
@@ -16,11 +15,14 @@ import { useSetting } from '../../../state/settings';
 import { useRecentTaxRates } from './useRecentTaxRates';
 import { type TaxValues, useTaxValues } from './useTaxValues';
 
-const NO_TAX: IncludedTax = { taxPct: null, taxAmount: null };
-
 export interface ItemLine {
   itemId: string;
   quantity: number | null;
+}
+
+/** Compares the fields that the owner can type. */
+function isSameTax(first: IncludedTax, second: IncludedTax): boolean {
+  return first.taxPct === second.taxPct && first.taxAmount === second.taxAmount;
 }
 
 function useSuggestedTax(
@@ -56,24 +58,24 @@ export function useDefaultTax(subject: TaxSubject, itemLines: ItemLine[]) {
 
   // `resetField` keeps the form pristine, so that leaving it asks nothing.
   const applySuggestion = useEffectEvent(() => {
-    const tax = pick(getValues(), 'taxPct', 'taxAmount');
-    const isUntouched = isEqual(tax, NO_TAX)
+    const tax = getValues();
+    const isUntouched = isSameTax(tax, NO_TAX)
       ? isBlankForm || appliedSuggestionRef.current !== null
-      : isEqual(tax, appliedSuggestionRef.current ?? suggestion);
+      : isSameTax(tax, appliedSuggestionRef.current ?? suggestion);
     if (isUntouched) {
       appliedSuggestionRef.current = suggestion;
       resetField('taxPct', { defaultValue: suggestion.taxPct });
       setValue('taxAmount', suggestion.taxAmount);
+      setValue('taxParts', suggestion.taxParts);
     }
   });
-  useEffect(
-    () => applySuggestion(),
-    [suggestion.taxPct, suggestion.taxAmount, subject.businessId],
-  );
+  const suggestionKey = JSON.stringify(suggestion);
+  useEffect(() => applySuggestion(), [suggestionKey, subject.businessId]);
 
   const applyMatchingRate = useEffectEvent(() => {
-    const { amount, taxAmount, currency } = getValues();
-    if (amount !== null && taxAmount !== null) {
+    const { amount, taxPct, taxAmount, taxParts, currency } = getValues();
+    const hasRate = taxPct !== null || taxParts !== null;
+    if (!hasRate && amount !== null && taxAmount !== null) {
       resetField('taxPct', {
         defaultValue: findMatchingTaxRate(
           recentRates,

@@ -7,7 +7,7 @@ export interface TaxValues extends IncludedTax {
   currency: string;
 }
 
-export function useTaxValues(): TaxValues {
+export function useTaxValues(): Omit<TaxValues, 'taxParts'> {
   const { control } = useFormContext<TaxValues>();
   const [amount, currency, taxPct, taxAmount] = useWatch({
     control,

@@ -1,12 +1,15 @@
 import max from 'lodash/max';
 import type { Invoice } from '../../../domain/invoices/invoice';
 import {
-  applySettlement,
   getSettledStatus,
-  isZeroShare,
   type Settlement,
-  type Share,
 } from '../../../domain/invoices/settlement';
+import {
+  isZeroShare,
+  replaySettlements,
+  type Share,
+  toTransactionAmounts,
+} from '../../../domain/invoices/shares';
 import { convertToBase } from '../../../domain/money/money';
 import type { Transaction } from '../../../domain/transactions/transaction';
 import { getBusiness } from '../../storage/repositories/businesses';
@@ -75,7 +78,6 @@ async function bookShare(
     return;
   }
 
-  const isRefund = share.amount < 0;
   const transaction = await storeTransaction(context, baseCurrency, {
     ...(await getIncomeCategoryFields(context, ledger)),
     type: 'income',
@@ -88,10 +90,7 @@ async function bookShare(
     ...existing,
     contactId: invoice.contactId,
     projectId: invoice.projectId,
-    isRefund,
-    amount: Math.abs(share.amount),
-    taxAmount: isRefund ? 0 - share.tax : share.tax,
-    soldItemsCost: share.cost,
+    ...toTransactionAmounts(share),
   });
   if (existing) {
     await updatePaymentFees(context, baseCurrency, transactions, {
@@ -119,35 +118,29 @@ export async function reconcileInvoice(
   const transactions = await listOwnedTransactions(db, 'invoiceId', invoice);
   const ledger = { invoice, baseCurrency, transactions };
 
-  let unsettled: Share = {
-    amount: invoice.total,
-    tax: invoice.taxTotal,
-    cost: invoice.soldItemsCost,
-  };
-  for (const settlement of settlements) {
-    const creditNote = creditNotes.find(
-      ({ id }) => id === settlement.creditNoteId,
-    );
-    const { booked, remaining } = applySettlement(unsettled, {
-      kind: settlement.kind,
-      amount: settlement.amount,
-      tax: creditNote?.taxTotal ?? 0,
-      cost: Math.abs(creditNote?.soldItemsCost ?? 0),
-    });
-    const { fxRateToBase } = creditNote ?? invoice;
-    await bookShare(context, ledger, settlement, booked, fxRateToBase);
-    unsettled = remaining;
+  const { bookings, balance } = replaySettlements(
+    invoice,
+    settlements,
+    creditNotes,
+  );
+  for (const { settlement, share } of bookings) {
+    const { fxRateToBase } =
+      creditNotes.find(({ id }) => id === settlement.creditNoteId) ?? invoice;
+    await bookShare(context, ledger, settlement, share, fxRateToBase);
   }
 
   const status = getSettledStatus(invoice.total, settlements);
   const payments = settlements.filter(({ kind }) => kind === 'payment');
   const lastPaymentDate = max(payments.map(({ date }) => date)) ?? null;
-  const balance = { amount: unsettled.amount, currency: invoice.currency };
   const reconciled: Invoice = {
     ...invoice,
     status,
-    balance: balance.amount,
-    baseBalance: convertToBase(balance, invoice.fxRateToBase, baseCurrency),
+    balance,
+    baseBalance: convertToBase(
+      { amount: balance, currency: invoice.currency },
+      invoice.fxRateToBase,
+      baseCurrency,
+    ),
     paidDate: status === 'paid' ? lastPaymentDate : null,
   };
   await upsertInvoice(db, reconciled);

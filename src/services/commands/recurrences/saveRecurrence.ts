@@ -1,7 +1,6 @@
 import pick from 'lodash/pick';
 import { createId } from '../../../domain/ids';
 import { priceDocument } from '../../../domain/invoices/pricing';
-import { toMajorText } from '../../../domain/money/money';
 import type {
   InvoiceRecurrence,
   RecurrenceFields,
@@ -15,6 +14,7 @@ import {
   transactionRecurrenceInputSchema,
 } from '../../../domain/recurrences/recurrenceInput';
 import { buildTransaction } from '../../../domain/transactions/buildTransaction';
+import { toIncludedTax } from '../../../domain/transactions/includedTax';
 import { readAmountAndTax } from '../../../domain/transactions/transactionInput';
 import { getBusiness } from '../../storage/repositories/businesses';
 import {
@@ -81,10 +81,7 @@ export const saveTransactionRecurrence = defineCommand(
       categoryId: category.id,
       paymentTermsDays: isIncome ? input.paymentTermsDays : null,
       template: {
-        taxAmount:
-          occurrence.taxAmount === 0
-            ? null
-            : toMajorText(occurrence.taxAmount, currency),
+        ...toIncludedTax(occurrence),
         isDeductible: input.isDeductible,
         soldItems: isIncome ? input.soldItems : [],
       },

@@ -7,6 +7,7 @@ import type {
 } from '../../../domain/statementImport';
 import { foldText } from '../../../domain/text';
 import type { TransactionFields } from '../../../domain/transactions/buildTransaction';
+import { readTaxParts } from '../../../domain/transactions/includedTax';
 import type { Treatment } from '../../../domain/transactions/transaction';
 import { MAX_NOTES_LENGTH } from '../../../domain/validation';
 import { getRowType } from '../../statements/planning/classification';
@@ -55,6 +56,10 @@ export function toTransactionFields(
     taxAmount: sumleaf?.taxAmount
       ? toMinorUnits(sumleaf.taxAmount, currency)
       : 0,
+    taxPct: sumleaf?.taxPct ?? null,
+    taxParts: sumleaf?.taxParts
+      ? readTaxParts(sumleaf.taxParts, currency)
+      : null,
     categoryId: category?.id ?? null,
     treatment: category?.treatment ?? getStatedTreatment(row),
     contactId: row.contact?.id ?? null,

@@ -1,5 +1,7 @@
-import { createTestBooks } from '../../../../test/support/testBooks';
+import { createTestBooks, TODAY } from '../../../../test/support/testBooks';
 import { findLastTaxRate } from '../../../domain/transactions/taxRateHistory';
+import { getTransaction } from '../../storage/repositories/transactions/transactions';
+import { addOccurrence } from '../recurrences/addOccurrence';
 import { saveTransactionRecurrence } from '../recurrences/saveRecurrence';
 
 let books;
@@ -66,6 +68,68 @@ describe('a tax rate', () => {
       nextDate: '2026-07-01',
     });
     expect(template.taxAmount).toBe('19.00');
+  });
+});
+
+const TWO_RATES = {
+  taxAmount: '26',
+  taxParts: [
+    { taxPct: '19', amount: '119', taxAmount: '19' },
+    { taxPct: '7', amount: '107', taxAmount: '7' },
+  ],
+};
+
+describe.each([
+  ['one rate', { taxPct: '13.0' }, { taxPct: '13', taxParts: null }],
+  [
+    'two rates',
+    TWO_RATES,
+    {
+      taxPct: null,
+      taxParts: [
+        { taxPct: '19', taxAmount: 19_00 },
+        { taxPct: '7', taxAmount: 7_00 },
+      ],
+    },
+  ],
+  [
+    'a rate that misses its tax by a cent',
+    {
+      taxAmount: '26.01',
+      taxParts: [{ taxPct: '13', amount: '226', taxAmount: '26.01' }],
+    },
+    { taxPct: '13', taxAmount: 26_01 },
+  ],
+])('the tax of a sale at %s', (_, tax, expected) => {
+  test('is unchanged by an edit', async () => {
+    const { id } = await books.addIncome('226', tax);
+    await books.editTransaction(id, { notes: 'Market' });
+    expect(await getTransaction(books.db, id)).toMatchObject(expected);
+  });
+
+  test('is repeated by a recurrence', async () => {
+    const { id } = await saveTransactionRecurrence(books.services, {
+      ...sales,
+      ...tax,
+      amount: '226',
+      frequency: 'monthly',
+      nextDate: '2026-05-15',
+    });
+    await addOccurrence(books.services, { id, date: '2026-05-15' });
+    const [copy] = await books.listTransactions();
+    expect(await getTransaction(books.db, copy.id)).toMatchObject({
+      ...expected,
+      date: TODAY,
+    });
+  });
+});
+
+test('typing another tax amount removes the split by rate', async () => {
+  const { id } = await books.addIncome('226', TWO_RATES);
+  expect(await books.editTransaction(id, { taxAmount: '25' })).toMatchObject({
+    taxAmount: 25_00,
+    taxPct: null,
+    taxParts: null,
   });
 });
 

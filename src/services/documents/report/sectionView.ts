@@ -22,6 +22,7 @@ import {
   buildTaxBlock,
 } from './figureBlocks';
 import type { ReportBlock } from './reportTemplate';
+import { buildTaxRateBlocks } from './taxRateBlocks';
 
 interface ReportSource {
   businesses: Business[];
@@ -75,6 +76,7 @@ function listBlocks(
     buildProfitAndLossBlock(section, context),
     outstanding.total !== 0 && buildOutstandingBlock(section, context),
     tax && buildTaxBlock(tax, context),
+    ...(tax ? buildTaxRateBlocks(tax, context) : []),
     buildChartBlock(getTrendTitle(trend), trendChart, context),
     ...growths.map(growth => buildGrowthBlock(growth, context)),
     buildRankingBlock(section, 'incomeCategories', context),

@@ -5,6 +5,7 @@ import type {
   RowHint,
   StatementFormat,
 } from '../../../domain/statementImport';
+import type { TaxPartInput } from '../../../domain/transactions/includedTax';
 
 export type { AccountKind, RowHint, StatementFormat };
 
@@ -71,6 +72,8 @@ export interface SumleafFields {
   baseCurrency: string | null;
   /** Unsigned, in the row's currency. */
   taxAmount: DecimalText | null;
+  taxPct: DecimalText | null;
+  taxParts: TaxPartInput[] | null;
   isOutsideProfit: boolean;
   isRestock: boolean;
   projectName: string | null;

@@ -1,5 +1,23 @@
 import { sql } from 'kysely';
 import { defineInvariant } from './defineInvariant';
+import { isDecimal } from './values';
+
+/** `columnsByMember` gives the column that each member of the parts must add up to. */
+function selectMismatchedTaxParts(
+  table: string,
+  columnsByMember: Record<string, string>,
+) {
+  const readMember = (name: string) =>
+    sql`(taxParts ->> (part.fullkey || ${sql.lit(`.${name}`)}))`;
+  const sumConditions = Object.entries(columnsByMember).map(
+    ([member, column]) => sql`sum(${readMember(member)}) = ${sql.ref(column)}`,
+  );
+  return sql`SELECT 1 FROM ${sql.table(table)} WHERE taxParts NOT NULL AND (
+    SELECT json_type(taxParts) = 'array' AND ${sql.join(sumConditions, sql` AND `)}
+      AND min((${isDecimal(readMember('taxPct'))}) IS TRUE)
+    FROM json_each(taxParts) AS part
+  ) IS NOT TRUE`;
+}
 
 export const AMOUNT_INVARIANTS = {
   baseAmountsMatch: defineInvariant(
@@ -7,6 +25,21 @@ export const AMOUNT_INVARIANTS = {
       AND currency = (SELECT baseCurrency FROM businesses WHERE id = businessId)`,
     sql`SELECT 1 FROM invoices WHERE (baseTotal <> total OR baseBalance <> balance)
       AND currency = (SELECT baseCurrency FROM businesses WHERE id = businessId)`,
+  ),
+
+  taxPartsMatchAmounts: defineInvariant(
+    selectMismatchedTaxParts('transactions', {
+      amount: 'amount',
+      taxAmount: 'taxAmount',
+      baseAmount: 'baseAmount',
+      baseTaxAmount: 'baseTaxAmount',
+    }),
+    selectMismatchedTaxParts('invoices', {
+      amount: 'total',
+      taxAmount: 'taxTotal',
+      baseAmount: 'baseTotal',
+      baseTaxAmount: 'baseTaxTotal',
+    }),
   ),
 
   balancesMatchSettlements: defineInvariant(

@@ -57,7 +57,7 @@ export const VALUE_INVARIANTS = {
     items: ['unitCost', 'salePrice'],
     recurrences: ['fxRateToBase'],
     stockMovements: ['unitCost'],
-    transactions: ['fxRateToBase'],
+    transactions: ['fxRateToBase', 'taxPct'],
   }),
 
   amountsAreExact: defineColumnInvariant(isSafeInteger, {

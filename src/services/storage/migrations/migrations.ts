@@ -7,6 +7,7 @@ import { recurrenceStatements } from './initial/recurrences';
 import { replacementStatements } from './initial/replacements';
 import { stockStatements } from './initial/stock';
 import { transactionStatements } from './initial/transactions';
+import { storeInvoiceTaxRates } from './version2/invoiceTaxRates';
 import { stockLossStatements } from './version2/stockLosses';
 import { taxRateStatements } from './version2/taxRates';
 import { averageUnitCostsAgain } from './version2/unitCosts';
@@ -29,5 +30,10 @@ export const MIGRATIONS: readonly Migration[] = [
     ...importStatements,
     ...replacementStatements,
   ],
-  [...taxRateStatements, ...stockLossStatements, averageUnitCostsAgain],
+  [
+    ...taxRateStatements,
+    storeInvoiceTaxRates,
+    ...stockLossStatements,
+    averageUnitCostsAgain,
+  ],
 ];

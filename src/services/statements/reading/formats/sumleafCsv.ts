@@ -1,9 +1,11 @@
+import { taxPctSchema } from '../../../../domain/money/amountInput';
 import {
   type DecimalText,
   toDecimalText,
 } from '../../../../domain/money/decimal';
 import { parseNumber } from '../../../../domain/money/parseNumber';
 import { TRANSACTION_TYPES } from '../../../../domain/transactions/transaction';
+import { taxPartsSchema } from '../../../../domain/transactions/transactionInput';
 import { parseAmountCell } from '../cells/amountCell';
 import { parseCurrencyCell } from '../cells/currencyCell';
 import { type DateOrder, parseDateCell } from '../cells/dateCell';
@@ -32,6 +34,8 @@ const ROLE_BY_COLUMN = new Map<string, ColumnRole>([
 
 const STATUSES = ['received', 'pending', 'overdue'] as const;
 
+const TAX_PART = /^(\S+)%: (\S+) of (\S+)$/;
+
 function listColumnNames(header: string[]): string[] {
   return header.map(name => toKeywords(name).replaceAll(' ', '_'));
 }
@@ -58,6 +62,26 @@ function parseUnsignedDecimal(cell: string): DecimalText | null {
   return amount && toDecimalText(parseNumber(amount.digits, syntax));
 }
 
+/** An invalid rate is dropped; the tax amount stands without it. */
+function parseTaxRate(cell: string): DecimalText | null {
+  if (cell === '') {
+    return null;
+  }
+  return taxPctSchema.safeParse(parseUnsignedDecimal(cell)).data ?? null;
+}
+
+/** Reads `19%: 19.00 of 119.00 / 7%: 7.00 of 107.00`. */
+function parseTaxParts(cell: string): SumleafFields['taxParts'] {
+  if (cell === '') {
+    return null;
+  }
+  const parts = cell.split(' / ').map(text => {
+    const [, taxPct, taxAmount, amount] = TAX_PART.exec(text) ?? [];
+    return { taxPct, taxAmount, amount };
+  });
+  return taxPartsSchema.parse(parts);
+}
+
 export function createSumleafFieldReader(header: string[]) {
   const names = listColumnNames(header);
 
@@ -78,6 +102,8 @@ export function createSumleafFieldReader(header: string[]) {
       exchangeRate: parseUnsignedDecimal(getCell('exchange_rate')),
       baseCurrency: parseCurrencyCell(getCell('base_currency')),
       taxAmount: parseUnsignedDecimal(getCell('tax_amount')),
+      taxPct: parseTaxRate(getCell('tax_percent')),
+      taxParts: parseTaxParts(getCell('tax_by_rate')),
       isOutsideProfit: hasValue('outside_profit', 'true'),
       isRestock: hasValue('source', 'restock'),
       projectName: getCell('project') || null,

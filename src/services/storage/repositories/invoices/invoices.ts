@@ -5,19 +5,25 @@ import type {
   InvoiceLine,
 } from '../../../../domain/invoices/invoice';
 import { foldText } from '../../../../domain/text';
+import { parseJsonColumn, toJsonColumn } from '../../jsonColumns';
 import type { Database, Tables } from '../../schema';
 import { upsertRow, createNotFoundError } from '../../sqlHelpers';
 
 function toInvoice(row: Selectable<Tables['invoices']>): Invoice {
-  const { searchText, parties, ...columns } = row;
-  return { ...columns, parties: parties === null ? null : JSON.parse(parties) };
+  const { searchText, parties, taxParts, ...columns } = row;
+  return {
+    ...columns,
+    parties: parseJsonColumn(parties),
+    taxParts: parseJsonColumn(taxParts),
+  };
 }
 
 function toRow(invoice: Invoice) {
   const { number, parties, notes } = invoice;
   return {
     ...invoice,
-    parties: parties === null ? null : JSON.stringify(parties),
+    parties: toJsonColumn(parties),
+    taxParts: toJsonColumn(invoice.taxParts),
     searchText: foldText([number, parties?.client.name, notes].join(' ')),
   };
 }

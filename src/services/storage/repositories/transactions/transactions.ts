@@ -2,6 +2,7 @@ import type { Category } from '../../../../domain/category';
 import { foldText } from '../../../../domain/text';
 import type { Transaction } from '../../../../domain/transactions/transaction';
 import { insertRows } from '../../bulk/jsonRows';
+import { parseJsonColumn, toJsonColumn } from '../../jsonColumns';
 import type { Database } from '../../schema';
 import { createNotFoundError, omitKeyColumns } from '../../sqlHelpers';
 
@@ -14,37 +15,56 @@ export function selectTransactions(db: Database) {
     .select(['taxAmount', 'baseTaxAmount', 'soldItemsCost', 'isDeductible'])
     .select(['date', 'saleDate', 'status', 'dueDate', 'notes'])
     .select(['categoryId', 'contactId', 'projectId', 'invoiceId', 'itemId'])
-    .select(['parentId', 'createdAt', 'updatedAt']);
+    .select(['taxPct', 'taxParts', 'parentId', 'createdAt', 'updatedAt']);
 }
 
-export function findTransaction(
+function toTransaction(
+  row: Omit<Transaction, 'taxParts'> & { taxParts: string | null },
+): Transaction {
+  return { ...row, taxParts: parseJsonColumn(row.taxParts) };
+}
+
+export async function findTransaction(
   db: Database,
   id: string,
 ): Promise<Transaction | undefined> {
-  return selectTransactions(db).where('id', '=', id).executeTakeFirst();
+  const row = await selectTransactions(db)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row && toTransaction(row);
 }
 
-export function getTransaction(db: Database, id: string): Promise<Transaction> {
-  return selectTransactions(db)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(createNotFoundError);
+export async function getTransaction(
+  db: Database,
+  id: string,
+): Promise<Transaction> {
+  return toTransaction(
+    await selectTransactions(db)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(createNotFoundError),
+  );
 }
 
 /** Every transaction of an invoice or an item, in recorded order. */
-export function listOwnedTransactions(
+export async function listOwnedTransactions(
   db: Database,
   column: 'invoiceId' | 'itemId',
   owner: { id: string; businessId: string },
 ): Promise<Transaction[]> {
-  return selectTransactions(db)
+  const rows = await selectTransactions(db)
     .where('businessId', '=', owner.businessId)
     .where(column, '=', owner.id)
     .orderBy('sequence')
     .execute();
+  return rows.map(toTransaction);
 }
 
 export function toTransactionRow(transaction: Transaction) {
-  return { searchText: foldText(transaction.notes ?? ''), ...transaction };
+  return {
+    searchText: foldText(transaction.notes ?? ''),
+    ...transaction,
+    taxParts: toJsonColumn(transaction.taxParts),
+  };
 }
 
 /** One statement, however many `transactions` there are. */
