@@ -15,6 +15,7 @@ import type { Services } from '../services';
 import { countRows } from '../storage/bulk/sourceTables';
 import { visitCsvPages } from '../storage/csv/csvTable';
 import { listCsvTables } from '../storage/csv/csvTables';
+import { withLinkTables } from '../storage/csv/linkTables';
 import {
   getDatabaseSize,
   withReadTransaction,
@@ -39,17 +40,19 @@ export function writeCsvFiles(
       onProgress,
     );
 
-    const paths: FilePath[] = [];
-    for (const csvTable of csvTables) {
-      const path: FilePath = `${directory}/${csvTable.fileName}`;
-      await files.write(path, '', 'utf8');
-      await visitCsvPages(db, csvTable, async ({ text, rowCount }) => {
-        await files.append(path, text, 'utf8');
-        addProgress(rowCount);
-      });
-      paths.push(path);
-    }
-    return paths;
+    return withLinkTables(db, async () => {
+      const paths: FilePath[] = [];
+      for (const csvTable of csvTables) {
+        const path: FilePath = `${directory}/${csvTable.fileName}`;
+        await files.write(path, '', 'utf8');
+        await visitCsvPages(db, csvTable, async ({ text, rowCount }) => {
+          await files.append(path, text, 'utf8');
+          addProgress(rowCount);
+        });
+        paths.push(path);
+      }
+      return paths;
+    });
   });
 }
 

@@ -1,7 +1,8 @@
 import { type Expression, sql } from 'kysely';
+import compact from 'lodash/compact';
 import { type TextPage, visitTextPages } from '../bulk/textPages';
 import type { Database, Tables } from '../schema';
-import { type Cell, formatPlain, formatText } from './cells';
+import { type Cell, joinCells } from './cells';
 
 // Excel needs the mark to read the file as UTF-8.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -20,19 +21,7 @@ export interface CsvTable {
   columns: Record<string, Cell>;
 }
 
-/** The id and the name of a record in the joined `table`, as `header_id` and `header`. */
-export function createLinkColumns(
-  header: string,
-  table: keyof Tables,
-  nameColumn = 'name',
-) {
-  return {
-    [`${header}_id`]: formatPlain(`${table}.id`),
-    [header]: formatText(`${table}.${nameColumn}`),
-  };
-}
-
-/** Passes the file's text to `visitPage` in order, the header first. */
+/** Passes the file's text to `visitPage` in order, the header first. Call it inside `withLinkTables`. */
 export async function visitCsvPages(
   db: Database,
   { table, joins = {}, condition, keyColumns = ['rowid'], columns }: CsvTable,
@@ -42,7 +31,6 @@ export async function visitCsvPages(
   await visitPage({ text: BYTE_ORDER_MARK + header + LINE_BREAK, rowCount: 0 });
 
   const cells = Object.values(columns);
-  const linePattern = cells.map(cell => cell.pattern).join(',') + LINE_BREAK;
   const joinClauses = Object.entries(joins).map(
     ([name, idColumn]) =>
       sql`LEFT JOIN ${sql.table(name)} ON ${sql.id(name, 'id')} = ${sql.ref(idColumn)}`,
@@ -51,8 +39,8 @@ export async function visitCsvPages(
     table,
     condition,
     keyColumns,
-    joins: joinClauses,
-    line: sql`format(${sql.lit(linePattern)}, ${sql.join(cells.flatMap(cell => cell.values))})`,
+    joins: [...joinClauses, ...compact(cells.map(cell => cell.join))],
+    line: joinCells(cells, LINE_BREAK),
     separator: '',
   };
   await visitTextPages(db, query, visitPage);

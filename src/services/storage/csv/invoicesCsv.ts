@@ -3,14 +3,10 @@ import type { IsoDate } from '../../../domain/dates/isoDate';
 import { getOverdueCutoff } from '../../../domain/dates/overdue';
 import type { InvoiceKind } from '../../../domain/invoices/invoice';
 import { SENT_CLIENT_NAME } from '../repositories/invoices/invoices';
-import {
-  formatBaseMoney,
-  formatBoolean,
-  formatMoney,
-  formatPlain,
-  formatText,
-} from './cells';
-import { createLinkColumns, type CsvTable } from './csvTable';
+import { formatBoolean, formatPlain, formatText } from './cells';
+import type { CsvTable } from './csvTable';
+import { BASE_CURRENCY, createLinkColumns } from './linkTables';
+import { formatBaseMoney, formatMoney } from './moneyCells';
 
 function formatLinkedNumber(idColumn: string) {
   return formatText(
@@ -35,14 +31,10 @@ export function createDocumentsCsv(
     fileName,
     table: 'invoices',
     condition: sql`invoices.kind = ${kind}`,
-    joins: {
-      businesses: 'invoices.businessId',
-      contacts: 'invoices.contactId',
-      projects: 'invoices.projectId',
-    },
+    joins: { contacts: 'invoices.contactId' },
     columns: {
       id: formatPlain('invoices.id'),
-      ...createLinkColumns('business', 'businesses'),
+      ...createLinkColumns('business', 'businesses', 'invoices.businessId'),
       number: formatText('invoices.number'),
       status: formatStatus(today),
       issue_date: formatPlain('invoices.issueDate'),
@@ -51,7 +43,7 @@ export function createDocumentsCsv(
       paid_date: formatPlain('invoices.paidDate'),
       contact_id: formatPlain('invoices.contactId'),
       contact: formatText(sql`coalesce(${SENT_CLIENT_NAME}, contacts.name)`),
-      ...createLinkColumns('project', 'projects'),
+      ...createLinkColumns('project', 'projects', 'invoices.projectId'),
       currency: formatPlain('invoices.currency'),
       exchange_rate: formatPlain('invoices.fxRateToBase'),
       tax_percent: formatPlain('invoices.taxPct'),
@@ -60,7 +52,7 @@ export function createDocumentsCsv(
       tax_total: formatMoney('invoices.taxTotal', 'invoices.currency'),
       total: formatMoney('invoices.total', 'invoices.currency'),
       balance: formatMoney('invoices.balance', 'invoices.currency'),
-      base_currency: formatPlain('businesses.baseCurrency'),
+      base_currency: formatPlain(BASE_CURRENCY),
       base_tax_total: formatBaseMoney('invoices.baseTaxTotal'),
       base_total: formatBaseMoney('invoices.baseTotal'),
       base_balance: formatBaseMoney('invoices.baseBalance'),
@@ -78,14 +70,10 @@ export const LINE_ITEMS_CSV: CsvTable = {
   fileName: 'line_items.csv',
   table: 'invoiceLines',
   keyColumns: ['invoiceId', 'position'],
-  joins: {
-    invoices: 'invoiceLines.invoiceId',
-    businesses: 'invoices.businessId',
-    items: 'invoiceLines.itemId',
-  },
+  joins: { invoices: 'invoiceLines.invoiceId' },
   columns: {
-    ...createLinkColumns('business', 'businesses'),
-    ...createLinkColumns('document', 'invoices', 'number'),
+    ...createLinkColumns('business', 'businesses', 'invoices.businessId'),
+    ...createLinkColumns('document', 'invoices', 'invoiceLines.invoiceId'),
     document_kind: formatPlain('invoices.kind'),
     line: formatPlain(sql`invoiceLines.position + 1`),
     description: formatText('invoiceLines.description'),
@@ -95,7 +83,7 @@ export const LINE_ITEMS_CSV: CsvTable = {
     tax_percent: formatPlain(
       sql`coalesce(invoiceLines.taxPct, invoices.taxPct)`,
     ),
-    ...createLinkColumns('item', 'items'),
+    ...createLinkColumns('item', 'items', 'invoiceLines.itemId'),
   },
 };
 
@@ -104,13 +92,12 @@ export const SETTLEMENTS_CSV: CsvTable = {
   table: 'settlements',
   joins: {
     invoices: 'settlements.invoiceId',
-    businesses: 'invoices.businessId',
     transactions: 'settlements.transactionId',
   },
   columns: {
     id: formatPlain('settlements.id'),
-    ...createLinkColumns('business', 'businesses'),
-    ...createLinkColumns('invoice', 'invoices', 'number'),
+    ...createLinkColumns('business', 'businesses', 'invoices.businessId'),
+    ...createLinkColumns('invoice', 'invoices', 'settlements.invoiceId'),
     kind: formatPlain('settlements.kind'),
     date: formatPlain('settlements.date'),
     amount: formatMoney('settlements.amount', 'invoices.currency'),
@@ -118,7 +105,7 @@ export const SETTLEMENTS_CSV: CsvTable = {
     base_amount_received: formatBaseMoney(
       sql`coalesce(transactions.netAmount, 0)`,
     ),
-    base_currency: formatPlain('businesses.baseCurrency'),
+    base_currency: formatPlain(BASE_CURRENCY),
     transaction_id: formatPlain('settlements.transactionId'),
     credit_note_id: formatPlain('settlements.creditNoteId'),
     credit_note: formatLinkedNumber('settlements.creditNoteId'),
@@ -129,14 +116,11 @@ export const SETTLEMENTS_CSV: CsvTable = {
 export const DOCUMENT_EVENTS_CSV: CsvTable = {
   fileName: 'document_history.csv',
   table: 'invoiceEvents',
-  joins: {
-    invoices: 'invoiceEvents.invoiceId',
-    businesses: 'invoices.businessId',
-  },
+  joins: { invoices: 'invoiceEvents.invoiceId' },
   columns: {
     id: formatPlain('invoiceEvents.id'),
-    ...createLinkColumns('business', 'businesses'),
-    ...createLinkColumns('document', 'invoices', 'number'),
+    ...createLinkColumns('business', 'businesses', 'invoices.businessId'),
+    ...createLinkColumns('document', 'invoices', 'invoiceEvents.invoiceId'),
     event: formatPlain('invoiceEvents.kind'),
     occurred_at: formatPlain('invoiceEvents.occurredAt'),
   },

@@ -1,10 +1,7 @@
-import {
-  formatBaseMoney,
-  formatBoolean,
-  formatPlain,
-  formatText,
-} from './cells';
-import { createLinkColumns, type CsvTable } from './csvTable';
+import { formatBoolean, formatPlain, formatText } from './cells';
+import type { CsvTable } from './csvTable';
+import { BASE_CURRENCY, createLinkColumns } from './linkTables';
+import { formatBaseMoney } from './moneyCells';
 
 export const BUSINESSES_CSV: CsvTable = {
   fileName: 'businesses.csv',
@@ -41,10 +38,9 @@ export const BUSINESSES_CSV: CsvTable = {
 export const CONTACTS_CSV: CsvTable = {
   fileName: 'contacts.csv',
   table: 'contacts',
-  joins: { businesses: 'contacts.businessId' },
   columns: {
     id: formatPlain('contacts.id'),
-    ...createLinkColumns('business', 'businesses'),
+    ...createLinkColumns('business', 'businesses', 'contacts.businessId'),
     kind: formatPlain('contacts.kind'),
     name: formatText('contacts.name'),
     email: formatText('contacts.email'),
@@ -57,10 +53,9 @@ export const CONTACTS_CSV: CsvTable = {
 export const CATEGORIES_CSV: CsvTable = {
   fileName: 'categories.csv',
   table: 'categories',
-  joins: { businesses: 'categories.businessId' },
   columns: {
     id: formatPlain('categories.id'),
-    ...createLinkColumns('business', 'businesses'),
+    ...createLinkColumns('business', 'businesses', 'categories.businessId'),
     type: formatPlain('categories.type'),
     name: formatText('categories.name'),
     treatment: formatPlain('categories.treatment'),
@@ -72,15 +67,14 @@ export const CATEGORIES_CSV: CsvTable = {
 export const PROJECTS_CSV: CsvTable = {
   fileName: 'projects.csv',
   table: 'projects',
-  joins: { businesses: 'projects.businessId', contacts: 'projects.contactId' },
   columns: {
     id: formatPlain('projects.id'),
-    ...createLinkColumns('business', 'businesses'),
+    ...createLinkColumns('business', 'businesses', 'projects.businessId'),
     name: formatText('projects.name'),
-    ...createLinkColumns('contact', 'contacts'),
+    ...createLinkColumns('contact', 'contacts', 'projects.contactId'),
     status: formatPlain('projects.status'),
     budget: formatBaseMoney('projects.budget'),
-    base_currency: formatPlain('businesses.baseCurrency'),
+    base_currency: formatPlain(BASE_CURRENCY),
     start_date: formatPlain('projects.startDate'),
     deadline: formatPlain('projects.deadline'),
   },
@@ -89,14 +83,11 @@ export const PROJECTS_CSV: CsvTable = {
 export const MILESTONES_CSV: CsvTable = {
   fileName: 'milestones.csv',
   table: 'milestones',
-  joins: {
-    projects: 'milestones.projectId',
-    businesses: 'projects.businessId',
-  },
+  joins: { projects: 'milestones.projectId' },
   columns: {
     id: formatPlain('milestones.id'),
-    ...createLinkColumns('business', 'businesses'),
-    ...createLinkColumns('project', 'projects'),
+    ...createLinkColumns('business', 'businesses', 'projects.businessId'),
+    ...createLinkColumns('project', 'projects', 'milestones.projectId'),
     title: formatText('milestones.title'),
     due_date: formatPlain('milestones.dueDate'),
     done: formatBoolean('milestones.isDone'),

@@ -1,24 +1,14 @@
-import {
-  formatBaseMoney,
-  formatBoolean,
-  formatMoney,
-  formatPlain,
-  formatText,
-} from './cells';
-import { createLinkColumns, type CsvTable } from './csvTable';
+import { formatBoolean, formatPlain, formatText } from './cells';
+import type { CsvTable } from './csvTable';
+import { BASE_CURRENCY, createLinkColumns } from './linkTables';
+import { formatBaseMoney, formatMoney } from './moneyCells';
 
 export const RECURRENCES_CSV: CsvTable = {
   fileName: 'recurring_schedules.csv',
   table: 'recurrences',
-  joins: {
-    businesses: 'recurrences.businessId',
-    categories: 'recurrences.categoryId',
-    contacts: 'recurrences.contactId',
-    projects: 'recurrences.projectId',
-  },
   columns: {
     id: formatPlain('recurrences.id'),
-    ...createLinkColumns('business', 'businesses'),
+    ...createLinkColumns('business', 'businesses', 'recurrences.businessId'),
     kind: formatPlain('recurrences.kind'),
     is_refund: formatBoolean('recurrences.isRefund'),
     frequency: formatPlain('recurrences.frequency'),
@@ -30,10 +20,10 @@ export const RECURRENCES_CSV: CsvTable = {
     currency: formatPlain('recurrences.currency'),
     exchange_rate: formatPlain('recurrences.fxRateToBase'),
     base_amount: formatBaseMoney('recurrences.baseAmount'),
-    base_currency: formatPlain('businesses.baseCurrency'),
-    ...createLinkColumns('category', 'categories'),
-    ...createLinkColumns('contact', 'contacts'),
-    ...createLinkColumns('project', 'projects'),
+    base_currency: formatPlain(BASE_CURRENCY),
+    ...createLinkColumns('category', 'categories', 'recurrences.categoryId'),
+    ...createLinkColumns('contact', 'contacts', 'recurrences.contactId'),
+    ...createLinkColumns('project', 'projects', 'recurrences.projectId'),
     payment_terms_days: formatPlain('recurrences.paymentTermsDays'),
     notes: formatText('recurrences.notes'),
     details: formatText('recurrences.template'),
