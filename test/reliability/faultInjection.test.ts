@@ -16,14 +16,15 @@ const MAX_SEQUENCE_COUNT = 30;
 const TIMEOUT_MS = 1_800_000;
 // Its calls are those of `saveBackup` and `restoreBackup`.
 const TESTED_NAMES = without(Object.keys(OPERATIONS), 'backUpAndRestore');
-const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+// The lookahead excludes numbers of the same length.
+const GENERATED_ID = /\b(?=\d+[a-z])[\da-z]{16}\b/g;
 
 /** Numbers the generated ids, which differ between two runs of one command. */
 async function readState(services) {
   const indexesById = new Map();
-  const json = JSON.stringify(await readTables(services)).replace(UUID, id => {
+  const json = JSON.stringify(await readTables(services)).replace(GENERATED_ID, id => {
     indexesById.set(id, indexesById.get(id) ?? indexesById.size);
-    return `uuid-${indexesById.get(id)}`;
+    return `id-${indexesById.get(id)}`;
   });
   return { tables: json, settings: services.settings.getSettings() };
 }

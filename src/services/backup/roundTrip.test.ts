@@ -165,7 +165,7 @@ test('no id, name or path in a backup decides where a file is written', async ()
   await restoreBackupText(services, JSON.stringify(backup));
 
   const [{ path }] = await listFileReferences(db);
-  expect(path).toMatch(/^data\/files\/[0-9a-f-]{36}\.db$/);
+  expect(path).toMatch(/^data\/files\/[\da-z]{16}\.db$/);
   expect(await services.files.readBase64(path)).toBe('AAAA');
 });
 

@@ -170,7 +170,7 @@ describe('attachments', () => {
   test('are copied to a path that the file name does not decide', async () => {
     const { id } = await books.addExpense('10', { attachments: [receipt] });
     const [stored] = await listAttachments(books.db, id);
-    expect(stored.path).toMatch(/^data\/files\/[\da-f-]{36}\.jpg$/);
+    expect(stored.path).toMatch(/^data\/files\/[\da-z]{16}\.jpg$/);
     expect(await books.services.files.readBase64(stored.path)).toBe('YWJj');
   });
 
