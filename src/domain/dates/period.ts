@@ -31,6 +31,10 @@ function getCalendarMonth(date: IsoDate): DateRange {
   };
 }
 
+export function isWholeMonths({ from, to }: DateRange): boolean {
+  return from.endsWith('-01') && to === getCalendarMonth(to).to;
+}
+
 /** Quarters and years follow `yearStart`; months are always calendar months. */
 export function getPeriod(
   unit: PeriodUnit,

@@ -52,6 +52,7 @@ test.each([
     `INSERT INTO projectTotals VALUES ('deleted', 1, 5, 0, 0, 5)`,
   ],
   ['totalsMatchTransactions', `UPDATE dailyTotals SET profit = 1`],
+  ['totalsMatchTransactions', `UPDATE categoryTotals SET income = 1`],
   [
     'searchIndexMatchesTransactions',
     `INSERT INTO transactionSearch (transactionSearch) VALUES ('delete-all')`,

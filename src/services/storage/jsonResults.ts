@@ -2,15 +2,20 @@ import { decodeBooleans } from './sqlDialect';
 
 type JsonColumn = readonly [name: string, expression: string];
 
-/**
- * SQL text that aggregates a query's rows into one JSON array, which reaches
- * JavaScript faster than separate cells. `columns` must be constants.
- */
-export function aggregateJsonRows(columns: JsonColumn[]): string {
+/** SQL text for one row as a JSON object. `columns` must be constants. */
+export function formatJsonObject(columns: JsonColumn[]): string {
   const members = columns.map(
     ([name, expression]) => `'${name}', ${expression}`,
   );
-  return `json_group_array(json_object(${members.join(', ')}))`;
+  return `json_object(${members.join(', ')})`;
+}
+
+/**
+ * SQL text that aggregates a query's rows into one JSON array, which reaches
+ * JavaScript faster than separate cells.
+ */
+export function aggregateJsonRows(columns: JsonColumn[]): string {
+  return `json_group_array(${formatJsonObject(columns)})`;
 }
 
 export function parseJsonRows<Row>(json = '[]'): Row[] {

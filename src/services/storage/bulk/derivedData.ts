@@ -1,30 +1,25 @@
 import { sql } from 'kysely';
-import {
-  TOTALS_TABLES,
-  type TotalsTable,
-} from '../migrations/initial/totalsTables';
+import intersectionBy from 'lodash/intersectionBy';
+import { TOTALS_TABLES } from '../migrations/initial/totalsTables';
+import { formatTotalsQuery } from '../migrations/totalsQuery';
+import { CATEGORY_TOTALS } from '../migrations/version2/categoryTotals';
 import type { Database } from '../schema';
 
 /** Tables that triggers fill from other tables. */
-export const DERIVED_TABLES = TOTALS_TABLES.map(table => table.name);
+export const DERIVED_TABLES = [...TOTALS_TABLES, CATEGORY_TOTALS];
 
 /** Ordinary columns that triggers fill. */
 export const DERIVED_COLUMNS = ['items.quantity'];
 
-export function selectExpectedTotals({
-  formatKey,
-  formatCondition,
-  figures,
-}: TotalsTable) {
-  const key = sql.raw(formatKey('transactions'));
-  return sql`
-    SELECT ${key}, count(*), ${sql.join(figures.map(figure => sql`sum(${sql.ref(figure)})`))}
-    FROM transactions WHERE ${sql.raw(formatCondition('transactions'))} GROUP BY ${key}`;
-}
-
 export const EXPECTED_ITEM_QUANTITY = sql`(
   SELECT coalesce(sum(stockChange), 0) FROM stockMovements WHERE itemId = items.id
 )`;
+
+async function listExistingDerivedTables(db: Database) {
+  const { rows } = await sql<{ name: string }>`
+    SELECT name FROM main.sqlite_schema`.execute(db);
+  return intersectionBy(DERIVED_TABLES, rows, 'name');
+}
 
 /**
  * Recomputes all that triggers maintain, after rows were written without them.
@@ -32,9 +27,9 @@ export const EXPECTED_ITEM_QUANTITY = sql`(
  */
 export async function rebuildDerivedData(db: Database) {
   const statements = [
-    ...TOTALS_TABLES.flatMap(table => [
+    ...(await listExistingDerivedTables(db)).flatMap(table => [
       sql`DELETE FROM ${sql.table(table.name)}`,
-      sql`INSERT INTO ${sql.table(table.name)} ${selectExpectedTotals(table)}`,
+      sql`INSERT INTO ${sql.table(table.name)} ${sql.raw(formatTotalsQuery(table))}`,
     ]),
     sql`INSERT INTO transactionSearch (transactionSearch) VALUES ('rebuild')`,
     sql`UPDATE items SET quantity = ${EXPECTED_ITEM_QUANTITY}`,

@@ -1,12 +1,9 @@
 import { sql } from 'kysely';
 import {
-  EXPECTED_ITEM_QUANTITY,
-  selectExpectedTotals,
+  DERIVED_TABLES, EXPECTED_ITEM_QUANTITY,
 } from '../bulk/derivedData';
-import {
-  TOTALS_TABLES,
-  type TotalsTable,
-} from '../migrations/initial/totalsTables';
+import type { TotalsTable } from '../migrations/initial/totalsTables';
+import { formatTotalsQuery } from '../migrations/totalsQuery';
 import type { Database } from '../schema';
 import { isCorruptionError } from '../sqlErrors';
 import { defineInvariant } from './defineInvariant';
@@ -28,7 +25,7 @@ async function isSearchIndexCurrent(db: Database): Promise<boolean> {
 function selectMismatchedTotals(table: TotalsTable) {
   const stored = sql`SELECT * FROM ${sql.table(table.name)}`;
   return sql`
-    WITH expected AS MATERIALIZED (${selectExpectedTotals(table)})
+    WITH expected AS MATERIALIZED (${sql.raw(formatTotalsQuery(table))})
     SELECT 1 FROM (SELECT * FROM expected EXCEPT ${stored})
     UNION ALL SELECT 1 FROM (${stored} EXCEPT SELECT * FROM expected)`;
 }
@@ -39,7 +36,7 @@ export const DERIVED_INVARIANTS = {
   ),
 
   totalsMatchTransactions: defineInvariant(
-    ...TOTALS_TABLES.map(selectMismatchedTotals),
+    ...DERIVED_TABLES.map(selectMismatchedTotals),
   ),
 
   searchIndexMatchesTransactions: isSearchIndexCurrent,

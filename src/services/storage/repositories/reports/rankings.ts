@@ -1,10 +1,10 @@
-import { sql } from 'kysely';
-import memoize from 'lodash/memoize';
+import { CompiledQuery } from 'kysely';
 import type { CurrencyGroup } from '../../../../domain/business';
 import type { DateRange } from '../../../../domain/dates/isoDate';
+import { isWholeMonths } from '../../../../domain/dates/period';
 import type { Figures } from '../../../../domain/figures';
 import type { RankedRecord } from '../../../../domain/reports/ranking';
-import { aggregateJsonRows, parseJsonRows } from '../../jsonResults';
+import { formatJsonObject, parseJsonRows } from '../../jsonResults';
 import type { Database } from '../../schema';
 import { assertExactRow } from '../../sqlHelpers';
 
@@ -35,47 +35,43 @@ type RankedLinks = typeof RANKED_LINKS;
 type RecordTotal<Link extends keyof RankedLinks> = RankedRecord &
   Pick<Figures, RankedLinks[Link]['figures'][number]>;
 
-/** The parts of the query that depend only on `link`. */
-const getLinkSql = memoize((link: keyof RankedLinks) => {
-  const { columns, figures } = RANKED_LINKS[link];
-  const sums = figures.map(name => `sum(${name}) AS ${name}`);
-  const names = ['businessId', ...columns, ...figures];
-  return {
-    assignedColumns: sql.raw(
-      [...columns.map(name => `records.${name}`), ...sums].join(),
-    ),
-    unassignedColumns: sql.raw([...columns.map(() => 'NULL'), ...sums].join()),
-    jsonRows: sql.raw(aggregateJsonRows(names.map(name => [name, name]))),
-  };
-});
+/**
+ * Its parameters are the range's two dates and a JSON array of business ids.
+ * A subquery for each record reads one range of an index, with no rows to group.
+ */
+function formatLinkQuery(link: keyof RankedLinks, range: DateRange): string {
+  const { table, columns, figures, hasUnassignedRow } = RANKED_LINKS[link];
+  const unassignedRecords = hasUnassignedRow
+    ? `UNION ALL SELECT id, ${columns.map(() => 'NULL').join()} FROM businesses`
+    : '';
+  const linkedRows =
+    link === 'categoryId' && isWholeMonths(range)
+      ? `categoryTotals WHERE categoryId = coalesce(records.id, '')`
+      : `transactions WHERE ${link} ${hasUnassignedRow ? 'IS' : '='} records.id`;
+  const recordTotal = formatJsonObject([
+    ...['businessId', ...columns].map(name => [name, `records.${name}`] as const),
+    ...figures.map(name => [name, `sum(${name})`] as const),
+  ]);
+  return `
+    SELECT concat('[', group_concat((
+      SELECT ${recordTotal} FROM ${linkedRows}
+        AND businessId = records.businessId AND date BETWEEN ? AND ?
+      HAVING count(*) > 0
+    )), ']') AS json
+    FROM (SELECT businessId, ${columns.join()} FROM ${table} ${unassignedRecords}) AS records
+    WHERE businessId IN (SELECT value FROM json_each(?))`;
+}
 
 /** The figures of each category, contact or project that has transactions in the range. */
 export async function listTotalsByLink<Link extends keyof RankedLinks>(
   db: Database,
   link: Link,
-  group: CurrencyGroup,
-  { from, to }: DateRange,
+  { businessIds }: CurrencyGroup,
+  range: DateRange,
 ): Promise<RecordTotal<Link>[]> {
-  const { table, hasUnassignedRow } = RANKED_LINKS[link];
-  const { assignedColumns, unassignedColumns, jsonRows } = getLinkSql(link);
-  const businessIds = sql.join(group.businessIds);
-  const linkColumn = sql.id('transactions', link);
-  const unassignedTotals = hasUnassignedRow
-    ? sql`UNION ALL
-        SELECT businessId, ${unassignedColumns} FROM transactions
-        WHERE businessId IN (${businessIds}) AND ${linkColumn} ISNULL
-          AND date BETWEEN ${from} AND ${to}
-        GROUP BY businessId`
-    : sql``;
-  // CROSS JOIN fixes the join order: each record reads one range of the index.
-  const { rows } = await sql<{ json: string }>`
-    SELECT ${jsonRows} AS json FROM (
-      SELECT records.businessId, ${assignedColumns}
-      FROM ${sql.id(table)} AS records CROSS JOIN transactions
-        ON transactions.businessId = records.businessId AND ${linkColumn} = records.id
-      WHERE records.businessId IN (${businessIds}) AND date BETWEEN ${from} AND ${to}
-      GROUP BY records.businessId, records.id
-      ${unassignedTotals}
-    )`.execute(db);
+  const parameters = [range.from, range.to, JSON.stringify(businessIds)];
+  const { rows } = await db.executeQuery<{ json: string }>(
+    CompiledQuery.raw(formatLinkQuery(link, range), parameters),
+  );
   return parseJsonRows<RecordTotal<Link>>(rows[0]?.json).map(assertExactRow);
 }
