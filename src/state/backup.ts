@@ -65,8 +65,8 @@ function useReplacement(name: 'restore' | 'delete') {
 export function useCommitRestore() {
   const services = useServices();
   const reloadAfter = useReplacement('restore');
-  return (staged: StagedRestore) =>
-    reloadAfter(commitRestore(services, staged));
+  return (staged: StagedRestore, onProgress: ProgressListener) =>
+    reloadAfter(commitRestore(services, staged, onProgress));
 }
 
 export function useDeleteAllData() {

@@ -9,7 +9,7 @@ interface TaskProgressProps {
   label: string;
   /** The completed fraction, from `useProgressTask`. */
   progress: number;
-  onCancel: () => void;
+  onCancel?: () => void;
 }
 
 /** Replaces the button that started the task. */
@@ -23,12 +23,12 @@ export function TaskProgress({ label, progress, onCancel }: TaskProgressProps) {
         </Text>
         <ProgressBar label={label} ratio={progress} />
       </Column>
-      <Button
+      {onCancel && <Button
         variant="soft"
         tone="neutral"
         label={t('common.cancel')}
         onPress={onCancel}
-      />
+      />}
     </Row>
   );
 }

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { addSampleBooks } from '../../../dev/sampleBooks/loadSampleBooks';
 import {
   createBackupText,
@@ -135,6 +136,18 @@ test('a missing attachment is reported and blocks neither backup nor restore', a
   expect(backup.missingFileNames).toEqual(['receipt.png']);
   expect(staged.missingFileNames).toEqual(['receipt.png']);
   expect(await listFileReferences(db)).toHaveLength(1);
+});
+
+test('replacing the books reports ascending progress', async () => {
+  const { services } = await createFilledBooks();
+  const staged = await stageBackupText(services, await createBackupText(services));
+  const fractions: number[] = [];
+
+  await commitRestore(services, staged, fraction => fractions.push(fraction));
+
+  expect(fractions).toEqual(sortBy(fractions));
+  expect(fractions[0]).toBeLessThan(0.5);
+  expect(fractions.at(-1)).toBeGreaterThan(0.5);
 });
 
 test('an empty attachment is not taken for a missing one', async () => {

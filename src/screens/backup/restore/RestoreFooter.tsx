@@ -10,7 +10,7 @@ interface RestoreFooterProps {
 
 export function RestoreFooter({ flow }: RestoreFooterProps) {
   const { t } = useTranslation();
-  const { target, progress, staged, isCommitting } = flow;
+  const { target, progress, staged, commitProgress } = flow;
 
   if (progress !== null) {
     return (
@@ -31,13 +31,9 @@ export function RestoreFooter({ flow }: RestoreFooterProps) {
       />
     );
   }
-  if (isCommitting) {
+  if (commitProgress !== null) {
     return (
-      <Button
-        isBusy
-        label={t('backup.restore.replacing')}
-        onPress={flow.commitStaged}
-      />
+      <TaskProgress label={t('backup.restore.replacing')} progress={commitProgress} />
     );
   }
   return (

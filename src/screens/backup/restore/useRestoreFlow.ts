@@ -20,11 +20,12 @@ export type RestoreFlow = ReturnType<typeof useRestoreFlow>;
 export function useRestoreFlow(
   device: DeviceServices,
   target: RestoreTarget,
-  commitRestore: (staged: StagedRestore) => Promise<void>,
+  commitRestore: (staged: StagedRestore, onProgress: ProgressListener) => Promise<void>,
 ) {
   const { progress, runTask, cancelTask } = useProgressTask();
   const [staged, setStaged] = useState<StagedRestore | null>(null);
-  const [isCommitting, setIsCommitting] = useState(false);
+  // Not a progress task, because leaving the screen must not cancel a commit.
+  const [commitProgress, setCommitProgress] = useState<number | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // Cleared when a commit starts, so that no second tap or unmount can discard its input.
   const uncommittedRef = useRef<StagedRestore | null>(null);
@@ -56,14 +57,14 @@ export function useRestoreFlow(
       return;
     }
     uncommittedRef.current = null;
-    setIsCommitting(true);
+    setCommitProgress(0);
     try {
-      await commitRestore(uncommitted);
+      await commitRestore(uncommitted, setCommitProgress);
     } catch (error) {
       setErrorMessage(describeError(error));
     }
     setStaged(null);
-    setIsCommitting(false);
+    setCommitProgress(null);
   }
 
   return {
@@ -71,7 +72,7 @@ export function useRestoreFlow(
     target,
     progress,
     staged,
-    isCommitting,
+    commitProgress,
     errorMessage,
     chooseFile: () => stageBooks(onProgress => pickBackup(device, onProgress)),
     chooseSnapshot: (snapshot: Snapshot) =>

@@ -1,5 +1,6 @@
 import noop from 'lodash/noop';
 import { createId } from '../../../domain/ids';
+import type { ProgressListener } from '../../concurrency/progress';
 import type { Services } from '../../services';
 import { replaceRowsFrom } from '../../storage/bulk/replaceRows';
 import {
@@ -25,7 +26,7 @@ interface RestoreOutcome {
   isFinished: boolean;
 }
 
-async function replaceBooks(services: Services, staged: StagedRestore) {
+async function replaceBooks(services: Services, staged: StagedRestore, onProgress?: ProgressListener) {
   const { db, databases, files } = services;
   const booksBytes = await getDatabaseSize(db);
   const logBytes = Math.max(booksBytes, staged.databaseBytes);
@@ -44,7 +45,7 @@ async function replaceBooks(services: Services, staged: StagedRestore) {
         id,
         kind: 'restore',
         settings: staged.settings,
-      });
+      }, onProgress);
     if (staged.violatedInvariants.includes('linksResolve')) {
       await withoutForeignKeys(db, replaceRows);
     } else {
@@ -70,13 +71,14 @@ async function replaceBooks(services: Services, staged: StagedRestore) {
 export function commitRestore(
   services: Services,
   staged: StagedRestore,
+  onProgress?: ProgressListener,
 ): Promise<RestoreOutcome> {
   return services.maintenanceMutex.runExclusive(async () => {
     try {
       // Holding the connection keeps a save from falling between snapshot and commit.
       await services.db
         .connection()
-        .execute(db => replaceBooks({ ...services, db }, staged));
+        .execute(db => replaceBooks({ ...services, db }, staged, onProgress));
     } finally {
       await discardStagingArea(services, staged.area);
     }

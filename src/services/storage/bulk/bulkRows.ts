@@ -1,6 +1,8 @@
 import { type Expression, sql } from 'kysely';
 import orderBy from 'lodash/orderBy';
 import range from 'lodash/range';
+import sum from 'lodash/sum';
+import { createProgressCounter, type ProgressListener } from '../../concurrency/progress';
 import type { Database } from '../schema';
 import { countRows, listSourceTables, type SourceTable } from './sourceTables';
 
@@ -15,7 +17,8 @@ function joinColumns(columns: string[]) {
 export async function deleteInBatches(
   transaction: Database,
   { name, keyColumns }: Pick<SourceTable, 'name' | 'keyColumns'>,
-  condition: Expression<unknown> = sql`1`,
+  condition: Expression<unknown>,
+  onBatchDeleted?: (rowCount: number) => void,
 ) {
   const table = sql.id('main', name);
   const key = joinColumns(keyColumns);
@@ -27,18 +30,20 @@ export async function deleteInBatches(
   do {
     const { numAffectedRows } = await deleteBatch.execute(transaction);
     deletedCount = Number(numAffectedRows);
+    onBatchDeleted?.(deletedCount);
   } while (deletedCount === BATCH_ROW_COUNT);
 }
 
-export async function deleteSourceRows(transaction: Database) {
+export async function deleteSourceRows(transaction: Database, onProgress: ProgressListener) {
   const tables = await listSourceTables(transaction);
   const rowCounts = await countRows(
     transaction,
     tables.map(({ name }) => name),
   );
+  const addProgress = createProgressCounter(sum(Object.values(rowCounts)), onProgress);
   // Largest first, so that no delete cascades to a large table.
   for (const table of orderBy(tables, ({ name }) => rowCounts[name], 'desc')) {
-    await deleteInBatches(transaction, table);
+    await deleteInBatches(transaction, table, sql`1`, addProgress);
   }
 }
 
@@ -46,6 +51,7 @@ export async function deleteSourceRows(transaction: Database) {
 export async function copySourceRows(
   transaction: Database,
   sourceSchema: string,
+  onProgress: ProgressListener,
 ) {
   const tables = await listSourceTables(transaction);
   const getSourceName = (name: string) => `${sourceSchema}.${name}`;
@@ -53,15 +59,18 @@ export async function copySourceRows(
     transaction,
     tables.map(({ name }) => getSourceName(name)),
   );
+  const addProgress = createProgressCounter(sum(Object.values(rowCounts)), onProgress);
   for (const { name, columns, keyColumns } of tables) {
     const sourceName = getSourceName(name);
     for (const offset of range(0, rowCounts[sourceName], BATCH_ROW_COUNT)) {
-      await sql`INSERT INTO ${sql.id('main', name)} (${joinColumns(columns)})
+      const { numAffectedRows } = await sql`
+        INSERT INTO ${sql.id('main', name)} (${joinColumns(columns)})
         SELECT ${joinColumns(columns)} FROM ${sql.table(sourceName)}
         ORDER BY ${joinColumns(keyColumns)}
         LIMIT ${sql.lit(BATCH_ROW_COUNT)} OFFSET ${sql.lit(offset)}`.execute(
         transaction,
       );
+      addProgress(Number(numAffectedRows));
     }
   }
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import noop from 'lodash/noop';
 import uniqueId from 'lodash/uniqueId';
+import { type ProgressListener, scaleProgress } from '../../concurrency/progress';
 import { setPragmas } from '../databases/connections';
 import {
   listDocumentCounters,
@@ -37,19 +38,19 @@ export async function writeWithoutTriggers<Result>(
   return result;
 }
 
-/** In one transaction: deletes every record, runs `insertRows`, and stores `replacement`. */
+/** In one transaction: deletes every record, copies those of `source`, and stores `replacement`. */
 function replaceAllRows(
   db: Database,
   replacement: PendingReplacement,
-  insertRows?: (transaction: Database) => Promise<void>,
+  source?: { schema: string; onProgress?: ProgressListener },
 ) {
   return db.transaction().execute(async transaction => {
     // SQLite resets this pragma when the transaction ends.
     await setPragmas(transaction, ['defer_foreign_keys = ON']);
     const counters = await listDocumentCounters(transaction);
     await writeWithoutTriggers(transaction, async () => {
-      await deleteSourceRows(transaction);
-      await insertRows?.(transaction);
+      await deleteSourceRows(transaction, scaleProgress(source?.onProgress, 0, 0.35));
+      if (source) { await copySourceRows(transaction, source.schema, scaleProgress(source.onProgress, 0.35, 0.85)); }
     });
     await raiseDocumentCounters(transaction, counters);
     await insertPendingReplacement(transaction, replacement);
@@ -61,12 +62,12 @@ export async function replaceRowsFrom(
   db: Database,
   sourcePath: string,
   replacement: PendingReplacement,
+  onProgress?: ProgressListener,
 ) {
   const sourceSchema = uniqueId('source');
   await sql`ATTACH ${sourcePath} AS ${sql.id(sourceSchema)}`.execute(db);
   try {
-    await replaceAllRows(db, replacement, transaction =>
-      copySourceRows(transaction, sourceSchema),
+    await replaceAllRows(db, replacement, { schema: sourceSchema, onProgress }
     );
   } finally {
     // A failure here must not report committed rows as not replaced.
