@@ -37,6 +37,15 @@ async function restoreLatestSnapshot(services) {
 const listStoredFiles = ({ files }) => files.list('data/files');
 
 describe('snapshots', () => {
+  test('are listed when their name holds a UUID of database format 1', async () => {
+    const services = await openTestServices();
+    const timestamp = services.clock.now().getTime();
+    const name = `daily_${timestamp}_01a2f800-5ff0-741e-bb3e-737a0f6eb3e5.db`;
+    fs.writeFileSync(services.databases.getPath(name), '');
+
+    expect(await describeSnapshots(services)).toEqual(['daily 2026-06-15']);
+  });
+
   test('are kept for three days, apart from the one before the last restore', async () => {
     const { services } = await createFilledBooks();
     const text = await createBackupText(services);

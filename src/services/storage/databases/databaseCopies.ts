@@ -28,7 +28,7 @@ export interface DatabaseCopy<Kind extends CopyKind = CopyKind> {
   createdAt: IsoDateTime;
 }
 
-const COPY_NAME = /^([a-zA-Z]+)_(\d+)_([0-9a-f-]+)\.db$/;
+const COPY_NAME = /^([a-zA-Z]+)_(\d+)_([0-9a-z-]+)\.db$/;
 
 export function createCopyName(kind: CopyKind, instant: Date): string {
   return `${kind}_${instant.getTime()}_${createId()}.db`;
