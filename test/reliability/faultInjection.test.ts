@@ -22,10 +22,13 @@ const GENERATED_ID = /\b(?=\d+[a-z])[\da-z]{16}\b/g;
 /** Numbers the generated ids, which differ between two runs of one command. */
 async function readState(services) {
   const indexesById = new Map();
-  const json = JSON.stringify(await readTables(services)).replace(GENERATED_ID, id => {
-    indexesById.set(id, indexesById.get(id) ?? indexesById.size);
-    return `id-${indexesById.get(id)}`;
-  });
+  const json = JSON.stringify(await readTables(services)).replace(
+    GENERATED_ID,
+    id => {
+      indexesById.set(id, indexesById.get(id) ?? indexesById.size);
+      return `id-${indexesById.get(id)}`;
+    },
+  );
   return { tables: json, settings: services.settings.getSettings() };
 }
 

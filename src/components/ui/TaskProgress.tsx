@@ -23,12 +23,14 @@ export function TaskProgress({ label, progress, onCancel }: TaskProgressProps) {
         </Text>
         <ProgressBar label={label} ratio={progress} />
       </Column>
-      {onCancel && <Button
-        variant="soft"
-        tone="neutral"
-        label={t('common.cancel')}
-        onPress={onCancel}
-      />}
+      {onCancel && (
+        <Button
+          variant="soft"
+          tone="neutral"
+          label={t('common.cancel')}
+          onPress={onCancel}
+        />
+      )}
     </Row>
   );
 }

@@ -140,7 +140,10 @@ test('a missing attachment is reported and blocks neither backup nor restore', a
 
 test('replacing the books reports ascending progress', async () => {
   const { services } = await createFilledBooks();
-  const staged = await stageBackupText(services, await createBackupText(services));
+  const staged = await stageBackupText(
+    services,
+    await createBackupText(services),
+  );
   const fractions: number[] = [];
 
   await commitRestore(services, staged, fraction => fractions.push(fraction));

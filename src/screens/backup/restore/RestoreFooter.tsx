@@ -33,7 +33,10 @@ export function RestoreFooter({ flow }: RestoreFooterProps) {
   }
   if (commitProgress !== null) {
     return (
-      <TaskProgress label={t('backup.restore.replacing')} progress={commitProgress} />
+      <TaskProgress
+        label={t('backup.restore.replacing')}
+        progress={commitProgress}
+      />
     );
   }
   return (

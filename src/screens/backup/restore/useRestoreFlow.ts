@@ -20,7 +20,10 @@ export type RestoreFlow = ReturnType<typeof useRestoreFlow>;
 export function useRestoreFlow(
   device: DeviceServices,
   target: RestoreTarget,
-  commitRestore: (staged: StagedRestore, onProgress: ProgressListener) => Promise<void>,
+  commitRestore: (
+    staged: StagedRestore,
+    onProgress: ProgressListener,
+  ) => Promise<void>,
 ) {
   const { progress, runTask, cancelTask } = useProgressTask();
   const [staged, setStaged] = useState<StagedRestore | null>(null);

@@ -26,7 +26,11 @@ interface RestoreOutcome {
   isFinished: boolean;
 }
 
-async function replaceBooks(services: Services, staged: StagedRestore, onProgress?: ProgressListener) {
+async function replaceBooks(
+  services: Services,
+  staged: StagedRestore,
+  onProgress?: ProgressListener,
+) {
   const { db, databases, files } = services;
   const booksBytes = await getDatabaseSize(db);
   const logBytes = Math.max(booksBytes, staged.databaseBytes);

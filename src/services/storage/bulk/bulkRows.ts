@@ -2,7 +2,10 @@ import { type Expression, sql } from 'kysely';
 import orderBy from 'lodash/orderBy';
 import range from 'lodash/range';
 import sum from 'lodash/sum';
-import { createProgressCounter, type ProgressListener } from '../../concurrency/progress';
+import {
+  createProgressCounter,
+  type ProgressListener,
+} from '../../concurrency/progress';
 import type { Database } from '../schema';
 import { countRows, listSourceTables, type SourceTable } from './sourceTables';
 
@@ -34,13 +37,19 @@ export async function deleteInBatches(
   } while (deletedCount === BATCH_ROW_COUNT);
 }
 
-export async function deleteSourceRows(transaction: Database, onProgress: ProgressListener) {
+export async function deleteSourceRows(
+  transaction: Database,
+  onProgress: ProgressListener,
+) {
   const tables = await listSourceTables(transaction);
   const rowCounts = await countRows(
     transaction,
     tables.map(({ name }) => name),
   );
-  const addProgress = createProgressCounter(sum(Object.values(rowCounts)), onProgress);
+  const addProgress = createProgressCounter(
+    sum(Object.values(rowCounts)),
+    onProgress,
+  );
   // Largest first, so that no delete cascades to a large table.
   for (const table of orderBy(tables, ({ name }) => rowCounts[name], 'desc')) {
     await deleteInBatches(transaction, table, sql`1`, addProgress);
@@ -59,7 +68,10 @@ export async function copySourceRows(
     transaction,
     tables.map(({ name }) => getSourceName(name)),
   );
-  const addProgress = createProgressCounter(sum(Object.values(rowCounts)), onProgress);
+  const addProgress = createProgressCounter(
+    sum(Object.values(rowCounts)),
+    onProgress,
+  );
   for (const { name, columns, keyColumns } of tables) {
     const sourceName = getSourceName(name);
     for (const offset of range(0, rowCounts[sourceName], BATCH_ROW_COUNT)) {

@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
 import noop from 'lodash/noop';
 import uniqueId from 'lodash/uniqueId';
-import { type ProgressListener, scaleProgress } from '../../concurrency/progress';
+import {
+  type ProgressListener,
+  scaleProgress,
+} from '../../concurrency/progress';
 import { setPragmas } from '../databases/connections';
 import {
   listDocumentCounters,
@@ -49,8 +52,17 @@ function replaceAllRows(
     await setPragmas(transaction, ['defer_foreign_keys = ON']);
     const counters = await listDocumentCounters(transaction);
     await writeWithoutTriggers(transaction, async () => {
-      await deleteSourceRows(transaction, scaleProgress(source?.onProgress, 0, 0.35));
-      if (source) { await copySourceRows(transaction, source.schema, scaleProgress(source.onProgress, 0.35, 0.85)); }
+      await deleteSourceRows(
+        transaction,
+        scaleProgress(source?.onProgress, 0, 0.35),
+      );
+      if (source) {
+        await copySourceRows(
+          transaction,
+          source.schema,
+          scaleProgress(source.onProgress, 0.35, 0.85),
+        );
+      }
     });
     await raiseDocumentCounters(transaction, counters);
     await insertPendingReplacement(transaction, replacement);
@@ -67,8 +79,7 @@ export async function replaceRowsFrom(
   const sourceSchema = uniqueId('source');
   await sql`ATTACH ${sourcePath} AS ${sql.id(sourceSchema)}`.execute(db);
   try {
-    await replaceAllRows(db, replacement, { schema: sourceSchema, onProgress }
-    );
+    await replaceAllRows(db, replacement, { schema: sourceSchema, onProgress });
   } finally {
     // A failure here must not report committed rows as not replaced.
     await sql`DETACH ${sql.id(sourceSchema)}`.execute(db).catch(noop);

@@ -20,7 +20,10 @@ interface ColumnRow {
   keyPosition: number;
 }
 
-const EXCLUDED_TABLES = [...DERIVED_TABLES.map(({ name }) => name), 'pendingReplacements'];
+const EXCLUDED_TABLES = [
+  ...DERIVED_TABLES.map(({ name }) => name),
+  'pendingReplacements',
+];
 
 function listKeyColumns(columns: ColumnRow[]): string[] {
   if (columns.some(column => column.hasRowid)) {

@@ -1,7 +1,5 @@
 import { sql } from 'kysely';
-import {
-  DERIVED_TABLES, EXPECTED_ITEM_QUANTITY,
-} from '../bulk/derivedData';
+import { DERIVED_TABLES, EXPECTED_ITEM_QUANTITY } from '../bulk/derivedData';
 import type { TotalsTable } from '../migrations/initial/totalsTables';
 import { formatTotalsQuery } from '../migrations/totalsQuery';
 import type { Database } from '../schema';

@@ -49,7 +49,9 @@ function formatLinkQuery(link: keyof RankedLinks, range: DateRange): string {
       ? `categoryTotals WHERE categoryId = coalesce(records.id, '')`
       : `transactions WHERE ${link} ${hasUnassignedRow ? 'IS' : '='} records.id`;
   const recordTotal = formatJsonObject([
-    ...['businessId', ...columns].map(name => [name, `records.${name}`] as const),
+    ...['businessId', ...columns].map(
+      name => [name, `records.${name}`] as const,
+    ),
     ...figures.map(name => [name, `sum(${name})`] as const),
   ]);
   return `
