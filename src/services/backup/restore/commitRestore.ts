@@ -45,11 +45,16 @@ async function replaceBooks(
     await moveStagedFiles(files, staged);
     const sourcePath = databases.getPath(staged.area.databaseName);
     const replaceRows = () =>
-      replaceRowsFrom(db, sourcePath, {
-        id,
-        kind: 'restore',
-        settings: staged.settings,
-      }, onProgress);
+      replaceRowsFrom(
+        db,
+        sourcePath,
+        {
+          id,
+          kind: 'restore',
+          settings: staged.settings,
+        },
+        onProgress,
+      );
     if (staged.violatedInvariants.includes('linksResolve')) {
       await withoutForeignKeys(db, replaceRows);
     } else {

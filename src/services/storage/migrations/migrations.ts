@@ -7,6 +7,7 @@ import { recurrenceStatements } from './initial/recurrences';
 import { replacementStatements } from './initial/replacements';
 import { stockStatements } from './initial/stock';
 import { transactionStatements } from './initial/transactions';
+import { categoryTotalsStatements } from './version2/categoryTotals';
 import { storeInvoiceTaxRates } from './version2/invoiceTaxRates';
 import { stockLossStatements } from './version2/stockLosses';
 import { taxRateStatements } from './version2/taxRates';
@@ -31,6 +32,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...replacementStatements,
   ],
   [
+    ...categoryTotalsStatements,
     ...taxRateStatements,
     storeInvoiceTaxRates,
     ...stockLossStatements,
