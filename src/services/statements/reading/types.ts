@@ -140,7 +140,8 @@ export type QuestionKind =
   | 'decimalMark'
   | 'amountDirection'
   | 'columnDirection'
-  | 'flagDirection';
+  | 'flagDirection'
+  | 'summaryRow';
 
 export interface QuestionOption {
   /** Its label is at `statementReading.questions.KIND.options.VALUE`. */

@@ -25,7 +25,7 @@ function getFlagRole({ columns }: ResolutionContext): ColumnRole {
   return columns.roles.includes('direction') ? 'direction' : 'type';
 }
 
-function getFlag(row: ParsedRow, context: ResolutionContext): string {
+export function getFlag(row: ParsedRow, context: ResolutionContext): string {
   return (
     row.amount.flag ||
     context.columns.getKeywords(row.tableRow, getFlagRole(context))

@@ -118,6 +118,17 @@ export function toSignedDecimal(
   return writtenSign === multiplier ? magnitude : magnitude.neg();
 }
 
+/** For comparing figures only. Stored amounts come from `toSignedDecimal`. */
+export function toSignedNumber(
+  amount: AmountCell,
+  decimalMark: DecimalMark,
+): number {
+  // `Number` reads most amounts, at a fraction of the cost of a `Decimal`.
+  return /^\d+(\.\d\d?)?$/.test(amount.digits)
+    ? Number(amount.digits) * (amount.isNegative ? -1 : 1)
+    : toSignedDecimal(amount, decimalMark).toNumber();
+}
+
 /** True for `1.234` and `1,234`, whose mark may separate thousands or decimals. */
 export function hasAmbiguousMark({ digits }: AmountCell): boolean {
   return /^[1-9]\d{0,2}[.,]\d{3}$/.test(digits);

@@ -3,7 +3,7 @@ import { visitInSlices } from '../../../concurrency/timeSlicing';
 import {
   type AmountCell,
   parseAmountCell,
-  toSignedDecimal,
+  toSignedNumber,
 } from '../cells/amountCell';
 import { getFlagSign, type Sign } from '../cells/flagCell';
 import { countMatches } from '../counting';
@@ -24,19 +24,30 @@ interface NumericStep {
 const TOLERANCE = 0.0005;
 const SIGNS: Sign[] = [1, -1];
 
+export function isClose(first: number, second: number): boolean {
+  return Math.abs(first - second) < TOLERANCE;
+}
+
+export function hasEqualMagnitude(first: number, second: number): boolean {
+  return isClose(Math.abs(first), Math.abs(second));
+}
+
+/** `NaN` when `cell` holds no amount. */
+export function parseBalance(cell: string, decimalMark: DecimalMark): number {
+  const balance = parseAmountCell(cell);
+  return balance
+    ? toSignedNumber(balance, decimalMark) * (getFlagSign(balance.flag) ?? 1)
+    : NaN;
+}
+
 function toNumericStep(
   { amount, fee, balanceCell }: BalanceStep,
   decimalMark: DecimalMark,
 ): NumericStep {
-  const balance = parseAmountCell(balanceCell);
-  const toNumber = (cell: AmountCell) =>
-    toSignedDecimal(cell, decimalMark).toNumber();
   return {
-    magnitude: amount ? Math.abs(toNumber(amount)) : 0,
-    fee: fee ? Math.abs(toNumber(fee)) : 0,
-    balance: balance
-      ? toNumber(balance) * (getFlagSign(balance.flag) ?? 1)
-      : NaN,
+    magnitude: amount ? Math.abs(toSignedNumber(amount, decimalMark)) : 0,
+    fee: fee ? Math.abs(toSignedNumber(fee, decimalMark)) : 0,
+    balance: parseBalance(balanceCell, decimalMark),
   };
 }
 
@@ -48,10 +59,7 @@ function getStepSign(
     return null;
   }
   const change = step.balance - previous.balance + step.fee;
-  return (
-    SIGNS.find(sign => Math.abs(change - sign * step.magnitude) < TOLERANCE) ??
-    null
-  );
+  return SIGNS.find(sign => isClose(change, sign * step.magnitude)) ?? null;
 }
 
 /**

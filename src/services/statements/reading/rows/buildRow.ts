@@ -18,6 +18,8 @@ export interface Interpretation {
   decimalMark: DecimalMark;
   /** Multiplies the amount as written. Null when the direction is unknown. */
   multiplier: Sign | null;
+  /** True for a row that states a balance or a total. */
+  isSummary: boolean;
 }
 
 type RowBuilder = (
@@ -60,7 +62,10 @@ export function createRowBuilder(
       : { amount, fee };
   }
 
-  return (row, { dateOrder, decimalMark, multiplier }) => {
+  return (row, { dateOrder, decimalMark, multiplier, isSummary }) => {
+    if (isSummary) {
+      return 'balance';
+    }
     const { tableRow } = row;
     const date = row.date[dateOrder];
     if (!date) {

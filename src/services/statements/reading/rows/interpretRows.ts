@@ -7,11 +7,13 @@ import { resolveDateOrder } from '../ambiguity/dateOrder';
 import { resolveDecimalMark } from '../ambiguity/decimalMark';
 import { resolveDirections } from '../ambiguity/direction';
 import { type Ambiguity, QuestionLog } from '../ambiguity/questionLog';
+import { resolveSummaryRows } from '../summaries/resolveSummaryRows';
 import type {
   ReadSettings,
   SkippedRow,
   StatementQuestion,
   StatementRow,
+  TableRow,
 } from '../types';
 import { detectAccountKind } from './accountKind';
 import { createRowBuilder, type Interpretation } from './buildRow';
@@ -30,24 +32,32 @@ export async function interpretRows(
 ) {
   const { source } = columns;
   const questionLog = new QuestionLog(answers);
+  const unlabeledRows = parsedRows.filter(row => !row.hasBalanceLabel);
   const accountKind =
-    source.accountKind ?? detectAccountKind(parsedRows, columns);
+    source.accountKind ?? detectAccountKind(unlabeledRows, columns);
   const decimalMark = await resolveDecimalMark(
-    parsedRows,
+    unlabeledRows,
     source.format,
     questionLog,
   );
   const context = { columns, accountKind, decimalMark, questionLog };
-  const dateOrder = resolveDateOrder(parsedRows, context);
+  const dateOrder = resolveDateOrder(unlabeledRows, context);
   await yieldToEventLoop();
-  const { getMultiplier, roles } = await resolveDirections(parsedRows, context);
+  const summaryRows = await resolveSummaryRows(parsedRows, dateOrder, context);
+  const transactionRows = parsedRows.filter(row => !summaryRows.has(row));
+  await yieldToEventLoop();
+  const { getMultiplier, roles } = await resolveDirections(
+    transactionRows,
+    context,
+  );
   await yieldToEventLoop();
 
-  const buildRow = createRowBuilder(parsedRows, columns, accountKind);
+  const buildRow = createRowBuilder(transactionRows, columns, accountKind);
   const getInterpretation = (row: ParsedRow): Interpretation => ({
     dateOrder,
     decimalMark,
     multiplier: getMultiplier(row),
+    isSummary: summaryRows.has(row),
   });
 
   function toQuestion(ambiguity: Ambiguity): StatementQuestion {
@@ -66,13 +76,14 @@ export async function interpretRows(
   }
 
   const rows: StatementRow[] = [];
-  const skippedRows: SkippedRow[] = [];
+  // A row with amounts in two columns is listed once.
+  const skippedRows = new Map<TableRow, SkippedRow>();
   await visitInSlices(
     parsedRows,
     row => {
       const result = buildRow(row, getInterpretation(row));
       if (typeof result === 'string') {
-        skippedRows.push(toSkippedRow(row.tableRow, result));
+        skippedRows.set(row.tableRow, toSkippedRow(row.tableRow, result));
       } else {
         rows.push(result);
       }
@@ -83,7 +94,7 @@ export async function interpretRows(
     accountKind,
     roles,
     rows,
-    skippedRows,
+    skippedRows: [...skippedRows.values()],
     questions: questionLog.unanswered.map(toQuestion),
     answeredQuestions: questionLog.answered.map(toQuestion),
   };

@@ -36,6 +36,8 @@ export interface ParsedRow {
   currency: string | null;
   /** The keywords of the type, the payee and the notes, in that order. */
   keywords: string;
+  /** True when the wording is a known one for a balance or a total. */
+  hasBalanceLabel: boolean;
 }
 
 const DESCRIBING_ROLES: ColumnRole[] = ['type', 'payee', 'notes'];
@@ -79,9 +81,7 @@ function createRowParser(columns: ColumnReader) {
     const descriptions = DESCRIBING_ROLES.map(role =>
       columns.getKeywords(tableRow, role),
     ).filter(Boolean);
-    if (isSummaryRow(descriptions)) {
-      return 'balance';
-    }
+    const hasBalanceLabel = isSummaryRow(descriptions);
 
     const feeCell = parseAmountCell(columns.getCell(tableRow, 'fee'));
     const filledIndexes = amountIndexes.filter(
@@ -91,7 +91,7 @@ function createRowParser(columns: ColumnReader) {
     for (const index of filledIndexes) {
       const amount = parseAmountCell(tableRow.cells[index] ?? '');
       if (!amount) {
-        return 'invalidAmount';
+        return hasBalanceLabel ? 'balance' : 'invalidAmount';
       }
       const fee =
         parsedRows.length === 0 && isNonZero(feeCell) ? feeCell : null;
@@ -109,11 +109,15 @@ function createRowParser(columns: ColumnReader) {
             parseCurrencyCell(columns.getCell(tableRow, 'currency')) ??
             amount.currency,
           keywords: descriptions.join(' '),
+          hasBalanceLabel,
         });
       }
     }
     if (parsedRows.length > 0) {
       return parsedRows;
+    }
+    if (hasBalanceLabel) {
+      return 'balance';
     }
     return filledIndexes.length > 0 ? 'zeroAmount' : 'noAmount';
   };

@@ -75,7 +75,7 @@ export function getUndatedSkipReason(
     keywords.some(
       text =>
         words.BALANCE_ROW.test(text) ||
-        (!hasDigits && words.UNDATED_SUMMARY.test(text)),
+        (!hasDigits && words.SUMMARY_WORD.test(text)),
     )
   ) {
     return 'balance';

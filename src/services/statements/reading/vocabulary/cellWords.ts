@@ -48,9 +48,17 @@ export const BALANCE_ROW = new RegExp(
 
 export const TURNOVER_ROW = /^(turnover|apyvarta|apgrozijums|kaive|обороты?)$/;
 
-/** Applies to undated rows only, since Total is also the name of a business. */
-export const UNDATED_SUMMARY =
-  /\b((sub)?totals?|totaal|sum|summe|gesamt|balance|saldo|solde)\b|合計/;
+export const TOTAL_WORD =
+  /\b(?:(?:sub)?totals?|totaal|totale|sum|summ[ae]|gesamt)\b|итого|合計/;
+
+export const BALANCE_WORD = /\b(balance|bal|solde|[bc] f)\b|saldo\b|kontostand/;
+
+/** No proof on a dated row, since Total and New Balance are also businesses. */
+export const SUMMARY_WORD = joinPatterns(TOTAL_WORD, BALANCE_WORD);
+
+export const TOTAL_LABEL = new RegExp(
+  `^((grand|sub|month|monthly|daily) )?(?:${TOTAL_WORD.source})( for)?$`,
+);
 
 /** How a card's own statement words a repayment. */
 export const REPAYMENT_RECEIVED = joinPatterns(
@@ -103,6 +111,12 @@ export const OWN_TRANSFER_WORD = joinPatterns(
 export const INCOME_WORD = joinPatterns(
   /\b(salary|payroll|deposit|invoice|inv|income|sales|takings|client|dividend|payout)\b/,
   /(transfer|payment) from|gutschrift|gehalt|rechnung|factu(re|ra|ur)|\bvir(ement)? recu/,
+);
+
+/** The first money in a new account equals its balance, as an opening balance does. */
+export const FIRST_DEPOSIT_WORD = joinPatterns(
+  INCOME_WORD,
+  /\b(payment|transfer|top ?up)\b/,
 );
 
 /** Types that are usually money out, so that a positive amount is suspect. */
