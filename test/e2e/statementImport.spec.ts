@@ -100,6 +100,31 @@ test('asks how an ambiguous date is written, and remembers the answer', async ({
   await expect(getButton(page, /^Garage/)).toContainText('May 2');
 });
 
+test('asks whether a dated sum is a total, and leaves it out', async ({
+  page,
+}) => {
+  await chooseStatement(
+    page,
+    createStatementFile([
+      'Statement for May 2026',
+      'Date,Payee,Amount',
+      '02 May,Invoice 12,100.00',
+      '09 May,Bakery,-4.00',
+      '16 May,Garage,-9.50',
+      '31 May,Spent this month,-13.50',
+    ]),
+  );
+  await expect(
+    getHeading(
+      page,
+      'Is “Spent this month” a balance or total, or a real entry?',
+    ),
+  ).toBeVisible();
+  await getButton(page, 'Balance or total').click();
+  await expect(page.getByLabel('Money out $13.50')).toBeVisible();
+  await finishImport(page, 3);
+});
+
 test('applies a category to every row of a payee', async ({ page }) => {
   await chooseStatement(page, BANK_FILE);
   await getButton(page, /^Corner Cafe/)

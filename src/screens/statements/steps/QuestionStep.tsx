@@ -40,6 +40,11 @@ export function QuestionStep({
         <Text variant="figure" role="heading">
           {getQuestionTitle(question)}
         </Text>
+        {question.kind === 'summaryRow' && (
+          <Text color="textSecondary">
+            {t('statementReading.questions.summaryRow.explanation')}
+          </Text>
+        )}
         {question.options.map(({ value, rows }) => (
           <Card key={value} gap="sm">
             {rows.map((row, index) => (

@@ -17,7 +17,22 @@ test.each([
   ['an XLS workbook', [0xd0, 0xcf, 0x11, 0xe0], 'workbook'],
   ['a web page', '<html><table></table></html>', 'webPage'],
   ['other XML', '<?xml version="1.0"?><Invoice/>', 'unknownFormat'],
-  ['plain text', 'Dear customer', 'unknownFormat'],
+  ['plain text', 'Dear customer', 'noColumns'],
+  [
+    'two tables side by side',
+    'Date,Income,,Date,Expense\n2026-03-02,1250,,2026-03-09,2.80',
+    'twoTables',
+  ],
+  [
+    'unquoted decimal commas without a header',
+    '2026-03-02,Paper,-64,15\n2026-03-09,Ink,-2,80',
+    'splitAmount',
+  ],
+  [
+    'an unquoted thousands comma without a header',
+    '2026-03-02,Rent,-1,100.00\n2026-03-09,Ink,-2.80',
+    'splitAmount',
+  ],
   ['an empty file', '', 'empty'],
   ['a header alone', buildCsv(0), 'empty'],
   [

@@ -27,6 +27,12 @@ test.each([
   ],
   ['CR line ends', CLEAN_TEXT.replaceAll('\n', '\r')],
   ['blank rows', CLEAN_TEXT.replaceAll('\n', '\n,,,,\n \n')],
+  [
+    'a sep line that names a caret',
+    `sep=^\n${CLEAN_TEXT.replaceAll(',', '^')}`,
+  ],
+  ['each line saved as one quoted cell', CLEAN_TEXT.replace(/.+/g, '"$&"')],
+  ['semicolons after each line', CLEAN_TEXT.replace(/.+/g, '$&;;')],
   ['a sep line', `sep=,\n${CLEAN_TEXT}`],
   [
     'a dated balance above the header',
@@ -70,6 +76,18 @@ test.each([
   '2026-03-16T23:30:00-08:00',
   '3/16/2026 11:30 PM',
   '46097',
+  '16\u201103\u20112026',
+  '\u200e16/\u200e03/\u200e2026',
+  '16\\03\\2026',
+  'Mo, 16.03.2026',
+  'lundi 16 mars 2026',
+  '16.03.2026 r.',
+  '2026/03/16(月)',
+  '2026-03-16+01:00',
+  '16/03/2026 9.30',
+  '16/03/2026 9am',
+  '16/03/2026 à 09h30',
+  'Mon Mar 16 09:30:00 GMT 2026',
 ])('the date %s is 16 March 2026', async cell => {
   expect(listDates(await readLines(['Date;Amount', `${cell};-5`]))).toEqual([
     '2026-03-16',
@@ -93,10 +111,18 @@ test.each([
   '-Rs. 1,234.50',
   '-１２３４.５',
   '-1.2345E+03',
+  '\u20111\u202f234,50',
+  '\u200f-1234.50\u200b',
 ])('the amount %s is -1234.5', async cell => {
   expect(
     listAmounts(await readLines(['Date;Amount', `2026-03-16;${cell}`])),
   ).toEqual(['-1234.5']);
+});
+
+test('a compact date survives the loss of its leading zero', async () => {
+  expect(listDates(await readLines(['Date;Amount', '3162026;-5']))).toEqual([
+    '2026-03-16',
+  ]);
 });
 
 test('the dash in 120,- is no minus sign', async () => {

@@ -6,6 +6,7 @@ import type {
   StatementFormat,
 } from '../../../domain/statementImport';
 import type { TaxPartInput } from '../../../domain/transactions/includedTax';
+import type { Sign } from './cells/flagCell';
 
 export type { AccountKind, RowHint, StatementFormat };
 
@@ -37,8 +38,10 @@ export interface TableRow {
   /** The 1-based line of the file on which the row starts. */
   line: number;
   cells: string[];
-  /** Set when the format itself says that the row is no transaction. */
+  /** Set when the file's structure already shows that the row is not to be read. */
   skipReason?: SkipReason;
+  /** 1 under a heading such as `Income`, and -1 under one such as `Expenses`. */
+  sectionSign?: Sign | null;
 }
 
 /** A decoded file. Every format becomes a table, so one reader serves all. */
@@ -121,6 +124,7 @@ export type SkipReason =
   | 'amountTooLarge'
   | 'unknownDirection'
   | 'extraCells'
+  | 'otherColumns'
   | 'investment'
   | 'dateTooFar'
   | 'taxAboveAmount';

@@ -17,6 +17,7 @@ import {
   resolveFlagDirections,
 } from './flagDirection';
 import type { ResolutionContext } from './resolutionContext';
+import { resolveSectionDirections } from './sectionDirection';
 import {
   POSITIVE_AMOUNT_QUESTION,
   resolveSignedDirection,
@@ -85,6 +86,10 @@ async function resolveAmountDirections(
   }
   if (groups.every(group => group.direction)) {
     return resolveFlagDirections(groups, context);
+  }
+  const getSectionMultiplier = resolveSectionDirections(rows, context);
+  if (getSectionMultiplier) {
+    return getSectionMultiplier;
   }
   await yieldToEventLoop();
   if (!isSigned) {

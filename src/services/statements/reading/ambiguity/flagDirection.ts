@@ -78,7 +78,10 @@ export function resolveFlagDirections(
 ): MultiplierLookup {
   const multipliers = new Map<string, Sign>();
   for (const { flag, direction, rows } of groups) {
-    if (direction) {
+    if (flag === '' && direction === 1) {
+      // Beside amounts marked DR, a minus sign still means money out.
+      multipliers.set(flag, 1);
+    } else if (direction) {
       multipliers.set(flag, getGroupMultiplier(rows, direction));
     }
   }

@@ -6,7 +6,7 @@ import {
 } from '../../../../domain/money/parseNumber';
 import { isCurrencyMarker, findCurrencyCode } from './currencyCell';
 import type { Sign } from './flagCell';
-import { normalizeWidth } from './textCell';
+import { normalizeSymbols } from './textCell';
 
 /** An amount as written, before the file's decimal mark and signs are known. */
 export interface AmountCell {
@@ -33,10 +33,13 @@ function normalizeAmount(cell: string): string {
     return Decimal(cell.replace(',', '.').replace(/^\+/, '')).toFixed(4);
   }
   return (
-    normalizeWidth(cell)
-      .replace(/[−–—△▲]/g, '-')
-      // In `120,-` the dash stands for zero cents and is no minus sign.
-      .replace(/(\d)[.,]-+/, '$1')
+    normalizeSymbols(cell)
+      .replace(/[△▲]/g, '-')
+      .replace(/^['=](?=.*[.,]\d\d$)/, '')
+      .replace(/ (credit|in)$/i, ' cr')
+      .replace(/ (debit|out)$/i, ' dr')
+      // In `120,-` and `120/-` the dash stands for zero cents and is no minus sign.
+      .replace(/(\d)[.,/]-+/, '$1')
   );
 }
 

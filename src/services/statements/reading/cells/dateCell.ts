@@ -4,8 +4,8 @@ import {
   isIsoDate,
 } from '../../../../domain/dates/isoDate';
 import { foldText } from '../../../../domain/text';
-import { DATE_STOP_WORD, MONTH_NAMES } from '../vocabulary/dateWords';
-import { normalizeWidth } from './textCell';
+import { DATE_STOP_WORD, MONTH_NAMES, WEEKDAY } from '../vocabulary/dateWords';
+import { normalizeSymbols } from './textCell';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 
@@ -15,10 +15,15 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 export type DateCell = Record<DateOrder, IsoDate | null>;
 
 const MAX_DATE_LENGTH = 60;
-const TIME_SUFFIX = /(t|[\s,]+(at |- )?|:)\d{1,2}(:\d\d|\.\d\d\.\d\d$).*$/i;
+const TIME_SUFFIX =
+  /(t|[\s,]+(at |à |um |- )?|:)\d{1,2}([:h]\d\d|\.\d\d\.\d\d$| ?[ap]m$).*$/i;
+// A zone without a time, a time such as 9.30, the Polish `r.`, a footnote mark or a weekday.
+const NUMERIC_DATE_SUFFIX =
+  /^(\d+[-./]\d+[-./]\d+)(z|[+-]\d\d:\d\d.*| \d\d?\.\d\d| ?r\.| ?\*| ?\(.+\))$/i;
+const TIME_BEFORE_YEAR = /^([a-z]{3} [a-z]{3} +\d+) [\d:]+( [a-z]+)?( \d{4})$/i;
 const COMPACT_TIMESTAMP =
   /^(\d{4})(\d\d)(\d\d)(?=.)(t?\d{4}(\d\d)?(\.\d+)?)?\s*(\[.*\]|gmt|utc|z)?$/i;
-const DATE_CHARACTERS = /^[\da-zа-я\s.,/'年月日년월일-]+$/;
+const DATE_CHARACTERS = /^[\da-zа-я\s.,/\\'年月日년월일-]+$/;
 const SPREADSHEET_SERIAL = /^[2-6]\d{4}([.,]\d+)?$/;
 const SPREADSHEET_EPOCH = '1899-12-30';
 // Hermes parses month 13 as January of the next year, so `Date` cannot reject it.
@@ -89,6 +94,10 @@ function parseDateText(text: string): DateCell | null {
   if (/^(\d{6}|\d{8})$/.test(text)) {
     return parseCompactDigits(text);
   }
+  // A spreadsheet drops the leading zero of 02032026.
+  if (/^\d{3}20\d\d$/.test(text)) {
+    return parseCompactDigits(`0${text}`);
+  }
   if (SPREADSHEET_SERIAL.test(text)) {
     return toUnambiguousCell(
       addDays(SPREADSHEET_EPOCH, Number(text.slice(0, 5))),
@@ -98,6 +107,9 @@ function parseDateText(text: string): DateCell | null {
   const tokens: string[] =
     text.replace(/' ?(\d)$/, '/0$1').match(/\d+|[a-zа-я]+/g) ?? [];
   const parts = tokens.filter(token => !DATE_STOP_WORD.test(token));
+  if (parts.length === 4 && WEEKDAY.test(parts[0] ?? '')) {
+    parts.shift();
+  }
   if (parts.length !== 3 || !DATE_CHARACTERS.test(text)) {
     return null;
   }
@@ -111,7 +123,11 @@ function parseDateText(text: string): DateCell | null {
 export function removeTime(cell: string): string {
   return cell.length > MAX_DATE_LENGTH
     ? cell
-    : cell.replace(COMPACT_TIMESTAMP, '$1-$2-$3').replace(TIME_SUFFIX, '');
+    : cell
+        .replace(COMPACT_TIMESTAMP, '$1-$2-$3')
+        .replace(TIME_BEFORE_YEAR, '$1$3')
+        .replace(NUMERIC_DATE_SUFFIX, '$1')
+        .replace(TIME_SUFFIX, '');
 }
 
 /** Null when no order makes `cell` a date. */
@@ -119,7 +135,7 @@ export function parseDateCell(cell: string): DateCell | null {
   if (cell.length > MAX_DATE_LENGTH) {
     return null;
   }
-  const date = parseDateText(foldText(removeTime(normalizeWidth(cell))));
+  const date = parseDateText(foldText(removeTime(normalizeSymbols(cell))));
   return DATE_ORDERS.some(order => date?.[order]) ? date : null;
 }
 

@@ -5,8 +5,10 @@ import { type ColumnProfile, profileColumns } from '../columns/columnProfile';
 import { detectRoles } from '../columns/detectRoles';
 import { assertRowCount } from '../limits';
 import type { StatementSource } from '../types';
-import { detectDelimiter, splitTable } from './csvLayout';
+import { assertSingleTable, assertUnsplitAmounts } from './csvChecks';
+import { detectDelimiter, removePadding, splitTable } from './csvLayout';
 import { parseCsvRows } from './csvRows';
+import { markSections } from './csvSections';
 import { getSumleafRoles, isSumleafHeader } from './sumleafCsv';
 
 function buildLayoutKey(columns: ColumnProfile[]): string {
@@ -18,12 +20,14 @@ function buildLayoutKey(columns: ColumnProfile[]): string {
 }
 
 export async function parseCsv(
-  text: string,
+  paddedText: string,
   onProgress: ProgressListener,
 ): Promise<StatementSource> {
-  const allRows = await parseCsvRows(text, detectDelimiter(text), onProgress);
+  const text = removePadding(paddedText);
+  const delimiter = detectDelimiter(text);
+  const allRows = await parseCsvRows(text, delimiter, onProgress);
   if (allRows.length > 0 && allRows.every(row => row.cells.length < 2)) {
-    throw new UserError('statementReading.errors.unknownFormat');
+    throw new UserError('statementReading.errors.noColumns');
   }
   await yieldToEventLoop();
   const table = splitTable(allRows);
@@ -31,13 +35,19 @@ export async function parseCsv(
 
   const columns = await profileColumns(table.header, table.rows);
   const isSumleaf = isSumleafHeader(table.header);
+  const roles = isSumleaf
+    ? getSumleafRoles(table.header)
+    : await detectRoles(columns);
+  assertSingleTable(columns, roles);
+  if (delimiter === ',' && table.header.length === 0) {
+    assertUnsplitAmounts(table.rows, roles);
+  }
   return {
     ...table,
+    rows: await markSections(table, roles),
     format: isSumleaf ? 'sumleaf' : 'csv',
     layoutKey: buildLayoutKey(columns),
-    detectedRoles: isSumleaf
-      ? getSumleafRoles(table.header)
-      : await detectRoles(columns),
+    detectedRoles: roles,
     accountKind: isSumleaf ? 'bank' : null,
   };
 }

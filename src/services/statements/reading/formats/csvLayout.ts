@@ -13,6 +13,7 @@ import * as words from '../vocabulary/headerWords';
 import { parseCsvRecords } from './csvRows';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
+const SEPARATOR_LINE = /^"?sep=([^\s"])/i;
 const DELIMITER_SAMPLE_LENGTH = 16 * 1024;
 const MIN_HEADER_WORD_COUNT = 2;
 // Title rows such as a balance on a date look like data rows.
@@ -36,13 +37,22 @@ function isDataRow(cells: string[]): boolean {
   );
 }
 
+/** A spreadsheet that expects semicolons pads each line of a comma-separated file with them. */
+export function removePadding(text: string): string {
+  const [firstLine = ''] = text.split('\n', 1);
+  return /^[^;]+;+$/.test(firstLine) && firstLine.split(',').length > 2
+    ? text.replace(/;{1,20}$/gm, '')
+    : text;
+}
+
 /**
  * Prefers the delimiter that isolates dates and amounts. Counting cells alone,
  * as Papa Parse does, is misled by title rows and decimal commas.
  */
 export function detectDelimiter(text: string): string {
   const sample = text.trimStart().slice(0, DELIMITER_SAMPLE_LENGTH);
-  const candidates = DELIMITERS.map(delimiter => {
+  const declaredDelimiters = SEPARATOR_LINE.exec(sample)?.slice(1) ?? [];
+  const candidates = [...DELIMITERS, ...declaredDelimiters].map(delimiter => {
     const rows = parseCsvRecords(sample, delimiter)
       .map(record => record.cells.slice(0, MAX_COLUMN_COUNT))
       .filter(cells => cells.length > 1)

@@ -20,6 +20,7 @@ interface CsvRecord {
 
 const CHUNK_LENGTH = 32 * 1024;
 const MAX_ROW_LENGTH = 128 * 1024;
+const MIN_QUOTED_LINE_CELL_COUNT = 3;
 
 /** Papa Parse recognizes an opening quote only directly after the delimiter. */
 function removeSpaceBeforeQuotes(text: string, delimiter: string): string {
@@ -39,6 +40,16 @@ function unwrapCell(cell: string): string {
     : text;
 }
 
+/** A spreadsheet that expects another delimiter saves each line as one quoted cell. */
+function splitQuotedLine(cells: string[], delimiter: string): string[] {
+  const [line = ''] = cells;
+  if (cells.length > 1 || !line.includes(delimiter) || line.includes('\n')) {
+    return cells;
+  }
+  const [innerCells = []] = Papa.parse<string[]>(line, { delimiter }).data;
+  return innerCells.length >= MIN_QUOTED_LINE_CELL_COUNT ? innerCells : cells;
+}
+
 export function parseCsvRecords(text: string, delimiter: string): CsvRecord[] {
   const records: CsvRecord[] = [];
   let startOffset = 0;
@@ -50,7 +61,7 @@ export function parseCsvRecords(text: string, delimiter: string): CsvRecord[] {
       // Text that ends in an unescaped quote runs on into the next quoted cell.
       const cells = hasUnescapedQuote
         ? data.flatMap(cell => cell.split(`"${delimiter}"`))
-        : data;
+        : splitQuotedLine(data, delimiter);
       const hasUnclosedQuote =
         hasUnescapedQuote &&
         cells.some(

@@ -46,6 +46,15 @@ test.each([
   expect(listDates(statement)).toEqual(['2026-03-16']);
 });
 
+test('a period split by its own commas is read', async () => {
+  const statement = await readLines([
+    'December 15, 2025 to January 14, 2026',
+    'Date,Amount',
+    '12/28,-5.00',
+  ]);
+  expect(listDates(statement)).toEqual(['2025-12-28']);
+});
+
 test('a footer can state the period', async () => {
   const statement = await readLines([
     ...buildTable('29 Feb'),

@@ -38,6 +38,10 @@ export function toCaption({ cells }: TableRow): Caption {
   const dateTexts = cells
     .filter(cell => cell !== '' && cell.length <= MAX_CAPTION_CELL_LENGTH)
     .slice(0, MAX_CAPTION_CELL_COUNT)
+    .join('\n')
+    // An unquoted `January 14, 2026` arrives as two cells.
+    .replace(/([a-z]\.? \d\d?)\n(?=\d{4}\b)/gi, '$1 ')
+    .split('\n')
     // In 01.12.2025-31.12.2025 the hyphen separates two dates.
     .map(cell => cell.replace(/([./ ]\d{4}|[./]\d\d\.?)-/, '$1 - '))
     .flatMap(cell => cell.split(words.PERIOD_SEPARATOR))

@@ -39,6 +39,11 @@ function detectFeeMultiplier(rows: ParsedRow[]): Sign {
     : 1;
 }
 
+/** A spreadsheet rounds a long id to `1.23457E+15`, which identifies nothing. */
+function parseBankId(cell: string): string | null {
+  return cell === '' || /^\d([.,]\d+)?E\+\d+$/.test(cell) ? null : cell;
+}
+
 export function createRowBuilder(
   rows: ParsedRow[],
   columns: ColumnReader,
@@ -90,7 +95,7 @@ export function createRowBuilder(
         columns.getText(tableRow, 'payee'),
       notes: columns.getText(tableRow, 'notes'),
       categoryName: columns.getText(tableRow, 'category') || null,
-      bankId: columns.getText(tableRow, 'bankId') || null,
+      bankId: parseBankId(columns.getText(tableRow, 'bankId')),
       accountId: columns.getText(tableRow, 'account') || null,
       hint: readSumleafFields ? null : detectHint(row, isPositive),
     };

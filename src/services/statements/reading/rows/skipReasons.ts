@@ -61,7 +61,12 @@ export function getUndatedSkipReason(
 ): SkipReason {
   const dateCell = columns.getCell(row, 'date');
   const keywords = row.cells.filter(Boolean).map(toKeywords);
-  if (dateCell !== '' && columns.source.header.includes(dateCell)) {
+  if (
+    dateCell !== '' &&
+    columns.source.header.some(
+      name => name.toLowerCase() === dateCell.toLowerCase(),
+    )
+  ) {
     return 'repeatedHeader';
   }
   if (isYearlessDate(dateCell)) {

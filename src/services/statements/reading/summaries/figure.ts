@@ -10,8 +10,7 @@ import { parseBalance } from '../columns/runningBalance';
 import type { ParsedRow } from '../rows/parseRows';
 import type { ColumnRole } from '../types';
 import { SUMMARY_WORD } from '../vocabulary/cellWords';
-import { MONTH_NAMES } from '../vocabulary/dateWords';
-import { joinPatterns } from '../vocabulary/joinPatterns';
+import { MONTH_NAME } from '../vocabulary/dateWords';
 
 /** One amount of a row, in the form in which rows are compared. */
 export interface Figure {
@@ -31,7 +30,6 @@ export interface Figure {
   isIncomplete: boolean;
 }
 
-const MONTH_NAME = joinPatterns(...MONTH_NAMES);
 const COMPLETING_ROLES: ColumnRole[] = ['direction', 'balance'];
 
 function toLabel(keywords: string): string {

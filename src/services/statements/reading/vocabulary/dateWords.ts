@@ -16,10 +16,18 @@ export const MONTH_NAMES = [
   /^(de[csz]|dic|gru|ara|дек)/,
 ];
 
+export const MONTH_NAME = joinPatterns(...MONTH_NAMES);
+
 /** Weekdays, ordinal suffixes and linking words, which add nothing to a date. */
 export const DATE_STOP_WORD = joinExactPatterns(
   /(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?/,
   /st|nd|rd|th|er|of|de|г/,
+);
+
+/** German, French, Spanish, Italian and Dutch. They count only before a whole date, since `mar` is a month too. */
+export const WEEKDAY = joinExactPatterns(
+  /m[oia]|d[io]|fr|s[ao]|wo|vr|z[ao]|[a-z]+[dt]ag|mittwoch/,
+  /(lun|mar|mer|mie|jeu|jue|gio|ven|vie|sa[mb]|d[io]m)([a-z]*(di|es|anche|ado|ingo|enica))?/,
 );
 
 /** Separates the dates of a period from each other and from their labels. */
