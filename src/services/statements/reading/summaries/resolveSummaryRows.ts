@@ -18,7 +18,6 @@ import {
   listSummaryCandidates,
 } from './summaryCandidates';
 
-// Two round amounts often add up to a third by chance.
 const MIN_PROVING_TERM_COUNT = 3;
 
 function askIsSummary(

@@ -19,6 +19,15 @@ function hasFittingSign(figure: Figure, sum: Sum): boolean {
   );
 }
 
+/** Two round amounts often add up to a third by chance. */
+function isBeyondChance(figure: Figure, { termCount }: Sum): boolean {
+  const isDistinctive =
+    figure.hasSummaryWord ||
+    figure.isIncomplete ||
+    !Number.isInteger(figure.amount);
+  return termCount >= (isDistinctive ? 2 : 3);
+}
+
 async function scanRows(
   figures: Figure[],
   footer: Figure[],
@@ -59,7 +68,7 @@ async function scanRows(
 function isCredibleScan(matches: SumMatches, footer: Figure[]): boolean {
   const pairs = [...matches];
   return (
-    pairs.some(([, sum]) => sum.termCount > 1) &&
+    pairs.some(([figure, sum]) => isBeyondChance(figure, sum)) &&
     pairs.some(([figure, sum]) => hasFittingSign(figure, sum)) &&
     footer.every(({ row }) =>
       footer.some(other => matches.has(other) && other.row.date === row.date),

@@ -15,8 +15,8 @@ function listFirstAndLast(figures: Figure[]): Figure[] {
   return figures.length > 1 ? compact([figures[0], figures.at(-1)]) : [];
 }
 
-function canBeBalance({ label }: Figure): boolean {
-  return !words.FIRST_DEPOSIT_WORD.test(label);
+function canBeBalance({ label, hasSummaryWord }: Figure): boolean {
+  return hasSummaryWord || !words.FIRST_DEPOSIT_WORD.test(label);
 }
 
 /** A lone balance, or a total that includes pending rows, has only its wording and position to show. */

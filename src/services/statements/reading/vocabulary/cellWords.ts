@@ -116,7 +116,8 @@ export const INCOME_WORD = joinPatterns(
 /** The first money in a new account equals its balance, as an opening balance does. */
 export const FIRST_DEPOSIT_WORD = joinPatterns(
   INCOME_WORD,
-  /\b(payment|transfer|top ?up)\b/,
+  /\b(payment|transfer|credit|top ?up)\b|einzahlung|uberweisung|virement/,
+  /transferencia|bonifico|storting|振込|入金/,
 );
 
 /** Types that are usually money out, so that a positive amount is suspect. */
