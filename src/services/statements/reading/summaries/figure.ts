@@ -1,4 +1,3 @@
-import intersection from 'lodash/intersection';
 import memoize from 'lodash/memoize';
 import { visitInSlices } from '../../../concurrency/timeSlicing';
 import { getFlag } from '../ambiguity/flagDirection';
@@ -7,6 +6,7 @@ import { toSignedNumber } from '../cells/amountCell';
 import type { DateOrder } from '../cells/dateCell';
 import { getFlagSign, type Sign } from '../cells/flagCell';
 import { parseBalance } from '../columns/runningBalance';
+import { isMajority } from '../counting';
 import type { ParsedRow } from '../rows/parseRows';
 import type { ColumnRole } from '../types';
 import { SUMMARY_WORD } from '../vocabulary/cellWords';
@@ -26,7 +26,7 @@ export interface Figure {
   hasSummaryWord: boolean;
   /** True when the row has a bank id or a status. */
   hasTransactionCells: boolean;
-  /** True when the row leaves the file's direction or balance column blank. */
+  /** True when the row lacks the direction or balance that most rows have. */
   isIncomplete: boolean;
 }
 
@@ -53,7 +53,9 @@ export async function listFigures(
   context: ResolutionContext,
 ): Promise<Figure[]> {
   const { columns, decimalMark } = context;
-  const completingRoles = intersection(COMPLETING_ROLES, columns.roles);
+  const completingRoles = COMPLETING_ROLES.filter(role =>
+    isMajority(rows, row => columns.getCell(row.tableRow, role) !== ''),
+  );
   const getSign = memoize(getFlagSign);
   const getLabel = memoize(toLabel);
   const hasSummaryWord = memoize((label: string) => SUMMARY_WORD.test(label));

@@ -237,3 +237,12 @@ test('a purchase at Total can be kept beside a proven total', async () => {
     '-40',
   ]);
 });
+
+test('a balance column that is always blank is no evidence', async () => {
+  const statement = await readLines([
+    BALANCE_HEADER,
+    ...ROWS,
+    '2026-03-31,Lastschrift,66.95',
+  ]);
+  expect(listAmounts(statement)).toEqual([...EXPECTED_AMOUNTS, '66.95']);
+});

@@ -51,7 +51,7 @@ export const TURNOVER_ROW = /^(turnover|apyvarta|apgrozijums|kaive|оборот�
 export const TOTAL_WORD =
   /\b(?:(?:sub)?totals?|totaal|totale|sum|summ[ae]|gesamt)\b|итого|合計/;
 
-export const BALANCE_WORD = /\b(balance|bal|solde|[bc] f)\b|saldo\b|kontostand/;
+const BALANCE_WORD = /\b(balance|bal|solde|[bc] f)\b|saldo\b|kontostand/;
 
 /** No proof on a dated row, since Total and New Balance are also businesses. */
 export const SUMMARY_WORD = joinPatterns(TOTAL_WORD, BALANCE_WORD);
