@@ -3,7 +3,6 @@ import { addDays, ALL_TIME, getWeekday } from '../../src/domain/dates/isoDate';
 import { Decimal } from '../../src/domain/money/decimal';
 import { toMajorText, toMinorUnits } from '../../src/domain/money/money';
 import type { Item } from '../../src/domain/stock/item';
-import { calculateIncludedTax } from '../../src/domain/transactions/includedTax';
 import { ensureSystemCategory } from '../../src/services/commands/categories';
 import { saveContact } from '../../src/services/commands/contacts';
 import type { CommandContext } from '../../src/services/commands/defineCommand';
@@ -70,8 +69,7 @@ const ITEMS = [
 function buildTaxedAmount(grossAmount: Decimal) {
   const currency = SHOP.baseCurrency;
   const amount = toMajorText(toMinorUnits(grossAmount, currency), currency);
-  const tax = calculateIncludedTax(amount, String(TAX_PCT), currency);
-  return { amount, taxAmount: toMajorText(tax, currency) };
+  return { amount, taxPct: String(TAX_PCT) };
 }
 
 async function payTaxOffice(context: CommandContext, shop: Shop) {

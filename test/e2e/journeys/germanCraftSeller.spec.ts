@@ -5,6 +5,7 @@ import {
   createOption,
   fillTextboxes,
   getButton,
+  getGroup,
   getHeading,
   getRadio,
   getSwitch,
@@ -43,6 +44,12 @@ const EXPECTED_FIGURES = {
   'Tax collected': '46,85 €',
   'Profit excluding tax': '111,00 €',
 };
+
+// Mugs for 40 + 20 + 185 − 18.50, books for 10 + 10 − 10 + 44.50, then the restocks.
+const EXPECTED_TAX_RATES = [
+  '19% on 226,50 €43,03 €7% on 54,50 €3,82 €',
+  '19% on 1.000,00 €190,00 €7% on 100,00 €7,00 €',
+];
 
 async function fillRestock(
   page,
@@ -154,6 +161,9 @@ test('a German craft seller keeps stock at two VAT rates', async ({ page }) => {
     await restoreOnNewPhone(page);
     await openYearReport(page);
     await expectFigures(page, EXPECTED_FIGURES);
+    for (const text of EXPECTED_TAX_RATES) {
+      await expect(getGroup(page, 'Tax summary')).toContainText(text);
+    }
     await openFromMore(page, 'Inventory');
     await expect(page.getByRole('status', { name: 'Mug: 86' })).toBeVisible();
     await expect(page.getByRole('status', { name: 'Book: 14' })).toBeVisible();

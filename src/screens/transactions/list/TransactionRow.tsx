@@ -72,6 +72,8 @@ export const TransactionRow = memo(function TransactionRow({
   ]);
   const ownAmount = isMoneyIn(row) ? row.amount : -row.amount;
   const amount = isContribution ? row.listedAmount : ownAmount;
+  const isInTotal = isContribution || row.source !== 'stockLoss';
+  const tone = isInTotal ? getAmountTone(amount) : 'textSecondary';
   const isForeign = row.currency !== baseCurrency;
 
   let amountDetail = isForeign && formatMoney(row.baseAmount, baseCurrency);
@@ -103,7 +105,7 @@ export const TransactionRow = memo(function TransactionRow({
         amount,
         isContribution ? baseCurrency : row.currency,
       )}
-      valueColor={row.status === 'pending' ? 'warning' : getAmountTone(amount)}
+      valueColor={row.status === 'pending' ? 'warning' : tone}
       valueDetail={
         <Row gap="xs">
           {row.hasAttachments && (

@@ -51,3 +51,16 @@ test('names stay text in tables and charts', async () => {
   expect(html).toContain('&lt;b&gt;Paint');
   expect(html).not.toContain('<b>');
 });
+
+test('tax is listed by rate, with the amount before tax', async () => {
+  await studio.addIncome('119', { taxPct: '19' });
+  await studio.addIncome('214', { taxPct: '7' });
+  expect(await renderHtml(studio)).toMatch(
+    /by payment date[^]*19%[^]*\$100\.00[^]*\$19\.00[^]*7%[^]*\$200\.00[^]*\$14\.00[^]*\$33\.00[^]*at each rate, by invoice date/,
+  );
+});
+
+test('tax without a rate adds no table of rates', async () => {
+  await studio.addIncome('119', { taxAmount: '19' });
+  expect(await renderHtml(studio)).not.toContain('at each rate');
+});
