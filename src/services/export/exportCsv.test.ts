@@ -14,7 +14,7 @@ import { issueCreditNote } from '../commands/invoices/issueCreditNote';
 import { exportCsv, writeCsvFiles } from './exportCsv';
 
 const TRANSACTIONS_HEADER =
-  'id,business_id,business,date,type,is_refund,amount,currency,exchange_rate,base_amount,base_currency,tax_amount,base_tax_amount,cost_of_goods,category_id,category,outside_profit,contact_id,contact,project_id,project,status,due_date,sale_date,deductible,invoice_id,invoice,source,notes,created_at,updated_at';
+  'id,business_id,business,date,type,is_refund,amount,currency,exchange_rate,base_amount,base_currency,tax_amount,base_tax_amount,cost_of_goods,category_id,category,outside_profit,contact_id,contact,project_id,project,status,due_date,sale_date,deductible,invoice_id,invoice,source,notes,created_at,updated_at,tax_percent,tax_by_rate';
 
 async function exportText(services, fileName: string) {
   await writeCsvFiles(services, 'cache/csv');

@@ -155,6 +155,14 @@ test('a German craft seller keeps stock at two VAT rates', async ({ page }) => {
     const transactionRows = rowsByFile['transactions.csv'];
     expect(sumColumn(transactionRows, 'base_tax_amount')).toBe(46_85 - 197_00);
     expect(sumColumn(transactionRows, 'cost_of_goods')).toBe(150_00);
+    expect(transactionRows.slice(2, 5)).toMatchObject([
+      { tax_percent: '19', tax_by_rate: '' },
+      { tax_percent: '7', tax_by_rate: '' },
+      {
+        tax_percent: '',
+        tax_by_rate: '19%: 3.80 of 23.80 / 7%: 0.70 of 10.70',
+      },
+    ]);
   });
 
   await test.step('reads the figures on a new phone', async () => {

@@ -3,8 +3,10 @@ import {
   listOutcomes,
 } from '../../../../test/support/statementBooks';
 import { createLine } from '../../../../test/support/testBooks';
+import { ALL_TIME } from '../../../domain/dates/isoDate';
 import { writeCsvFiles } from '../../export/exportCsv';
 import { openDraft } from '../../statements/importDraft';
+import { getTaxByRate } from '../../storage/repositories/reports/taxByRate';
 
 const EXPORT_PATH = 'cache/csv/transactions.csv';
 
@@ -47,6 +49,36 @@ test('an export gives the same figures in another business', async () => {
   const copy = await createStatementBooks({ name: 'Copy' }, books.services);
   await copy.importPlan(await planExport(copy.businessId));
   expect(await copy.getFigures()).toEqual(await books.getFigures());
+});
+
+test('an export gives the same tax by rate in another business', async () => {
+  await books.addIncome('108.88', { taxPct: '8.875' });
+  await books.addExpense('11.90', { taxPct: '19', isRefund: true });
+  const conversion = { currency: 'BHD', fxRateToBase: '2.65' };
+  const lines = ['19', '7', '0'].map(taxPct =>
+    createLine('1', '33.333', { taxPct }),
+  );
+  const invoice = await books.sendInvoice(lines, conversion);
+  await books.payInvoice(invoice.id, { ...conversion, amount: '50' });
+  const { receipts, purchases } = await getTaxByRate(
+    books.db,
+    books.group,
+    ALL_TIME,
+  );
+  const copy = await createStatementBooks({ name: 'Copy' }, books.services);
+
+  await copy.importPlan(await planExport(copy.businessId));
+
+  expect(receipts.map(({ taxPct }) => taxPct)).toEqual([
+    '19',
+    '8.875',
+    '7',
+    null,
+  ]);
+  expect(await getTaxByRate(copy.db, copy.group, ALL_TIME)).toMatchObject({
+    receipts,
+    purchases,
+  });
 });
 
 test('an export adds nothing to its own business', async () => {

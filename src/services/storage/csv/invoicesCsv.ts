@@ -6,7 +6,7 @@ import { SENT_CLIENT_NAME } from '../repositories/invoices/invoices';
 import { formatBoolean, formatPlain, formatText } from './cells';
 import type { CsvTable } from './csvTable';
 import { BASE_CURRENCY, createLinkColumns } from './linkTables';
-import { formatBaseMoney, formatMoney } from './moneyCells';
+import { formatBaseMoney, formatMoney, formatTaxParts } from './moneyCells';
 
 function formatLinkedNumber(idColumn: string) {
   return formatText(
@@ -62,6 +62,7 @@ export function createDocumentsCsv(
       sent_at: formatPlain('invoices.sentAt'),
       last_reminder_at: formatPlain('invoices.lastReminderAt'),
       created_at: formatPlain('invoices.createdAt'),
+      tax_by_rate: formatTaxParts('invoices'),
     },
   };
 }

@@ -75,3 +75,17 @@ export function formatMoney(
 export function formatBaseMoney(value: Value, isNegated?: SqlExpression): Cell {
   return formatMoney(value, BASE_CURRENCY, isNegated);
 }
+
+/** Prints `19%: 19.00 of 119.00 / 7%: 7.00 of 107.00`. A row without parts costs one null test. */
+export function formatTaxParts(table: 'transactions' | 'invoices'): Cell {
+  const parts = sql.ref(`${table}.taxParts`);
+  const amounts = ['taxAmount', 'amount'].flatMap(
+    member =>
+      formatMoney(sql`(part.value ->> ${sql.lit(member)})`, `${table}.currency`)
+        .values,
+  );
+  return formatPlain(sql`CASE WHEN ${parts} NOT NULL THEN (
+    SELECT group_concat(format('%s%%: %s of %s', part.value ->> 'taxPct', ${sql.join(amounts)}), ' / ')
+    FROM json_each(${parts}) AS part
+  ) END`);
+}

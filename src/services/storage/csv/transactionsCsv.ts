@@ -4,7 +4,7 @@ import { getOverdueCutoff } from '../../../domain/dates/overdue';
 import { formatBoolean, formatPlain, formatText } from './cells';
 import type { CsvTable } from './csvTable';
 import { BASE_CURRENCY, createLinkColumns } from './linkTables';
-import { formatBaseMoney, formatMoney } from './moneyCells';
+import { formatBaseMoney, formatMoney, formatTaxParts } from './moneyCells';
 
 // Tax takes the amount's sign too, so that a refund lowers its column's sum.
 const IS_MONEY_OUT = sql`(transactions.type = 'income') = transactions.isRefund`;
@@ -56,6 +56,8 @@ export function createTransactionsCsv(today: IsoDate): CsvTable {
       notes: formatText('transactions.notes'),
       created_at: formatPlain('transactions.createdAt'),
       updated_at: formatPlain('transactions.updatedAt'),
+      tax_percent: formatPlain('transactions.taxPct'),
+      tax_by_rate: formatTaxParts('transactions'),
     },
   };
 }
