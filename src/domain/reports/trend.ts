@@ -27,8 +27,8 @@ export function getBreakdownSpan({ unit, from, to }: Period): TrendSpan {
   switch (unit) {
     case 'day':
       return { range: getWeekEndingOn(to), unit };
+    // A month's thirty pairs of bars would be too narrow to read or tap.
     case 'month':
-      return { range: { from, to }, unit: 'day' };
     case 'quarter':
       return { range: { from, to }, unit: 'week' };
     default:

@@ -121,6 +121,17 @@ describe('with every kind of transaction', () => {
     ]);
   });
 
+  test('the chart of a month has a point for every seven days', async () => {
+    const { trend } = await readSection(getPeriod('month', '2026-06-15'));
+    expect(trend.points.map(({ from, to }) => [from, to])).toEqual([
+      ['2026-06-01', '2026-06-07'],
+      ['2026-06-08', '2026-06-14'],
+      ['2026-06-15', '2026-06-21'],
+      ['2026-06-22', '2026-06-28'],
+      ['2026-06-29', '2026-06-30'],
+    ]);
+  });
+
   test("today's profit does not depend on the period", async () => {
     const { todayFigures } = await readSection(
       getPeriod('month', '2026-01-01'),
