@@ -43,6 +43,11 @@ export function createDateFormatters(languageTag: string) {
     return getFormat(style).format(new Date(`${date}T00:00:00Z`));
   }
 
+  /** Omits the year of a date in the current year. */
+  function formatShortDate(date: IsoDate, today: IsoDate): string {
+    return formatDate(date, isSameYear(date, today) ? 'dayMonth' : 'medium');
+  }
+
   /** "Today", "Yesterday", or the date, with its year only when that differs. */
   function formatRelativeDate(date: IsoDate, today: IsoDate): string {
     if (date === today) {
@@ -83,6 +88,7 @@ export function createDateFormatters(languageTag: string) {
   return {
     formatInstant,
     formatDate,
+    formatShortDate,
     formatRelativeDate,
     formatDateRange,
     formatTime,

@@ -62,3 +62,10 @@ test.each([
 ])('seen from 2026-06-15, %s is "%s"', (date, expected) => {
   expect(usFormatters.formatRelativeDate(date, '2026-06-15')).toBe(expected);
 });
+
+test.each([
+  ['2026-06-01', 'Jun 1'],
+  ['2027-01-05', 'Jan 5, 2027'],
+])('in 2026, the short form of %s is "%s"', (date, expected) => {
+  expect(usFormatters.formatShortDate(date, '2026-06-15')).toBe(expected);
+});

@@ -11,7 +11,7 @@ interface DueBadgeProps {
 
 export function DueBadge({ dueDate }: DueBadgeProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatShortDate } = useFormatters();
   const today = useToday();
   if (dueDate === null) {
     return <Badge label={t('receivables.noDueDate')} />;
@@ -22,6 +22,6 @@ export function DueBadge({ dueDate }: DueBadgeProps) {
       <Badge tone="negative" label={t('invoices.daysOverdue', { count })} />
     );
   }
-  const date = formatDate(dueDate, 'dayMonth');
+  const date = formatShortDate(dueDate, today);
   return <Badge tone="info" label={t('invoices.list.due', { date })} />;
 }

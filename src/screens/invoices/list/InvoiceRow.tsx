@@ -20,16 +20,17 @@ interface InvoiceRowProps {
 
 export const InvoiceRow = memo(function InvoiceRow({ row }: InvoiceRowProps) {
   const { t } = useTranslation();
-  const { formatDate, formatMoney } = useFormatters();
+  const { formatShortDate, formatMoney } = useFormatters();
   const navigation = useAppNavigation();
-  const status = getInvoiceStatus(row, useToday());
+  const today = useToday();
+  const status = getInvoiceStatus(row, today);
   const { icon, tone } = STATUS_STYLES[status];
   const isBalanceShown = isPartlySettled(row);
   const totalText = formatMoney(row.total, row.currency);
   const dateText =
     row.kind === 'invoice' && status === 'sent'
-      ? t('invoices.list.due', { date: formatDate(row.dueDate, 'dayMonth') })
-      : formatDate(row.issueDate);
+      ? t('invoices.list.due', { date: formatShortDate(row.dueDate, today) })
+      : formatShortDate(row.issueDate, today);
 
   return (
     <CardRow

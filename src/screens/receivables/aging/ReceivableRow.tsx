@@ -4,6 +4,7 @@ import { joinDetails } from '../../../components/lists/joinDetails';
 import { Text } from '../../../components/ui/Text';
 import type { Receivable } from '../../../domain/receivables/receivable';
 import { useFormatters } from '../../../state/services';
+import { useToday } from '../../../state/today';
 import { DueBadge } from '../DueBadge';
 import { useOpenRecord } from '../useOpenRecord';
 
@@ -17,7 +18,8 @@ export function ReceivableRow({
   baseCurrency,
 }: ReceivableRowProps) {
   const { t } = useTranslation();
-  const { formatDate, formatMoney } = useFormatters();
+  const { formatShortDate, formatMoney } = useFormatters();
+  const today = useToday();
   const openRecord = useOpenRecord();
   const { kind, id, reference, date, amount, currency } = receivable;
   return (
@@ -25,7 +27,7 @@ export function ReceivableRow({
       icon={kind === 'invoice' ? 'file-document-outline' : 'cash-clock'}
       iconColor="info"
       title={receivable.clientName ?? t('invoices.noClient')}
-      subtitle={joinDetails([reference, formatDate(date)])}
+      subtitle={joinDetails([reference, formatShortDate(date, today)])}
       badges={<DueBadge dueDate={receivable.dueDate} />}
       value={formatMoney(receivable.baseAmount, baseCurrency)}
       valueDetail={
