@@ -69,9 +69,12 @@ export function ConfirmDialog({ request, onAnswer }: ConfirmDialogProps) {
   );
 }
 
+// In the dark theme only the border separates the dialog from the cards behind it.
 const Surface = styled.ScrollView`
   flex-grow: 0;
   max-height: 85%;
+  border-width: 1px;
+  border-color: ${getColor('border')};
   border-radius: ${radii.sheet}px;
   background-color: ${getColor('card')};
 `;
