@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { sizes, spacing } from '../../theme/scales';
 import { getColor } from '../../theme/theme';
 import { Column } from './Column';
+import { PinnedFooter } from './PinnedFooter';
 
 interface PageProps extends PropsWithChildren {
   /** Pinned below the content and above the keyboard. */
@@ -20,9 +20,7 @@ export function Page({ footer, children }: PageProps) {
       <Column gap="none" isFlexible>
         {children}
       </Column>
-      <BottomEdge $hasFooter={Boolean(footer)} $inset={insets.bottom}>
-        {footer && <Footer gap="sm">{footer}</Footer>}
-      </BottomEdge>
+      <PinnedFooter>{footer}</PinnedFooter>
     </Container>
   );
 }
@@ -30,15 +28,4 @@ export function Page({ footer, children }: PageProps) {
 const Container = styled.KeyboardAvoidingView`
   flex: 1;
   background-color: ${getColor('page')};
-`;
-
-const BottomEdge = styled.View<{ $hasFooter: boolean; $inset: number }>`
-  padding-bottom: ${({ $inset }) => $inset}px;
-  background-color: ${({ $hasFooter }) => getColor($hasFooter ? 'card' : 'page')};
-`;
-
-const Footer = styled(Column)`
-  padding: ${spacing.md}px ${sizes.gutter}px;
-  border-top-width: 1px;
-  border-color: ${getColor('border')};
 `;

@@ -2,15 +2,13 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
 import { foldText, matchesSearch } from '../../domain/text';
-import { sizes, spacing } from '../../theme/scales';
-import { Column } from '../layout/Column';
+import { sizes } from '../../theme/scales';
 import { MenuRow } from '../lists/MenuRow';
 import type { Option } from '../ui/option';
 import { SearchBox } from '../ui/SearchBox';
 import { Text } from '../ui/Text';
-import { SheetHeader } from './SheetHeader';
+import { PinnedSheetHeader } from './PinnedSheetHeader';
 
 // Enough rows to fill a tall phone.
 const INITIAL_ROW_COUNT = 14;
@@ -63,7 +61,7 @@ export function SearchableOptions<Value>({
       }}
     />
   );
-  const emptyMessage = !createAction && (
+  const emptyMessage = (!createAction || !name) && (
     <Text color="textSecondary">
       {t(name ? 'common.noMatches' : 'common.nothingToChoose')}
     </Text>
@@ -71,14 +69,13 @@ export function SearchableOptions<Value>({
 
   return (
     <>
-      <Header gap="sm">
-        <SheetHeader title={title} onClose={onClose} />
+      <PinnedSheetHeader title={title} onClose={onClose}>
         <SearchBox
           label={t('common.search')}
           value={search}
           onChange={setSearch}
         />
-      </Header>
+      </PinnedSheetHeader>
       <BottomSheetFlatList<Option<Value>>
         data={matches}
         keyExtractor={option => String(option.value)}
@@ -97,7 +94,3 @@ export function SearchableOptions<Value>({
     </>
   );
 }
-
-const Header = styled(Column)`
-  padding: 0 ${sizes.gutter}px ${spacing.sm}px;
-`;

@@ -4,7 +4,7 @@ import { Row } from '../layout/Row';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-interface SheetHeaderProps {
+export interface SheetHeaderProps {
   title: string;
   onClose: () => void;
 }

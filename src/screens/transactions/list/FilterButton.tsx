@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { Sheet } from '../../../components/modals/Sheet';
+import { PinnedSheetHeader } from '../../../components/modals/PinnedSheetHeader';
+import { SheetFrame } from '../../../components/modals/SheetFrame';
 import { useDisclosure } from '../../../components/modals/useDisclosure';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
@@ -42,9 +43,15 @@ export function FilterButton({ values, onChange }: FilterButtonProps) {
           </Text>
         </CountBadge>
       )}
-      <Sheet title={title} isOpen={sheet.isOpen} onClose={sheet.close}>
+      <SheetFrame
+        isTall
+        title={title}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+      >
+        <PinnedSheetHeader title={title} onClose={sheet.close} />
         <FilterForm values={values} onApply={handleApply} />
-      </Sheet>
+      </SheetFrame>
     </View>
   );
 }

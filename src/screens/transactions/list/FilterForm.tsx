@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { DateField } from '../../../components/forms/DateField';
 import { useSubmit } from '../../../components/forms/useSubmit';
+import { PinnedFooter } from '../../../components/layout/PinnedFooter';
+import { SheetBody } from '../../../components/modals/SheetBody';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { assertOrderedRange } from '../../../domain/reports/customRange';
@@ -37,66 +39,73 @@ export function FilterForm({ values, onApply }: FilterFormProps) {
 
   return (
     <>
-      <ChoiceField
-        control={control}
-        name="datePreset"
-        variant="chips"
-        label={t('transactions.filters.dates')}
-        options={DATE_PRESETS.map(value => ({
-          value,
-          label: t(`transactions.filters.presets.${value}`),
-        }))}
-      />
-      {isCustomRange && (
-        <>
-          <DateField
-            control={control}
-            name="from"
-            label={t('transactions.filters.from')}
-            isClearable
-          />
-          <DateField
-            control={control}
-            name="to"
-            label={t('transactions.filters.to')}
-            isClearable
-          />
-        </>
-      )}
-      <RecordFilterFields form={form} />
-      <ChoiceField<FilterValues, FilterValues['status']>
-        control={control}
-        name="status"
-        variant="chips"
-        label={t('transactions.status.label')}
-        options={[
-          anyOption,
-          ...STATUSES.map(value => ({
+      <SheetBody>
+        <ChoiceField
+          control={control}
+          name="datePreset"
+          variant="chips"
+          label={t('transactions.filters.dates')}
+          options={DATE_PRESETS.map(value => ({
             value,
-            label: t(`transactions.status.${value}`),
-          })),
-        ]}
-      />
-      <ChoiceField<FilterValues, FilterValues['isDeductible']>
-        control={control}
-        name="isDeductible"
-        variant="chips"
-        label={t('transactions.editor.deductible')}
-        options={[
-          anyOption,
-          { value: true, label: t('transactions.editor.deductible') },
-          { value: false, label: t('transactions.filters.notDeductible') },
-        ]}
-      />
-      <ButtonRow>
-        <Button
-          variant="soft"
-          tone="neutral"
-          label={t('transactions.filters.clear')}
-          onPress={() => onApply(EMPTY_FILTER_VALUES)}
+            label: t(`transactions.filters.presets.${value}`),
+          }))}
         />
-        <Button label={t('transactions.filters.apply')} onPress={handleApply} />
-      </ButtonRow>
+        {isCustomRange && (
+          <>
+            <DateField
+              control={control}
+              name="from"
+              label={t('transactions.filters.from')}
+              isClearable
+            />
+            <DateField
+              control={control}
+              name="to"
+              label={t('transactions.filters.to')}
+              isClearable
+            />
+          </>
+        )}
+        <RecordFilterFields form={form} />
+        <ChoiceField<FilterValues, FilterValues['status']>
+          control={control}
+          name="status"
+          variant="chips"
+          label={t('transactions.status.label')}
+          options={[
+            anyOption,
+            ...STATUSES.map(value => ({
+              value,
+              label: t(`transactions.status.${value}`),
+            })),
+          ]}
+        />
+        <ChoiceField<FilterValues, FilterValues['isDeductible']>
+          control={control}
+          name="isDeductible"
+          variant="chips"
+          label={t('transactions.editor.deductible')}
+          options={[
+            anyOption,
+            { value: true, label: t('transactions.editor.deductible') },
+            { value: false, label: t('transactions.filters.notDeductible') },
+          ]}
+        />
+      </SheetBody>
+      <PinnedFooter>
+        <ButtonRow>
+          <Button
+            variant="soft"
+            tone="neutral"
+            label={t('transactions.filters.clear')}
+            onPress={() => onApply(EMPTY_FILTER_VALUES)}
+          />
+          <Button
+            label={t('transactions.filters.apply')}
+            onPress={handleApply}
+          />
+        </ButtonRow>
+      </PinnedFooter>
     </>
   );
 }
