@@ -6,6 +6,7 @@ import {
   getButton,
   getHeading,
   getVisibleText,
+  openTab,
 } from './support/controls';
 import { addDraft } from './support/invoices';
 
@@ -31,4 +32,22 @@ test('a name without spaces wraps inside its row', async ({ page }) => {
 
   const { x, width } = await getVisibleText(page, client).boundingBox();
   expect(x + width).toBeLessThan(SMALL_VIEWPORT.width);
+});
+
+test("an invoice's actions replace the tab bar", async ({ page }) => {
+  await createFirstBusiness(page);
+  await addDraft(page);
+
+  await expect(getButton(page, 'Send')).toBeInViewport();
+  await expect(page.getByRole('tablist')).toBeHidden();
+});
+
+test('the filter sheet shows its buttons without scrolling', async ({
+  page,
+}) => {
+  await createFirstBusiness(page);
+  await openTab(page, 'Transactions');
+  await getButton(page, 'Filters').click();
+
+  await expect(getButton(page, 'Apply filters')).toBeInViewport({ ratio: 1 });
 });

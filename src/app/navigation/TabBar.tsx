@@ -3,13 +3,16 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import styled from 'styled-components/native';
 import { radii, shadows, spacing } from '../../theme/scales';
 import { getColor } from '../../theme/theme';
-import { isFormRoute } from './screens';
+import { isTabBarHidden } from './screens';
 import { TabButton } from './TabButton';
 import { TABS } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const activeRoute = state.routes[state.index];
-  if (activeRoute && isFormRoute(getFocusedRouteNameFromRoute(activeRoute))) {
+  if (
+    activeRoute &&
+    isTabBarHidden(getFocusedRouteNameFromRoute(activeRoute))
+  ) {
     return null;
   }
 

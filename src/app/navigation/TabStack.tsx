@@ -5,7 +5,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { LeaveGuardHost } from '../../components/forms/LeaveGuardHost';
-import { isFormRoute, SCREENS } from './screens';
+import { isTabBarHidden, SCREENS } from './screens';
 import type { TabName } from './tabs';
 
 const Stack = createNativeStackNavigator();
@@ -25,7 +25,7 @@ export function TabStack({ tabName }: TabStackProps) {
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
         <SafeAreaInsetsContext
-          value={isFormRoute(route.name) ? insets : insetsAboveTabBar}
+          value={isTabBarHidden(route.name) ? insets : insetsAboveTabBar}
         >
           <LeaveGuardHost>{children}</LeaveGuardHost>
         </SafeAreaInsetsContext>

@@ -36,6 +36,6 @@ export const SCREENS: ScreenRegistry<RouteParams> = {
   ...transactionScreens,
 };
 
-export function isFormRoute(routeName: string | undefined): boolean {
-  return SCREENS[routeName as keyof RouteParams]?.isForm ?? false;
+export function isTabBarHidden(routeName: string | undefined): boolean {
+  return SCREENS[routeName as keyof RouteParams]?.isTabBarHidden ?? false;
 }

@@ -13,8 +13,11 @@ export type BackupRoutes = {
 
 // Each hides the tab bar, because other tabs would wait for its task to end.
 export const backupScreens: ScreenRegistry<BackupRoutes> = {
-  ExportCsv: { getComponent: () => ExportCsvScreen, isForm: true },
-  Backup: { getComponent: () => BackupScreen, isForm: true },
-  Restore: { getComponent: () => RestoreScreen, isForm: true },
-  DeleteAllData: { getComponent: () => DeleteAllDataScreen, isForm: true },
+  ExportCsv: { getComponent: () => ExportCsvScreen, isTabBarHidden: true },
+  Backup: { getComponent: () => BackupScreen, isTabBarHidden: true },
+  Restore: { getComponent: () => RestoreScreen, isTabBarHidden: true },
+  DeleteAllData: {
+    getComponent: () => DeleteAllDataScreen,
+    isTabBarHidden: true,
+  },
 };

@@ -9,5 +9,8 @@ export type BusinessRoutes = {
 
 export const businessScreens: ScreenRegistry<BusinessRoutes> = {
   Businesses: { getComponent: () => BusinessesScreen },
-  BusinessEditor: { getComponent: () => BusinessEditorScreen, isForm: true },
+  BusinessEditor: {
+    getComponent: () => BusinessEditorScreen,
+    isTabBarHidden: true,
+  },
 };

@@ -11,5 +11,8 @@ export type CategoryRoutes = {
 
 export const categoryScreens: ScreenRegistry<CategoryRoutes> = {
   Categories: { getComponent: () => CategoriesScreen },
-  CategoryEditor: { getComponent: () => CategoryEditorScreen, isForm: true },
+  CategoryEditor: {
+    getComponent: () => CategoryEditorScreen,
+    isTabBarHidden: true,
+  },
 };

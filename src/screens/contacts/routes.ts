@@ -14,5 +14,8 @@ export type ContactRoutes = {
 export const contactScreens: ScreenRegistry<ContactRoutes> = {
   Contacts: { getComponent: () => ContactsScreen },
   ContactDetail: { getComponent: () => ContactDetailScreen },
-  ContactEditor: { getComponent: () => ContactEditorScreen, isForm: true },
+  ContactEditor: {
+    getComponent: () => ContactEditorScreen,
+    isTabBarHidden: true,
+  },
 };

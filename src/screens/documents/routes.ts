@@ -7,5 +7,8 @@ export type DocumentRoutes = {
 };
 
 export const documentScreens: ScreenRegistry<DocumentRoutes> = {
-  DocumentPreview: { getComponent: () => DocumentPreviewScreen, isForm: true },
+  DocumentPreview: {
+    getComponent: () => DocumentPreviewScreen,
+    isTabBarHidden: true,
+  },
 };

@@ -15,6 +15,9 @@ export type InventoryRoutes = {
 export const inventoryScreens: ScreenRegistry<InventoryRoutes> = {
   Inventory: { getComponent: () => InventoryScreen },
   ItemDetail: { getComponent: () => ItemDetailScreen },
-  ItemEditor: { getComponent: () => ItemEditorScreen, isForm: true },
-  RestockEditor: { getComponent: () => RestockEditorScreen, isForm: true },
+  ItemEditor: { getComponent: () => ItemEditorScreen, isTabBarHidden: true },
+  RestockEditor: {
+    getComponent: () => RestockEditorScreen,
+    isTabBarHidden: true,
+  },
 };

@@ -29,6 +29,12 @@ export type InvoiceRoutes = {
 export const invoiceScreens: ScreenRegistry<InvoiceRoutes> = {
   Invoices: { getComponent: () => InvoicesScreen },
   InvoiceResults: { getComponent: () => InvoiceResultsScreen },
-  InvoiceDetail: { getComponent: () => InvoiceDetailScreen },
-  InvoiceEditor: { getComponent: () => InvoiceEditorScreen, isForm: true },
+  InvoiceDetail: {
+    getComponent: () => InvoiceDetailScreen,
+    isTabBarHidden: true,
+  },
+  InvoiceEditor: {
+    getComponent: () => InvoiceEditorScreen,
+    isTabBarHidden: true,
+  },
 };

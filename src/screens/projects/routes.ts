@@ -12,5 +12,8 @@ export type ProjectRoutes = {
 export const projectScreens: ScreenRegistry<ProjectRoutes> = {
   Projects: { getComponent: () => ProjectsScreen },
   ProjectDetail: { getComponent: () => ProjectDetailScreen },
-  ProjectEditor: { getComponent: () => ProjectEditorScreen, isForm: true },
+  ProjectEditor: {
+    getComponent: () => ProjectEditorScreen,
+    isTabBarHidden: true,
+  },
 };

@@ -20,6 +20,9 @@ export type ReceivableRoutes = {
 export const receivableScreens: ScreenRegistry<ReceivableRoutes> = {
   Receivables: { getComponent: () => ReceivablesScreen },
   ReceivableResults: { getComponent: () => ReceivableResultsScreen },
-  ClientStatement: { getComponent: () => ClientStatementScreen, isForm: true },
+  ClientStatement: {
+    getComponent: () => ClientStatementScreen,
+    isTabBarHidden: true,
+  },
   Forecast: { getComponent: () => ForecastScreen },
 };

@@ -12,6 +12,6 @@ export const recurrenceScreens: ScreenRegistry<RecurrenceRoutes> = {
   Recurrences: { getComponent: () => RecurrencesScreen },
   RecurrenceEditor: {
     getComponent: () => RecurrenceEditorScreen,
-    isForm: true,
+    isTabBarHidden: true,
   },
 };

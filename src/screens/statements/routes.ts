@@ -12,5 +12,8 @@ export type StatementRoutes = {
 
 export const statementScreens: ScreenRegistry<StatementRoutes> = {
   StatementImports: { getComponent: () => StatementImportsScreen },
-  StatementReview: { getComponent: () => StatementReviewScreen, isForm: true },
+  StatementReview: {
+    getComponent: () => StatementReviewScreen,
+    isTabBarHidden: true,
+  },
 };

@@ -21,6 +21,6 @@ export const transactionScreens: ScreenRegistry<TransactionRoutes> = {
   TransactionResults: { getComponent: () => TransactionResultsScreen },
   TransactionEditor: {
     getComponent: () => TransactionEditorScreen,
-    isForm: true,
+    isTabBarHidden: true,
   },
 };

@@ -107,8 +107,20 @@ export async function answerDialog(page: Page, buttonName: string) {
   await expect(button).toBeHidden();
 }
 
+/** Leaves any invoice screens, which hide the tab bar. */
+async function revealTabBar(page: Page) {
+  // Retried, because a screen may still be opening or closing.
+  await expect(async () => {
+    if (await getButton(page, 'More actions').isVisible()) {
+      await getButton(page, 'Back').click({ timeout: 5000 });
+    }
+    expect(await page.getByRole('tablist').isVisible()).toBe(true);
+  }).toPass({ timeout: 30_000 });
+}
+
 /** Opens the first screen of a tab. */
 export async function openTab(page: Page, name: string) {
+  await revealTabBar(page);
   const tab = page.getByRole('tab', { name });
   await tab.click();
   await expect(tab).toHaveAttribute('aria-selected', 'true');
