@@ -63,6 +63,27 @@ test('acceptance 9: the share sheet opens with the CSV files, and the transactio
   ]);
 });
 
+test('inconsistent books are reported, backed up and restored', async ({
+  page,
+}) => {
+  const notice = page.getByText(
+    'These books have a fault: an amount disagrees',
+  );
+  await executeOnBooks(page, ['UPDATE transactions SET baseAmount = 1']);
+  await openDataScreen(page, 'Backup');
+  await expect(notice).toBeVisible();
+  await getButton(page, 'Save a backup').click();
+  const backup = await saveFile(page);
+
+  await resetApp(page);
+  await getButton(page, 'Restore a backup').click();
+  await chooseBackupFile(page, backup);
+  await expect(notice).toBeVisible();
+  await confirmRestore(page, 'Restore');
+
+  await expectTransactionCount(page, 1);
+});
+
 test('acceptance 10: delete all data, then restore, and all records and attachments return', async ({
   page,
 }) => {

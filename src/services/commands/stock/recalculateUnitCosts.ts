@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import type { StockMovement } from '../../../domain/stock/item';
 import { replayUnitCosts } from '../../../domain/stock/unitCost';
 import { updateUnitCosts } from '../../storage/repositories/stock/items';
@@ -12,7 +13,7 @@ export async function recalculateUnitCosts(
   if (changedMovements.length === 0) {
     return;
   }
-  const itemIds = changedMovements.map(({ itemId }) => itemId);
+  const itemIds = uniq(changedMovements.map(({ itemId }) => itemId));
   await updateUnitCosts(
     db,
     replayUnitCosts(await listItemMovements(db, itemIds)),
