@@ -1,8 +1,6 @@
 import Mustache from 'mustache';
 import type { SellerDetails } from '../../domain/business';
 import { i18n } from '../../i18n/i18n';
-import type { Services } from '../services';
-import { findLogo } from '../storage/repositories/storedFiles';
 import { buildPageNumberStyles } from './pageNumbers';
 import { PAGE_PARTIALS } from './pagePartials';
 import { buildPageStyles } from './pageStyles';
@@ -70,17 +68,4 @@ export function renderPage(frame: PageFrame, body: PageBody): string {
     { ...body.view, frame, styleSheet, language: i18n.language },
     { ...PAGE_PARTIALS, body: body.template },
   );
-}
-
-/** A data URI, because iOS does not print `file://` images. */
-export async function readLogoUri(
-  { db, files }: Pick<Services, 'db' | 'files'>,
-  logoFileId: string | null,
-): Promise<string | null> {
-  const logo = await findLogo(db, logoFileId);
-  // A sent invoice cannot change its logo, so a lost file must not block printing.
-  if (logo === null || (await files.getSize(logo.path)) === null) {
-    return null;
-  }
-  return `data:${logo.mimeType};base64,${await files.readBase64(logo.path)}`;
 }

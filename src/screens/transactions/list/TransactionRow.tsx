@@ -14,6 +14,8 @@ import {
   isMoneyIn,
   isOutsideProfit,
 } from '../../../domain/transactions/transaction';
+import type { Formatters } from '../../../i18n/formatters';
+import { i18n } from '../../../i18n/i18n';
 import type { TransactionListRow } from '../../../services/storage/repositories/transactions/transactionPages';
 import { useBusiness } from '../../../state/scope';
 import { useFormatters } from '../../../state/services';
@@ -54,12 +56,29 @@ function listBadges(row: TransactionListRow, today: IsoDate) {
   return badges.filter(badge => badge.isShown);
 }
 
+/** The caption under the amount. Null when it would repeat the amount. */
+function getAmountDetail(
+  { row, isContribution }: TransactionRowProps,
+  baseCurrency: string,
+  { formatMoney }: Formatters,
+): string | null {
+  const isForeign = row.currency !== baseCurrency;
+  if (!isContribution) {
+    return isForeign ? formatMoney(row.baseAmount, baseCurrency) : null;
+  }
+  const ownAmountText = formatMoney(row.amount, row.currency);
+  if (row.amount > 0 && Math.abs(row.listedAmount) !== row.baseAmount) {
+    return i18n.t('transactions.row.partOf', { amount: ownAmountText });
+  }
+  return isForeign ? ownAmountText : null;
+}
+
 export const TransactionRow = memo(function TransactionRow({
   row,
   isContribution,
 }: TransactionRowProps) {
   const { t } = useTranslation();
-  const { formatMoney, formatSignedMoney } = useFormatters();
+  const formatters = useFormatters();
   const { baseCurrency } = useBusiness(row.businessId);
   const openTransaction = useOpenTransaction();
   const badges = listBadges(row, useToday());
@@ -74,16 +93,11 @@ export const TransactionRow = memo(function TransactionRow({
   const amount = isContribution ? row.listedAmount : ownAmount;
   const isInTotal = isContribution || row.source !== 'stockLoss';
   const tone = isInTotal ? getAmountTone(amount) : 'textSecondary';
-  const isForeign = row.currency !== baseCurrency;
-
-  let amountDetail = isForeign && formatMoney(row.baseAmount, baseCurrency);
-  if (isContribution) {
-    const isPartial = row.amount > 0 && Math.abs(amount) !== row.baseAmount;
-    const original = formatMoney(row.amount, row.currency);
-    amountDetail = isPartial
-      ? t('transactions.row.partOf', { amount: original })
-      : isForeign && original;
-  }
+  const amountDetail = getAmountDetail(
+    { row, isContribution },
+    baseCurrency,
+    formatters,
+  );
 
   return (
     <CardRow
@@ -101,7 +115,7 @@ export const TransactionRow = memo(function TransactionRow({
           <Badge key={key} label={t(`transactions.${key}`)} tone={tone} />
         ))
       }
-      value={formatSignedMoney(
+      value={formatters.formatSignedMoney(
         amount,
         isContribution ? baseCurrency : row.currency,
       )}
@@ -113,7 +127,7 @@ export const TransactionRow = memo(function TransactionRow({
               <Icon name="paperclip" size={16} color="textMuted" />
             </View>
           )}
-          {amountDetail !== false && (
+          {amountDetail !== null && (
             <Text variant="caption" color="textSecondary">
               {amountDetail}
             </Text>

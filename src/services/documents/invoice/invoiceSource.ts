@@ -17,7 +17,7 @@ import { getContact } from '../../storage/repositories/contacts';
 import { getInvoiceDetails } from '../../storage/repositories/invoices/invoiceDetails';
 import { readParties } from '../../storage/repositories/invoices/invoiceParties';
 import type { Database } from '../../storage/schema';
-import { readLogoUri } from '../pageFrame';
+import { readLogoUri } from '../readLogoUri';
 
 export interface InvoiceRequest {
   /** `invoice` also covers quotes and credit notes. */

@@ -6,8 +6,9 @@ import { readReport, type ReportRequest } from '../../reports/readReport';
 import { describeRange } from '../../reports/reportLabels';
 import type { Services } from '../../services';
 import { listBusinesses } from '../../storage/repositories/businesses';
-import { readLogoUri, renderPage } from '../pageFrame';
+import { renderPage } from '../pageFrame';
 import type { RenderedDocument } from '../printDocument';
+import { readLogoUri } from '../readLogoUri';
 import { REPORT_STYLES, REPORT_TEMPLATE } from './reportTemplate';
 import { buildSectionView } from './sectionView';
 

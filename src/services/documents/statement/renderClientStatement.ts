@@ -10,10 +10,11 @@ import {
   type ClientStatementSelection,
 } from '../../storage/repositories/receivables/clientStatements';
 import { buildCoverMessage } from '../coverMessage';
-import { readLogoUri, renderPage } from '../pageFrame';
+import { renderPage } from '../pageFrame';
 import { buildPartyView, type SummaryView } from '../pagePartials';
 import { buildPaymentView, PAYMENT_STYLES } from '../paymentPanel';
 import type { RenderedDocument } from '../printDocument';
+import { readLogoUri } from '../readLogoUri';
 import { STATEMENT_TEMPLATE } from './statementTemplate';
 
 export interface ClientStatementRequest extends ClientStatementSelection {
