@@ -137,8 +137,10 @@ export async function markDuplicates(context: PlanningContext) {
       MAX_POSTING_DAYS,
     ),
   );
+  // Every rule needs equal amounts, so the other rows need no keys.
+  const earlierAmounts = new Set(earlierRows.map(row => row.statedAmount));
   const allPairs = await findPairs(
-    rows,
+    rows.filter(row => earlierAmounts.has(row.source.amount)),
     // A row that was deleted and then added again must pair with the live transaction.
     partition(
       uniqBy(earlierRows, earlier => earlier.sequence),

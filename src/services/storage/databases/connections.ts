@@ -15,6 +15,8 @@ const CONNECTION_PRAGMAS = [
   // On Apple systems a plain fsync does not flush the drive's cache.
   'fullfsync = ON',
   'foreign_keys = ON',
+  // For new files. Scans and large commits need a quarter of the default's system calls.
+  'page_size = 16384',
   // In KiB. The default of 2 MB is smaller than the indexes that an import updates.
   'cache_size = -32000',
   // Android gives SQLite no directory for temporary files.
