@@ -11,7 +11,9 @@ export async function storeLastRate(
   { currency, fxRateToBase }: Conversion,
   previous?: Conversion,
 ) {
-  if (currency === baseCurrency || fxRateToBase === previous?.fxRateToBase) {
+  const isUnchanged =
+    currency === previous?.currency && fxRateToBase === previous.fxRateToBase;
+  if (currency === baseCurrency || isUnchanged) {
     return;
   }
   const pairKey = getRatePairKey(currency, baseCurrency);

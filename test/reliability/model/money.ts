@@ -66,7 +66,10 @@ export function getRateKey(model: Model, record): string {
 /** Saving a record again with its `previous` rate is not a new use of that rate. */
 export function recordRateUse(model: Model, record, previous?) {
   const isForeign = record.currency !== getBaseCurrency(model, record);
-  if (isForeign && record.fxRateToBase !== previous?.fxRateToBase) {
+  const isNewRate =
+    record.currency !== previous?.currency ||
+    record.fxRateToBase !== previous.fxRateToBase;
+  if (isForeign && isNewRate) {
     model.lastRates[getRateKey(model, record)] = record.fxRateToBase;
   }
 }

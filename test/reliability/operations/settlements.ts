@@ -105,7 +105,11 @@ export const settlementOperations: Operations = {
     },
     updateModel(model, input) {
       const { invoice, settlement } = getSettlement(model, input);
-      recordRateUse(model, { ...invoice, ...input }, settlement.transaction);
+      recordRateUse(
+        model,
+        { ...invoice, ...input },
+        { ...invoice, ...settlement.transaction },
+      );
       const previous = { ...settlement, ...settlement.transaction };
       updateFee(
         model,

@@ -1,5 +1,8 @@
 import { createTestBooks, TODAY } from '../../../../test/support/testBooks';
-import { findLastTaxRate } from '../../../domain/transactions/taxRateHistory';
+import {
+  findLastTaxRate,
+  getRestockTaxSubject,
+} from '../../../domain/transactions/taxRateHistory';
 import { getTransaction } from '../../storage/repositories/transactions/transactions';
 import { addOccurrence } from '../recurrences/addOccurrence';
 import { saveTransactionRecurrence } from '../recurrences/saveRecurrence';
@@ -169,4 +172,18 @@ describe('the default tax rate', () => {
     await books.editTransaction(id, { amount: '214', taxPct: '7' });
     expect(findDefaultRate(sales)).toBe('19');
   });
+});
+
+test('an expense stores no default rate for items left over from the income form', async () => {
+  const { id: itemId } = await books.addItem();
+
+  await books.addExpense('119', {
+    categoryId: await books.getCategoryId('Software'),
+    taxPct: '19',
+    soldItems: [{ itemId, quantity: 1 }],
+  });
+
+  expect(
+    findDefaultRate(getRestockTaxSubject(books.businessId), itemId),
+  ).toBeNull();
 });

@@ -69,11 +69,12 @@ export const saveTransaction = defineCommand(
     }
 
     const currency = input.currency ?? baseCurrency;
+    const soldItems = type === 'income' ? input.soldItems : [];
     const sale = await planSale(context, {
       owner: { column: 'transactionId', id },
       isNewOwner: !existing,
       kind: isRefund ? 'return' : 'sale',
-      lines: type === 'income' ? input.soldItems : [],
+      lines: soldItems,
       businessId,
       baseCurrency,
       date,
@@ -102,7 +103,7 @@ export const saveTransaction = defineCommand(
     }
     await storeLastRate(context, baseCurrency, transaction, existing);
     if (!existing) {
-      const itemIds = input.soldItems.map(line => line.itemId);
+      const itemIds = soldItems.map(line => line.itemId);
       await storeLastTaxRate(context, input, itemIds, input.taxPct);
     }
     return transaction;

@@ -108,6 +108,15 @@ describe('the remembered rate', () => {
     expect(getRates()).toEqual({ 'USD/GBP': '0.79' });
   });
 
+  test('is stored for the new currency when an edit keeps the rate', async () => {
+    const { id } = await books.addIncome('1', {
+      currency: 'USD',
+      fxRateToBase: '0.8',
+    });
+    await books.editTransaction(id, { currency: 'EUR' });
+    expect(getRates()).toMatchObject({ 'EUR/GBP': '0.8' });
+  });
+
   test('survives an edit to the notes of an older transaction', async () => {
     const { id } = await books.addIncome('1', {
       currency: 'USD',
