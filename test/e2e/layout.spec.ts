@@ -5,12 +5,15 @@ import {
   getAlert,
   getButton,
   getHeading,
+  getTextbox,
   getVisibleText,
+  openFromMore,
   openTab,
 } from './support/controls';
 import { addDraft } from './support/invoices';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
+const ABOVE_KEYBOARD_VIEWPORT = { width: 320, height: 330 };
 
 test.use({ viewport: SMALL_VIEWPORT });
 
@@ -50,4 +53,17 @@ test('the filter sheet shows its buttons without scrolling', async ({
   await getButton(page, 'Filters').click();
 
   await expect(getButton(page, 'Apply filters')).toBeInViewport({ ratio: 1 });
+});
+
+test("a field's error scrolls clear of the Save button", async ({ page }) => {
+  await createFirstBusiness(page);
+  await openFromMore(page, 'Contacts');
+  await getButton(page, 'Add contact').click();
+  await getTextbox(page, 'Name').fill('Ana');
+  await getTextbox(page, 'E-mail').fill('ana');
+  await page.setViewportSize(ABOVE_KEYBOARD_VIEWPORT);
+
+  await getButton(page, 'Save').click();
+
+  await expect(getAlert(page, 'Enter an address')).toBeInViewport({ ratio: 1 });
 });

@@ -1,7 +1,8 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useContext } from 'react';
 import styled from 'styled-components/native';
 import { spacing } from '../../theme/scales';
 import { Column } from '../layout/Column';
+import { RevealInputContext } from '../layout/revealInputContext';
 import { Row } from '../layout/Row';
 import { type IconAction, IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -22,7 +23,7 @@ export function FieldFrame({
   action,
   children,
 }: FieldFrameProps) {
-  const message = error ?? hint;
+  const revealFocusedInput = useContext(RevealInputContext);
   return (
     <Column gap="xs">
       {label !== undefined && (
@@ -38,13 +39,19 @@ export function FieldFrame({
         </LabelRow>
       )}
       {children}
-      {message !== undefined && (
+      {error !== undefined && (
         <Text
           variant="caption"
-          color={error ? 'negative' : 'textSecondary'}
-          role={error ? 'alert' : undefined}
+          color="negative"
+          role="alert"
+          onLayout={revealFocusedInput}
         >
-          {message}
+          {error}
+        </Text>
+      )}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
         </Text>
       )}
     </Column>
