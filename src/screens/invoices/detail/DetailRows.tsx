@@ -6,12 +6,12 @@ import type { InvoiceDetails } from '../../../domain/invoices/invoiceDetails';
 import { useFormatters } from '../../../state/services';
 import { useAppNavigation } from '../../navigation';
 
-interface FactRowsProps {
+interface DetailRowsProps {
   details: InvoiceDetails;
 }
 
 /** The records that a document links to, and its dates. */
-export function DetailRows({ details }: FactRowsProps) {
+export function DetailRows({ details }: DetailRowsProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
