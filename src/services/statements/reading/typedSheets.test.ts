@@ -52,6 +52,7 @@ test('a header repeated in another case changes nothing', async () => {
 test.each([
   ['DR mixed with minus signs', ['1250', '2.80 DR', '-64.15', '(1100)']],
   ['direction words', ['1250 credit', '2.80 Debit', '64.15 out', '1100 OUT']],
+  ['a euro sign as the decimal mark', ['1250€', '-2€80', '-64€15', '-1100€']],
   ['rupee notation', ['Rs. 1,250/-', '-2.80', '-64.15', '-1,100/-']],
   ['text and formula prefixes', ["'1250.00", '=-2.80', "'-64.15", '-1100']],
 ])('amounts with %s keep their signs', async (_, cells) => {
@@ -86,3 +87,11 @@ test('whole amounts beside a count are not taken for split amounts', async () =>
   ]);
   expect(listAmounts(statement)).toEqual(['-1200', '-48000']);
 });
+
+test.each(['14:30 16/03/2026', '2:30:05 PM, Mar 16 2026'])(
+  'the time before the date is ignored in %s',
+  async cell => {
+    const { rows } = await readLines(['Date;Amount', `${cell};-5`]);
+    expect(rows.map(row => row.date)).toEqual(['2026-03-16']);
+  },
+);

@@ -36,6 +36,8 @@ function normalizeAmount(cell: string): string {
     normalizeSymbols(cell)
       .replace(/[△▲]/g, '-')
       .replace(/^['=](?=.*[.,]\d\d$)/, '')
+      // In `12€50` the symbol is the decimal mark.
+      .replace(/(\d)€(\d\d)$/, '$1,$2 €')
       .replace(/ (credit|in)$/i, ' cr')
       .replace(/ (debit|out)$/i, ' dr')
       // In `120,-` and `120/-` the dash stands for zero cents and is no minus sign.

@@ -20,6 +20,7 @@ const TIME_SUFFIX =
 // A zone without a time, a time such as 9.30, the Polish `r.`, a footnote mark or a weekday.
 const NUMERIC_DATE_SUFFIX =
   /^(\d+[-./]\d+[-./]\d+)(z|[+-]\d\d:\d\d.*| \d\d?\.\d\d| ?r\.| ?\*| ?\(.+\))$/i;
+const TIME_PREFIX = /^\d{1,2}(:\d\d){1,2}( ?[ap]m)?[\s,]+/i;
 const TIME_BEFORE_YEAR = /^([a-z]{3} [a-z]{3} +\d+) [\d:]+( [a-z]+)?( \d{4})$/i;
 const COMPACT_TIMESTAMP =
   /^(\d{4})(\d\d)(\d\d)(?=.)(t?\d{4}(\d\d)?(\.\d+)?)?\s*(\[.*\]|gmt|utc|z)?$/i;
@@ -125,6 +126,7 @@ export function removeTime(cell: string): string {
     ? cell
     : cell
         .replace(COMPACT_TIMESTAMP, '$1-$2-$3')
+        .replace(TIME_PREFIX, '')
         .replace(TIME_BEFORE_YEAR, '$1$3')
         .replace(NUMERIC_DATE_SUFFIX, '$1')
         .replace(TIME_SUFFIX, '');
