@@ -18,6 +18,7 @@ export interface DateRange {
 export const ALL_TIME: DateRange = { from: '1000-01-01', to: '2999-12-31' };
 
 const ISO_DATE_FORMAT = 'YYYY-MM-DD';
+const MS_PER_DAY = 86_400_000;
 
 export function isIsoDate(text: string): boolean {
   // An impossible day such as 30 February rolls over to another day number.
@@ -39,8 +40,14 @@ export function toLocalInstant(date: IsoDate, time: string): Date {
 
 // Calendar arithmetic runs in UTC, where every day has 24 hours.
 
+/** Days since 1 January 1970. */
+export function toDayNumber(date: IsoDate): number {
+  return Date.parse(`${date}T00:00:00Z`) / MS_PER_DAY;
+}
+
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
-  return dayjs.utc(date).add(dayCount, 'day').format(ISO_DATE_FORMAT);
+  const midnight = new Date((toDayNumber(date) + dayCount) * MS_PER_DAY);
+  return midnight.toISOString().slice(0, ISO_DATE_FORMAT.length);
 }
 
 /** Clamps to the end of a shorter month: 31 January plus one is 28 February. */
@@ -49,7 +56,7 @@ export function addMonths(date: IsoDate, monthCount: number): IsoDate {
 }
 
 export function countDaysBetween(from: IsoDate, to: IsoDate): number {
-  return dayjs.utc(to).diff(dayjs.utc(from), 'day');
+  return toDayNumber(to) - toDayNumber(from);
 }
 
 export function countDays(range: DateRange): number {

@@ -10,14 +10,7 @@ export function formatJsonObject(columns: JsonColumn[]): string {
   return `json_object(${members.join(', ')})`;
 }
 
-/**
- * SQL text that aggregates a query's rows into one JSON array, which reaches
- * JavaScript faster than separate cells.
- */
-export function aggregateJsonRows(columns: JsonColumn[]): string {
-  return `json_group_array(${formatJsonObject(columns)})`;
-}
-
+/** Reads rows that SQL aggregated into one JSON array, which reaches JavaScript faster than separate cells. */
 export function parseJsonRows<Row>(json = '[]'): Row[] {
   const rows = JSON.parse(json);
   decodeBooleans(rows);

@@ -39,7 +39,7 @@ export function containsTerm(column: string, term: string) {
 export function joinWithAnd(conditions: Expression<SqlBool>[]) {
   return conditions.length === 0
     ? sql<SqlBool>`1`
-    : sql<SqlBool>`${sql.join(conditions, sql` AND `)}`;
+    : conditions.reduce((left, right) => sql`${left} AND ${right}`);
 }
 
 /** True when each word of `search` occurs in at least one of `columns`. */

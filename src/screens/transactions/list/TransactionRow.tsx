@@ -16,7 +16,7 @@ import {
 } from '../../../domain/transactions/transaction';
 import type { Formatters } from '../../../i18n/formatters';
 import { i18n } from '../../../i18n/i18n';
-import type { TransactionListRow } from '../../../services/storage/repositories/transactions/transactionPages';
+import type { TransactionListRow } from '../../../services/storage/repositories/transactions/transactionListRows';
 import { useBusiness } from '../../../state/scope';
 import { useFormatters } from '../../../state/services';
 import { useToday } from '../../../state/today';

@@ -1,5 +1,5 @@
 import type { IsoDate } from '../../../domain/dates/isoDate';
-import type { TransactionListRow } from '../../../services/storage/repositories/transactions/transactionPages';
+import type { TransactionListRow } from '../../../services/storage/repositories/transactions/transactionListRows';
 import type { DayTotal } from '../../../services/storage/repositories/transactions/transactionTotals';
 
 interface Page {

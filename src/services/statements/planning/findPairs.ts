@@ -1,10 +1,8 @@
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
-import type { IsoDate } from '../../../domain/dates/isoDate';
+import { type IsoDate, toDayNumber } from '../../../domain/dates/isoDate';
 import { visitInSlices } from '../../concurrency/timeSlicing';
 import type { PlannedRow } from './types';
-
-const MS_PER_DAY = 86_400_000;
 
 /** Bounds the work for one row, so that many equal rows cannot take quadratic time. */
 const MAX_CHECKS_PER_DAY = 50;
@@ -21,10 +19,6 @@ export interface PairingRule<Candidate> {
   /** How far the candidate's date may lie from the row's. Both default to 0. */
   daysBefore?: number;
   daysAfter?: number;
-}
-
-export function toDayNumber(date: IsoDate): number {
-  return Date.parse(`${date}T00:00:00Z`) / MS_PER_DAY;
 }
 
 /** Maps key and day number to a stack whose top is the first candidate. */

@@ -1,10 +1,10 @@
 import sortBy from 'lodash/sortBy';
+import { toDayNumber } from '../../../domain/dates/isoDate';
 import {
   isReceivable,
   type MatchCandidate,
 } from '../../../domain/statementImport';
 import { getRowKind, getRowType } from './classification';
-import { toDayNumber } from './findPairs';
 import {
   canSettle,
   getMatchedAmount,

@@ -1,11 +1,11 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
-import type { IsoDate } from '../../../../domain/dates/isoDate';
+import type { DateRange, IsoDate } from '../../../../domain/dates/isoDate';
 import { getOverdueCutoff } from '../../../../domain/dates/overdue';
 import { type FigureName, isOutgoingFigure } from '../../../../domain/figures';
 import type { IncomeStatus } from '../../../../domain/transactions/transaction';
 import type { TransactionFilter } from '../../../../domain/transactions/transactionFilter';
 import { joinWithAnd } from '../../sqlHelpers';
-import { buildSearchConditions } from './transactionSearch';
+import type { SearchPlan } from './transactionSearch';
 
 const EQUALITY_CRITERIA = [
   'type',
@@ -17,6 +17,8 @@ const EQUALITY_CRITERIA = [
 
 // A literal, because SQLite matches a partial index when it prepares the statement.
 export const IS_PENDING = sql<SqlBool>`transactions.status = 'pending'`;
+
+const NET_AMOUNT = sql<number>`netAmount`;
 
 function buildStatusCondition(
   status: IncomeStatus,
@@ -32,17 +34,19 @@ function buildStatusCondition(
   }
 }
 
+export function buildRangeCondition({ from, to }: DateRange) {
+  return sql<SqlBool>`date BETWEEN ${from} AND ${to}`;
+}
+
 /** For a query whose only table is named `transactions`. */
 export function buildFilterCondition(
   filter: TransactionFilter,
   today: IsoDate,
-  indexCondition: Expression<SqlBool> | null,
+  searchPlan: SearchPlan,
 ): Expression<SqlBool> {
-  const businessIds = sql.join(filter.businessIds);
-  // The unary plus stops the planner from preferring an index on `businessId`.
-  const conditions: Expression<SqlBool>[] = indexCondition
-    ? [indexCondition, sql`+businessId IN (${businessIds})`]
-    : [sql`businessId IN (${businessIds})`];
+  const conditions: Expression<SqlBool>[] = [
+    sql`businessId IN (${sql.join(filter.businessIds)})`,
+  ];
 
   for (const name of EQUALITY_CRITERIA) {
     const value = filter[name];
@@ -56,8 +60,7 @@ export function buildFilterCondition(
     conditions.push(sql`type = 'expense'`);
   }
   if (filter.range) {
-    const { from, to } = filter.range;
-    conditions.push(sql`date BETWEEN ${from} AND ${to}`);
+    conditions.push(buildRangeCondition(filter.range));
   }
   if (filter.status) {
     conditions.push(buildStatusCondition(filter.status, today));
@@ -65,12 +68,15 @@ export function buildFilterCondition(
   if (filter.figure) {
     conditions.push(sql`${sql.id(filter.figure)} <> 0`);
   }
-  conditions.push(...buildSearchConditions(filter.search ?? ''));
+  conditions.push(...searchPlan.conditions);
   return joinWithAnd(conditions);
 }
 
 /** What a row adds to its list, in the base currency. Money out is negative. */
 export function buildListedAmount(figure: FigureName | undefined) {
-  const column = sql.id<number>(figure ?? 'netAmount');
-  return figure && isOutgoingFigure(figure) ? sql<number>`-${column}` : column;
+  if (!figure) {
+    return NET_AMOUNT;
+  }
+  const column = sql.id<number>(figure);
+  return isOutgoingFigure(figure) ? sql<number>`-${column}` : column;
 }

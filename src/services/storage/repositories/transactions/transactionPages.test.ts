@@ -63,6 +63,7 @@ describe('criteria', () => {
     [{ search: '%' }, [1]],
     [{ search: '"off"' }, [1]],
     [{ search: 'acme creme' }, []],
+    [{ search: 'logo xylophone' }, []],
     [{ status: 'overdue' }, [4]],
     [{ status: 'pending' }, [5, 4]],
     [{ isDeductible: false }, [2]],
@@ -135,6 +136,34 @@ test('paging reaches every match of a common word exactly once', async () => {
   } while (cursor);
   expect([ids.length, new Set(ids).size]).toEqual([1010, 1010]);
 });
+
+test('a word that is common in notes also finds a contact of that name', async () => {
+  await addManyExpenses(1010);
+  await saveContact(books.services, { ...books.client, name: 'Stamp Club' });
+  await books.addIncome('7', { contactId: books.client.id });
+  const [newestAmount] = await listAmounts({ search: 'stamp' });
+  expect(newestAmount).toBe(7);
+});
+
+test.each([
+  [{ type: 'income' }],
+  [{ search: 'logo' }],
+  [{ search: 'go' }],
+  [{ figure: 'income' }],
+])(
+  'the day totals of %j leave out the rows between its matches',
+  async criteria => {
+    await books.addIncome('1', { notes: 'Logo', date: '2026-06-01' });
+    await books.addExpense('2', { date: '2026-06-02' });
+    await books.addExpense('4', { date: '2026-06-03' });
+    await books.addIncome('8', { notes: 'Logo', date: '2026-06-03' });
+    const page = await listTransactionPage(books.db, toFilter(criteria), TODAY);
+    expect(page.dayTotals).toMatchObject([
+      { date: '2026-06-01', amount: 1_00 },
+      { date: '2026-06-03', amount: 8_00 },
+    ]);
+  },
+);
 
 test('a day total includes rows beyond the first page', async () => {
   await addManyExpenses(60);

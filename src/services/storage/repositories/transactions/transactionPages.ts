@@ -1,17 +1,21 @@
-import { sql } from 'kysely';
-import type { CategoryIcon } from '../../../../domain/category';
+import { type Expression, sql, type SqlBool } from 'kysely';
 import { truncateRange } from '../../../../domain/dates/intervals';
-import type { IsoDate } from '../../../../domain/dates/isoDate';
-import type { MinorUnits } from '../../../../domain/money/money';
-import type { Transaction } from '../../../../domain/transactions/transaction';
+import type { DateRange, IsoDate } from '../../../../domain/dates/isoDate';
 import type { TransactionFilter } from '../../../../domain/transactions/transactionFilter';
-import { aggregateJsonRows, parseJsonRows } from '../../jsonResults';
+import { parseJsonRows } from '../../jsonResults';
 import type { Database } from '../../schema';
+import { joinWithAnd } from '../../sqlHelpers';
 import {
   buildFilterCondition,
+  buildRangeCondition,
   buildListedAmount,
 } from './transactionConditions';
-import { findIndexCondition } from './transactionSearch';
+import {
+  PAGE_SUMMARY,
+  parseListRows,
+  type TransactionListRow,
+} from './transactionListRows';
+import { planSearch } from './transactionSearch';
 import {
   type DayTotal,
   isExactTotal,
@@ -20,36 +24,8 @@ import {
 
 const PAGE_SIZE = 50;
 
-const OWN_COLUMNS = [
-  'id',
-  'businessId',
-  'type',
-  'isRefund',
-  'source',
-  'treatment',
-  'amount',
-  'currency',
-  'baseAmount',
-  'date',
-  'status',
-  'dueDate',
-  'notes',
-] as const;
-
-export interface TransactionListRow extends Pick<
-  Transaction,
-  (typeof OWN_COLUMNS)[number]
-> {
-  sequence: number;
-  listedAmount: MinorUnits;
-  categoryName: string | null;
-  categoryColor: string | null;
-  categoryIcon: CategoryIcon | null;
-  contactName: string | null;
-  /** The number of its invoice, or the name of its item. */
-  ownerName: string | null;
-  hasAttachments: boolean;
-}
+// With an OFFSET, SQLite reads `page` once instead of inlining it at each use.
+const PAGE_LIMIT = sql.raw(`LIMIT ${PAGE_SIZE} OFFSET 0`);
 
 /** The last row of the previous page. */
 export type TransactionCursor = Pick<TransactionListRow, 'date' | 'sequence'>;
@@ -61,27 +37,22 @@ interface TransactionPage {
   nextCursor: TransactionCursor | null;
 }
 
-// CROSS JOIN keeps `page` as the outer loop, so the rows stay in its order.
-const PAGE_ROWS = sql.raw(`
-  SELECT ${aggregateJsonRows([
-    ...OWN_COLUMNS.map(name => [name, `transactions.${name}`] as const),
-    ['sequence', 'page.sequence'],
-    ['listedAmount', 'page.listedAmount'],
-    ['categoryName', 'categories.name'],
-    ['categoryColor', 'categories.color'],
-    ['categoryIcon', 'categories.icon'],
-    ['contactName', 'contacts.name'],
-    ['ownerName', 'coalesce(invoices.number, items.name)'],
-    [
-      'hasAttachments',
-      'EXISTS (SELECT 1 FROM storedFiles WHERE transactionId = transactions.id)',
-    ],
-  ])}
-  FROM page CROSS JOIN transactions USING (sequence)
-  LEFT JOIN categories ON categories.id = transactions.categoryId
-  LEFT JOIN contacts ON contacts.id = transactions.contactId
-  LEFT JOIN invoices ON invoices.id = transactions.invoiceId
-  LEFT JOIN items ON items.id = transactions.itemId`);
+function buildPageBounds(
+  range: DateRange | undefined,
+  cursor: TransactionCursor | null,
+) {
+  const bounds: Expression<SqlBool>[] = [];
+  if (range) {
+    // SQLite seeks to only one upper bound of `date`, so the range must end at the cursor too.
+    bounds.push(
+      buildRangeCondition(cursor ? truncateRange(range, cursor.date) : range),
+    );
+  }
+  if (cursor) {
+    bounds.push(sql`(date, sequence) < (${cursor.date}, ${cursor.sequence})`);
+  }
+  return bounds;
+}
 
 /**
  * Newest first. Keyset paging costs the same on the last page as on the first.
@@ -93,36 +64,24 @@ export async function listTransactionPage(
   today: IsoDate,
   cursor: TransactionCursor | null = null,
 ): Promise<TransactionPage> {
-  const indexCondition = await findIndexCondition(
-    db,
-    filter.search ?? '',
-    'page',
-  );
-  const isAfterCursor = cursor
-    ? sql`(date, sequence) < (${cursor.date}, ${cursor.sequence})`
-    : sql`1`;
-  // SQLite seeks to only one upper bound of `date`, so the range must end at the cursor too.
-  const range =
-    cursor && filter.range
-      ? truncateRange(filter.range, cursor.date)
-      : filter.range;
-  const isMatch = buildFilterCondition(
-    { ...filter, range },
-    today,
-    indexCondition,
-  );
+  const searchPlan = await planSearch(db, filter.search ?? '', 'page');
+  if (!searchPlan) {
+    return { rows: [], dayTotals: [], nextCursor: null };
+  }
+  // The page's days are in the range, so their totals need not test it.
+  const { range, ...criteria } = filter;
+  const isMatch = buildFilterCondition(criteria, today, searchPlan);
+  const isOnPage = joinWithAnd([isMatch, ...buildPageBounds(range, cursor)]);
   const result = await sql<{ rows: string; dayTotals: string }>`
-    WITH page AS MATERIALIZED (
+    WITH page AS (
       SELECT sequence, date, ${buildListedAmount(filter.figure)} AS listedAmount
-      FROM transactions
-      WHERE ${isMatch} AND ${isAfterCursor}
-      ORDER BY date DESC, sequence DESC LIMIT ${sql.lit(PAGE_SIZE)}
+      FROM ${searchPlan.table} AS transactions WHERE ${isOnPage}
+      ORDER BY date DESC, sequence DESC ${PAGE_LIMIT}
     )
-    SELECT (${PAGE_ROWS}) AS rows,
-      (${selectDayTotals(filter, today, sql`SELECT date FROM page`)}) AS dayTotals
-  `.execute(db);
+    SELECT rows, (${selectDayTotals(filter, searchPlan, isMatch)}) AS dayTotals
+    FROM (${PAGE_SUMMARY})`.execute(db);
 
-  const rows = parseJsonRows<TransactionListRow>(result.rows[0]?.rows);
+  const rows = parseListRows(result.rows[0]?.rows);
   const dayTotals = parseJsonRows<DayTotal>(result.rows[0]?.dayTotals);
   const lastRow = rows[PAGE_SIZE - 1];
   return {

@@ -2,14 +2,14 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 import type { IsoDate } from '../../../../domain/dates/isoDate';
 import type { MinorUnits } from '../../../../domain/money/money';
 import type { TransactionFilter } from '../../../../domain/transactions/transactionFilter';
-import { aggregateJsonRows } from '../../jsonResults';
+import { formatJsonObject } from '../../jsonResults';
 import type { Database } from '../../schema';
 import { assertExactRow } from '../../sqlHelpers';
 import {
   buildFilterCondition,
   buildListedAmount,
 } from './transactionConditions';
-import { findIndexCondition } from './transactionSearch';
+import { planSearch, type SearchPlan } from './transactionSearch';
 
 /** The matching rows of one base currency. */
 export interface ListTotal {
@@ -24,8 +24,8 @@ export interface ListTotal {
 
 export type DayTotal = ListTotal & { date: IsoDate };
 
-const DAY_TOTALS_JSON = sql.raw(
-  aggregateJsonRows(
+const DAY_TOTAL_JSON = sql.raw(
+  formatJsonObject(
     [
       'date',
       'currency',
@@ -36,6 +36,11 @@ const DAY_TOTALS_JSON = sql.raw(
     ].map(name => [name, name]),
   ),
 );
+
+const DAILY_TOTALS = {
+  table: sql`dailyTotals`,
+  count: sql`sum(transactionCount)`,
+};
 
 /** True when each criterion is a key column of `dailyTotals`. Pending rows are few, and have an index. */
 function canUseDailyTotals(filter: TransactionFilter): boolean {
@@ -72,20 +77,16 @@ function selectStockLossCorrections(
     FROM transactions INDEXED BY stockLosses WHERE source = 'stockLoss' AND ${condition}`;
 }
 
-/**
- * Sums by business first, in index order, so that only those sums are sorted by currency.
- * `indexedCondition` selects the same rows as `condition`, through the search index.
- */
+/** Sums by business first, in index order, so that only those sums are sorted by currency. */
 function selectTotals(
   filter: TransactionFilter,
+  searchPlan: SearchPlan,
   condition: Expression<SqlBool>,
-  grouping: 'currency' | 'currencyAndDate',
-  indexedCondition = condition,
+  dateColumn: Expression<unknown> = sql``,
 ) {
-  const [table, count] = canUseDailyTotals(filter)
-    ? [sql`dailyTotals`, sql`sum(transactionCount)`]
-    : [sql`transactions`, sql`count(*)`];
-  const dateColumn = grouping === 'currency' ? sql`` : sql`, date`;
+  const { table, count } = canUseDailyTotals(filter)
+    ? DAILY_TOTALS
+    : { table: searchPlan.table, count: sql`count(*)` };
   return sql<ListTotal>`
     SELECT baseCurrency AS currency ${dateColumn}, sum(transactionCount) AS transactionCount,
       sum(amount) AS amount, sum(pendingIncome) AS pendingIncome, sum(stockLoss) AS stockLoss
@@ -93,7 +94,7 @@ function selectTotals(
       SELECT businessId ${dateColumn}, ${count} AS transactionCount,
         sum(${buildListedAmount(filter.figure)}) AS amount, sum(pendingIncome) AS pendingIncome,
         0 AS stockLoss
-      FROM ${table} AS transactions WHERE ${indexedCondition} GROUP BY businessId ${dateColumn}
+      FROM ${table} AS transactions WHERE ${condition} GROUP BY businessId ${dateColumn}
       ${selectStockLossCorrections(filter, condition, dateColumn)}
     ) CROSS JOIN businesses ON businesses.id = businessId
     GROUP BY baseCurrency ${dateColumn}`;
@@ -104,28 +105,30 @@ export async function listFilterTotals(
   filter: TransactionFilter,
   today: IsoDate,
 ): Promise<ListTotal[]> {
-  const indexCondition = await findIndexCondition(
-    db,
-    filter.search ?? '',
-    'total',
-  );
-  const { rows } = await selectTotals(
-    filter,
-    buildFilterCondition(filter, today, null),
-    'currency',
-    buildFilterCondition(filter, today, indexCondition),
-  ).execute(db);
+  const searchPlan = await planSearch(db, filter.search ?? '', 'total');
+  if (!searchPlan) {
+    return [];
+  }
+  const isMatch = buildFilterCondition(filter, today, searchPlan);
+  const { rows } = await selectTotals(filter, searchPlan, isMatch).execute(db);
   return rows.map(assertExactRow);
 }
 
-/** Selects a JSON array with the `DayTotal`s of the days that `dateQuery` selects. */
+/**
+ * Selects a JSON array with the `DayTotal`s of a page. The enclosing query must
+ * have the table `page`, and its `firstDate` and `lastDate`.
+ */
 export function selectDayTotals(
   filter: TransactionFilter,
-  today: IsoDate,
-  dateQuery: Expression<IsoDate>,
+  searchPlan: SearchPlan,
+  isMatch: Expression<SqlBool>,
 ) {
-  const condition = sql<SqlBool>`${buildFilterCondition(filter, today, null)} AND date IN (${dateQuery})`;
-  return sql`SELECT ${DAY_TOTALS_JSON} FROM (${selectTotals(filter, condition, 'currencyAndDate')})`;
+  // A range needs no temporary table, but may span many transactions that do not match.
+  const condition = canUseDailyTotals(filter)
+    ? sql<SqlBool>`${isMatch} AND date BETWEEN firstDate AND lastDate`
+    : sql<SqlBool>`${isMatch} AND date IN (SELECT date FROM page)`;
+  const totals = selectTotals(filter, searchPlan, condition, sql`, date`);
+  return sql`SELECT json_group_array(${DAY_TOTAL_JSON}) FROM (${totals})`;
 }
 
 export function isExactTotal({
