@@ -1,25 +1,21 @@
 import noop from 'lodash/noop';
-import sum from 'lodash/sum';
 import uniq from 'lodash/uniq';
 import { toIsoDate } from '../../domain/dates/isoDate';
 import { UserError } from '../../domain/errors';
 import { createId } from '../../domain/ids';
 import { i18n } from '../../i18n/i18n';
 import { assertFreeSpace } from '../backup/freeSpace';
-import {
-  type ProgressListener,
-  createProgressCounter,
-} from '../concurrency/progress';
+import type { ProgressListener } from '../concurrency/progress';
 import type { FilePath } from '../device/files';
 import type { Services } from '../services';
-import { countRows } from '../storage/bulk/sourceTables';
+import { createRowProgress } from '../storage/bulk/rowProgress';
 import { visitCsvPages } from '../storage/csv/csvTable';
 import { listCsvTables } from '../storage/csv/csvTables';
-import { withLinkTables } from '../storage/csv/linkTables';
 import {
   getDatabaseSize,
   withReadTransaction,
 } from '../storage/databases/connections';
+import { listBusinesses } from '../storage/repositories/businesses';
 
 /** Streams one consistent state of the books into `directory`, one file for each entity. */
 export function writeCsvFiles(
@@ -28,31 +24,28 @@ export function writeCsvFiles(
   onProgress?: ProgressListener,
 ): Promise<FilePath[]> {
   const { files, clock } = services;
-  const csvTables = listCsvTables(toIsoDate(clock.now()));
+  const toPath = (fileName: string): FilePath => `${directory}/${fileName}`;
   return withReadTransaction(services.db, async db => {
     await assertFreeSpace(files, await getDatabaseSize(db));
-    const rowCounts = await countRows(
+    const csvTables = listCsvTables(
+      await listBusinesses(db),
+      toIsoDate(clock.now()),
+    );
+    const { addProgress } = await createRowProgress(
       db,
       uniq(csvTables.map(({ table }) => table)),
-    );
-    const addProgress = createProgressCounter(
-      sum(Object.values(rowCounts)),
       onProgress,
     );
 
-    return withLinkTables(db, async () => {
-      const paths: FilePath[] = [];
-      for (const csvTable of csvTables) {
-        const path: FilePath = `${directory}/${csvTable.fileName}`;
-        await files.write(path, '', 'utf8');
-        await visitCsvPages(db, csvTable, async ({ text, rowCount }) => {
-          await files.append(path, text, 'utf8');
-          addProgress(rowCount);
-        });
-        paths.push(path);
-      }
-      return paths;
+    const paths = uniq(csvTables.map(({ fileName }) => toPath(fileName)));
+    for (const path of paths) {
+      await files.write(path, '', 'utf8');
+    }
+    await visitCsvPages(db, csvTables, async (fileName, page) => {
+      await files.append(toPath(fileName), page.text, 'utf8');
+      addProgress(page.rowCount);
     });
+    return paths;
   });
 }
 

@@ -1,13 +1,10 @@
 import { type Expression, sql } from 'kysely';
 import orderBy from 'lodash/orderBy';
 import range from 'lodash/range';
-import sum from 'lodash/sum';
-import {
-  createProgressCounter,
-  type ProgressListener,
-} from '../../concurrency/progress';
+import type { ProgressListener } from '../../concurrency/progress';
 import type { Database } from '../schema';
-import { countRows, listSourceTables, type SourceTable } from './sourceTables';
+import { createRowProgress } from './rowProgress';
+import { listSourceTables, type SourceTable } from './sourceTables';
 
 // SQLite holds the pages that one statement changes in memory, so statements stay small.
 const BATCH_ROW_COUNT = 10_000;
@@ -42,12 +39,9 @@ export async function deleteSourceRows(
   onProgress: ProgressListener,
 ) {
   const tables = await listSourceTables(transaction);
-  const rowCounts = await countRows(
+  const { rowCounts, addProgress } = await createRowProgress(
     transaction,
     tables.map(({ name }) => name),
-  );
-  const addProgress = createProgressCounter(
-    sum(Object.values(rowCounts)),
     onProgress,
   );
   // Largest first, so that no delete cascades to a large table.
@@ -64,12 +58,9 @@ export async function copySourceRows(
 ) {
   const tables = await listSourceTables(transaction);
   const getSourceName = (name: string) => `${sourceSchema}.${name}`;
-  const rowCounts = await countRows(
+  const { rowCounts, addProgress } = await createRowProgress(
     transaction,
     tables.map(({ name }) => getSourceName(name)),
-  );
-  const addProgress = createProgressCounter(
-    sum(Object.values(rowCounts)),
     onProgress,
   );
   for (const { name, columns, keyColumns } of tables) {

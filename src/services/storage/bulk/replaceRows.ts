@@ -41,26 +41,24 @@ export async function writeWithoutTriggers<Result>(
   return result;
 }
 
-/** In one transaction: deletes every record, copies those of `source`, and stores `replacement`. */
+/** In one transaction: deletes every record, copies those of `sourceSchema`, and stores `replacement`. */
 function replaceAllRows(
   db: Database,
   replacement: PendingReplacement,
-  source?: { schema: string; onProgress?: ProgressListener },
+  sourceSchema?: string,
+  onProgress?: ProgressListener,
 ) {
   return db.transaction().execute(async transaction => {
     // SQLite resets this pragma when the transaction ends.
     await setPragmas(transaction, ['defer_foreign_keys = ON']);
     const counters = await listDocumentCounters(transaction);
     await writeWithoutTriggers(transaction, async () => {
-      await deleteSourceRows(
-        transaction,
-        scaleProgress(source?.onProgress, 0, 0.35),
-      );
-      if (source) {
+      await deleteSourceRows(transaction, scaleProgress(onProgress, 0, 0.35));
+      if (sourceSchema) {
         await copySourceRows(
           transaction,
-          source.schema,
-          scaleProgress(source.onProgress, 0.35, 0.85),
+          sourceSchema,
+          scaleProgress(onProgress, 0.35, 0.85),
         );
       }
     });
@@ -79,7 +77,7 @@ export async function replaceRowsFrom(
   const sourceSchema = uniqueId('source');
   await sql`ATTACH ${sourcePath} AS ${sql.id(sourceSchema)}`.execute(db);
   try {
-    await replaceAllRows(db, replacement, { schema: sourceSchema, onProgress });
+    await replaceAllRows(db, replacement, sourceSchema, onProgress);
   } finally {
     // A failure here must not report committed rows as not replaced.
     await sql`DETACH ${sql.id(sourceSchema)}`.execute(db).catch(noop);

@@ -1,3 +1,4 @@
+import type { Business } from '../../../domain/business';
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import type { CsvTable } from './csvTable';
 import {
@@ -18,9 +19,12 @@ import { ITEMS_CSV, STOCK_MOVEMENTS_CSV } from './stockCsv';
 import { ATTACHMENTS_CSV, createTransactionsCsv } from './transactionsCsv';
 
 /** `today` decides which records are overdue. */
-export function listCsvTables(today: IsoDate): CsvTable[] {
+export function listCsvTables(
+  businesses: Business[],
+  today: IsoDate,
+): CsvTable[] {
   return [
-    createTransactionsCsv(today),
+    ...businesses.map(business => createTransactionsCsv(business, today)),
     createDocumentsCsv('invoices.csv', 'invoice', today),
     createDocumentsCsv('quotes.csv', 'quote', today),
     createDocumentsCsv('credit_notes.csv', 'creditNote', today),

@@ -1,6 +1,13 @@
 import { sql } from 'kysely';
 import type { Database } from '../schema';
-import { type Cell, formatPlain, formatText, joinCells } from './cells';
+import {
+  type Cell,
+  formatPlain,
+  formatText,
+  joinCells,
+  toExpression,
+  type Value,
+} from './cells';
 
 interface LinkSource {
   nameColumn: string;
@@ -41,6 +48,20 @@ export function createLinkColumns(
   };
 }
 
+/** Like `createLinkColumns`, but faster for an `id` that is constant or mostly null. */
+export function createLookupColumns(
+  header: string,
+  sourceTable: keyof typeof LINK_SOURCES,
+  id: Value,
+): Record<string, Cell> {
+  const links = sql.table(getLinkTableName(sourceTable));
+  return {
+    [`${header}_id,${header}`]: formatPlain(sql`iif(
+      ${toExpression(id)} ISNULL, ${EMPTY_LINK_CELLS},
+      (SELECT cells FROM ${links} WHERE id = ${toExpression(id)}))`),
+  };
+}
+
 async function createLinkTable(
   transaction: Database,
   sourceTable: string,
@@ -62,16 +83,15 @@ async function createLinkTable(
  * record's two cells, so that a name is quoted once rather than once a row.
  * If this fails, the rollback of `transaction` drops the tables.
  */
-export async function withLinkTables<Result>(
+export async function withLinkTables(
   transaction: Database,
-  task: () => Promise<Result>,
-): Promise<Result> {
+  task: () => Promise<void>,
+) {
   for (const [sourceTable, source] of Object.entries(LINK_SOURCES)) {
     await createLinkTable(transaction, sourceTable, source);
   }
-  const result = await task();
+  await task();
   for (const sourceTable of Object.keys(LINK_SOURCES)) {
     await transaction.schema.dropTable(getLinkTableName(sourceTable)).execute();
   }
-  return result;
 }

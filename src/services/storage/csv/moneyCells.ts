@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy';
-import { CURRENCIES, type Currency } from '../../../domain/money/currencies';
+import { CURRENCIES, getCurrency } from '../../../domain/money/currencies';
 import {
   type Cell,
   formatPlain,
@@ -12,27 +12,16 @@ import { BASE_CURRENCY } from './linkTables';
 
 const COMMON_DECIMALS = 2;
 
-const UNCOMMON_CURRENCIES = CURRENCIES.filter(
-  ({ decimals }) => decimals !== COMMON_DECIMALS,
+const UNCOMMON_CURRENCIES_BY_DECIMALS = groupBy(
+  CURRENCIES.filter(({ decimals }) => decimals !== COMMON_DECIMALS),
+  'decimals',
 );
 
-// SQLite prepares one string much faster than an IN list.
-function isAmongCurrencies(currency: SqlExpression, currencies: Currency[]) {
-  const codes = currencies.map(({ code }) => code).join(' ');
-  return sql`instr(${sql.lit(codes)}, ${currency})`;
-}
+const NEVER = sql`FALSE`;
 
-// SQLite evaluates this once a statement, and most amounts are in this currency.
-const COMMON_BASE_CURRENCY = sql`(
-  SELECT baseCurrency FROM businesses
-  WHERE NOT ${isAmongCurrencies(sql.ref('baseCurrency'), UNCOMMON_CURRENCIES)}
-)`;
-
-function formatMinorUnits(
-  amount: SqlExpression,
-  decimals: number,
-  isNegated: SqlExpression,
-) {
+/** The SQL form of `toMajorText`. The sign is reversed in the rows where `isNegated` is true. */
+function formatMinorUnits(value: Value, decimals: number, isNegated = NEVER) {
+  const amount = toExpression(value);
   if (decimals === 0) {
     return sql`iif(${isNegated}, -${amount}, ${amount})`;
   }
@@ -48,32 +37,51 @@ function formatMinorUnits(
     END`;
 }
 
-/**
- * The SQL form of `toMajorText`: integer arithmetic, with every decimal of the currency.
- * The sign is reversed in the rows where `isNegated` is true.
- */
+/** For a column whose amounts are all in `currency`. */
+export function formatMoneyIn(
+  currency: string,
+  value: Value,
+  isNegated?: SqlExpression,
+): Cell {
+  const { decimals } = getCurrency(currency);
+  return formatPlain(formatMinorUnits(value, decimals, isNegated));
+}
+
+interface MoneyOptions {
+  isNegated?: SqlExpression;
+  /** The currency of most rows, which is tested first. */
+  usualCurrency?: string;
+}
+
+/** Prints every decimal of each row's own currency. */
 export function formatMoney(
   value: Value,
   currencyColumn: string,
-  isNegated: SqlExpression = sql`FALSE`,
+  { isNegated, usualCurrency }: MoneyOptions = {},
 ): Cell {
-  const amount = toExpression(value);
   const currency = sql.ref(currencyColumn);
-  const commonText = formatMinorUnits(amount, COMMON_DECIMALS, isNegated);
-  const currenciesByDecimals = groupBy(UNCOMMON_CURRENCIES, 'decimals');
-  const uncommonBranches = Object.entries(currenciesByDecimals).map(
-    ([decimals, currencies]) => sql`
-      WHEN ${isAmongCurrencies(currency, currencies)}
-      THEN ${formatMinorUnits(amount, Number(decimals), isNegated)}`,
+  const formatWith = (decimals: number) =>
+    formatMinorUnits(value, decimals, isNegated);
+  const branches = Object.entries(UNCOMMON_CURRENCIES_BY_DECIMALS).map(
+    ([decimals, currencies]) => {
+      // SQLite prepares one string much faster than an IN list.
+      const codes = sql.lit(currencies.map(({ code }) => code).join(' '));
+      return sql`WHEN instr(${codes}, ${currency}) THEN ${formatWith(Number(decimals))}`;
+    },
   );
-  return formatPlain(sql`CASE
-    WHEN ${currency} = ${COMMON_BASE_CURRENCY} THEN ${commonText}
-    ${sql.join(uncommonBranches, sql` `)}
-    ELSE ${commonText} END`);
+  if (usualCurrency) {
+    const usualText = formatWith(getCurrency(usualCurrency).decimals);
+    branches.unshift(
+      sql`WHEN ${currency} = ${sql.lit(usualCurrency)} THEN ${usualText}`,
+    );
+  }
+  return formatPlain(
+    sql`CASE ${sql.join(branches, sql` `)} ELSE ${formatWith(COMMON_DECIMALS)} END`,
+  );
 }
 
-export function formatBaseMoney(value: Value, isNegated?: SqlExpression): Cell {
-  return formatMoney(value, BASE_CURRENCY, isNegated);
+export function formatBaseMoney(value: Value): Cell {
+  return formatMoney(value, BASE_CURRENCY);
 }
 
 /** Prints `19%: 19.00 of 119.00 / 7%: 7.00 of 107.00`. A row without parts costs one null test. */
