@@ -12,6 +12,17 @@ test('ids of one millisecond are distinct and ascending', () => {
   expect([...new Set(ids)].sort()).toEqual(ids);
 });
 
+test('ids stay distinct and ascending while the clock goes back', () => {
+  jest.useFakeTimers();
+
+  const ids = times(100, () => {
+    jest.setSystemTime(Date.now() - 1);
+    return times(100, createId);
+  }).flat();
+
+  expect([...new Set(ids)].sort()).toEqual(ids);
+});
+
 test('an id sorts after a UUID of database format 1', () => {
   const [uuid, id] = [uuidV7(), createId()];
 

@@ -34,8 +34,9 @@ export function toMinorUnits(
   value: Decimal | DecimalText,
   currency: string,
 ): MinorUnits {
-  const scaled = Decimal(value).times(10 ** getCurrency(currency).decimals);
-  return assertExact(Number(roundDecimal(scaled, 0).toFixed()));
+  const { decimals } = getCurrency(currency);
+  const majorText = roundDecimal(Decimal(value), decimals).toFixed(decimals);
+  return assertExact(Number(majorText.replace('.', '')));
 }
 
 /** Prints every decimal of the currency: 4750 USD gives `47.50`. */

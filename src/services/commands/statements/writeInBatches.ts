@@ -1,10 +1,9 @@
 import chunk from 'lodash/chunk';
 import type { ProgressListener } from '../../concurrency/progress';
-import { yieldToEventLoop } from '../../concurrency/timeSlicing';
 
 const BATCH_SIZE = 500;
 
-/** Yields between batches, so that the screen can draw progress and take a cancel. */
+/** While SQLite's thread writes a batch, the screen can draw progress and take a cancel. */
 export async function writeInBatches<Row>(
   rows: Row[],
   writeBatch: (batch: Row[]) => Promise<void>,
@@ -13,7 +12,6 @@ export async function writeInBatches<Row>(
   const batches = chunk(rows, BATCH_SIZE);
   for (const [index, batch] of batches.entries()) {
     await writeBatch(batch);
-    await yieldToEventLoop();
     onProgress?.((index + 1) / batches.length);
   }
 }

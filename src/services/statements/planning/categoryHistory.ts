@@ -28,9 +28,14 @@ export async function loadCategoryHistory({
     compact(uniq(rows.map(row => row.payeeKey))),
     payeeKeys => listPayeeHistory(db, businessId, payeeKeys),
   );
-  const importedByKey = new Map(
-    payeeRows.map(row => [`${isMoneyIn(row)}|${row.payeeKey}`, row]),
-  );
+  const indexByPayee = (isIncoming: boolean) =>
+    new Map(
+      payeeRows
+        .filter(row => isMoneyIn(row) === isIncoming)
+        .map(row => [row.payeeKey, row]),
+    );
+  const incomingByPayee = indexByPayee(true);
+  const outgoingByPayee = indexByPayee(false);
 
   const contactIds = compact(uniq(rows.map(row => row.contact?.id)));
   const noteKeys = uniq(
@@ -52,7 +57,7 @@ export async function loadCategoryHistory({
   return {
     /** An imported row of the same payee, in the given direction. */
     findImportedRow: (row: PlannedRow, isIncoming: boolean) =>
-      importedByKey.get(`${isIncoming}|${row.payeeKey}`),
+      (isIncoming ? incomingByPayee : outgoingByPayee).get(row.payeeKey),
     /** The category of a transaction with the row's contact, or with its payee as notes. */
     findTypedCategoryId: (row: PlannedRow, type: TransactionType) =>
       [row.contact?.id, ...listNoteKeys(row)]

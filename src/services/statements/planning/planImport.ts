@@ -3,7 +3,6 @@ import {
   type ProgressListener,
   scaleProgress,
 } from '../../concurrency/progress';
-import { yieldToEventLoop } from '../../concurrency/timeSlicing';
 import type { Services } from '../../services';
 import { getBusiness } from '../../storage/repositories/businesses';
 import { listStatementImports } from '../../storage/repositories/imports/statementImports';
@@ -42,11 +41,6 @@ export async function planImport(
   request: ImportRequest,
   onProgress?: ProgressListener,
 ): Promise<ImportPlan> {
-  function finishStep(fraction: number) {
-    onProgress?.(fraction);
-    return yieldToEventLoop();
-  }
-
   const today = toIsoDate(clock.now());
   const { baseCurrency } = await getBusiness(db, request.businessId);
   const earlierImports = await listStatementImports(db, [request.businessId]);
@@ -65,13 +59,13 @@ export async function planImport(
 
   await markDuplicates(context);
   await subtractEarlierRefunds(context);
-  await finishStep(0.6);
+  onProgress?.(0.6);
   await linkRecords(context);
   const transferRows = await findTransferRows(context);
   const earlierTransferIds = await listEarlierTransferIds(context);
-  await finishStep(0.7);
+  onProgress?.(0.7);
   const newCategories = await classifyRows(context, transferRows);
-  await finishStep(0.85);
+  onProgress?.(0.85);
   // Recorded payments go first, so that one is not taken for the next invoice's.
   const transactions = await matchTransactions(context);
   const receivables = await matchReceivables(context);

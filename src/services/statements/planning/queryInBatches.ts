@@ -1,6 +1,5 @@
 import chunk from 'lodash/chunk';
 import { addDays, type DateRange } from '../../../domain/dates/isoDate';
-import { yieldToEventLoop } from '../../concurrency/timeSlicing';
 import type { PlannedRow } from './types';
 
 const BATCH_SIZE = 5000;
@@ -13,7 +12,6 @@ export async function queryInBatches<Item, Result>(
   const results: Result[][] = [];
   for (const batch of chunk(items, BATCH_SIZE)) {
     results.push(await queryBatch(batch));
-    await yieldToEventLoop();
   }
   return results.flat();
 }

@@ -25,15 +25,24 @@ export async function insertJsonRows(
   { name, columns }: Pick<SourceTable, 'name' | 'columns'>,
   rows: JsonRow[],
 ) {
-  const tuples = rows.map(row => columns.map(column => row[column] ?? null));
+  const [firstRow = {}] = rows;
+  // Most columns are equal in every row of a batch, so SQLite reads them once.
+  const varyingColumns = columns.filter(column =>
+    rows.some(row => row[column] !== firstRow[column]),
+  );
+  const tuples = rows.map(row => varyingColumns.map(column => row[column]));
+  const values = columns.map(column =>
+    varyingColumns.includes(column)
+      ? sql`tuple ->> ${sql.lit(varyingColumns.indexOf(column))}`
+      : sql`${JSON.stringify(firstRow[column] ?? null)} ->> '$'`,
+  );
   // Materializing parses each tuple once, instead of once for each column.
   await sql`
     WITH tuples AS MATERIALIZED (
       SELECT jsonb(value) AS tuple FROM json_each(${JSON.stringify(tuples)})
     )
     INSERT INTO ${sql.table(name)} (${sql.join(columns.map(column => sql.id(column)))})
-    SELECT ${sql.join(columns.map((_, index) => sql`tuple ->> ${sql.lit(index)}`))}
-    FROM tuples`.execute(db);
+    SELECT ${sql.join(values)} FROM tuples`.execute(db);
 }
 
 /** Every row must have the same columns. There is no limit on their number. */
