@@ -108,6 +108,37 @@ test.each([
   ]);
 });
 
+test.each([
+  ['JPY', '7508', 'USD', '15016.00'],
+  ['BHD', '1.005', 'USD', '2.01'],
+  ['USD', '30.50', 'JPY', '61'],
+])(
+  '%s %s keeps its own decimals in a business that uses %s',
+  async (currency, amount, baseCurrency, baseAmount) => {
+    const books = await createTestBooks({ baseCurrency });
+    await books.addIncome(amount, { currency, fxRateToBase: '2' });
+
+    expect(await exportRows(books.services)).toMatchObject([
+      { amount, base_amount: baseAmount },
+    ]);
+  },
+);
+
+test('businesses share one file, each with its own name and base currency', async () => {
+  const books = await createTestBooks({ name: 'Studio' });
+  const yenBooks = await createTestBooks(
+    { name: `Aki's "Shop"`, baseCurrency: 'JPY' },
+    books.services,
+  );
+  await books.addIncome('5');
+  await yenBooks.addIncome('500');
+
+  expect(await exportRows(books.services)).toMatchObject([
+    { business: 'Studio', base_amount: '5.00', base_currency: 'USD' },
+    { business: `Aki's "Shop"`, base_amount: '500', base_currency: 'JPY' },
+  ]);
+});
+
 test('pending income is overdue from the day after its due date', async () => {
   const books = await createTestBooks();
   await books.addIncome('1', {

@@ -15,6 +15,9 @@ import type { Database } from '../../schema';
 import { assertExactRow, sumColumn, sumColumns } from '../../sqlHelpers';
 import { IS_PENDING } from '../transactions/transactionConditions';
 
+const FIGURE_SUMS = sumColumns(FIGURE_NAMES);
+const TREND_SUMS = sql.join(sumColumns(TREND_FIGURE_NAMES));
+
 export async function getFigures(
   db: Database,
   { businessIds }: CurrencyGroup,
@@ -22,7 +25,7 @@ export async function getFigures(
 ): Promise<Figures> {
   const figures = await db
     .selectFrom('dailyTotals')
-    .select(sumColumns(FIGURE_NAMES))
+    .select(FIGURE_SUMS)
     .where('businessId', 'in', businessIds)
     .where(build => build.between('date', range.from, range.to))
     .executeTakeFirstOrThrow();
@@ -40,7 +43,7 @@ export async function getTrend(
   const intervals = splitRange(span.range, span.unit);
   // CROSS JOIN fixes the join order: one primary key range scan for each interval.
   const { rows } = await sql<TrendFigures & { position: number }>`
-    SELECT intervals.key AS position, ${sql.join(sumColumns(TREND_FIGURE_NAMES))}
+    SELECT intervals.key AS position, ${TREND_SUMS}
     FROM json_each(${JSON.stringify(intervals)}) AS intervals CROSS JOIN dailyTotals
     WHERE businessId IN (${sql.join(businessIds)})
       AND date BETWEEN intervals.value ->> 'from' AND intervals.value ->> 'to'
