@@ -27,7 +27,7 @@ export interface SelectFieldProps<
   isDisabled?: boolean;
   /** For options that are read on demand. */
   onOpen?: () => void;
-  /** Delays the picker until `options` is complete. */
+  /** True while `options` is incomplete. */
   isLoading?: boolean;
   /** Called when the owner chooses another option. */
   onSelect?: (value: Value) => void;
@@ -47,7 +47,7 @@ export function SelectField<Values extends FieldValues, Value = string>({
   isClearable = false,
   isDisabled,
   onOpen,
-  isLoading = false,
+  isLoading,
   onSelect,
   creation,
   renderControl,
@@ -115,9 +115,10 @@ export function SelectField<Values extends FieldValues, Value = string>({
       )}
       <PickerSheet<Value>
         title={label}
-        isOpen={picker.isOpen && !isLoading}
+        isOpen={picker.isOpen}
         onClose={picker.close}
         options={options}
+        isLoading={isLoading}
         value={field.value}
         onSelect={select}
         createAction={

@@ -68,10 +68,10 @@ export function ItemPickerSheet({
     <PickerSheet
       title={t('common.items.choose')}
       options={options}
+      isLoading={isLoading}
       onSelect={handleSelect}
       describeOption={describeItem}
       {...sheetProps}
-      isOpen={sheetProps.isOpen && !isLoading}
     />
   );
 }

@@ -18,6 +18,8 @@ interface PickerSheetProps<Value>
     Pick<OptionRowProps<Value>, 'onSelect' | 'describeOption'> {
   title: string;
   options: readonly Option<Value>[];
+  /** True while `options` is incomplete. */
+  isLoading?: boolean;
   value?: Value;
   createAction?: CreateOptionAction;
   /** A row after the options that takes no search text, unlike `createAction`. */
@@ -26,6 +28,8 @@ interface PickerSheetProps<Value>
 
 export function PickerSheet<Value>({
   options,
+  isLoading = false,
+  isOpen,
   value,
   onSelect,
   describeOption,
@@ -34,6 +38,8 @@ export function PickerSheet<Value>({
   ...sheetProps
 }: PickerSheetProps<Value>) {
   const { title, onClose } = sheetProps;
+  // Without `createAction`, the sheet's height depends on the number of options.
+  const isSheetOpen = isOpen && (!isLoading || createAction !== undefined);
 
   function handleSelect(selectedValue: Value) {
     onClose();
@@ -56,7 +62,7 @@ export function PickerSheet<Value>({
     options.length > 0 && options.length <= MAX_OPTIONS_WITHOUT_SEARCH;
   if (isShortList && !createAction) {
     return (
-      <Sheet {...sheetProps}>
+      <Sheet isOpen={isSheetOpen} {...sheetProps}>
         <View>
           {options.map(renderOption)}
           {footer}
@@ -65,10 +71,11 @@ export function PickerSheet<Value>({
     );
   }
   return (
-    <SheetFrame isTall {...sheetProps}>
+    <SheetFrame isTall isOpen={isSheetOpen} {...sheetProps}>
       <SearchableOptions
         title={title}
         options={options}
+        isLoading={isLoading}
         renderOption={renderOption}
         createAction={createAction}
         footer={footer}

@@ -1,5 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { foldText, matchesSearch } from '../../domain/text';
@@ -9,11 +9,12 @@ import type { Option } from '../ui/option';
 import { SearchBox } from '../ui/SearchBox';
 import { Text } from '../ui/Text';
 import { PinnedSheetHeader } from './PinnedSheetHeader';
+import { SheetStateContext } from './sheetContexts';
 
 // Enough rows to fill a tall phone.
 const INITIAL_ROW_COUNT = 14;
-// In viewport heights.
-const RENDER_WINDOW_SIZE = 5;
+// In viewport heights. Mounting rows during the animation would drop its frames.
+const RENDER_WINDOW_SIZES = { opening: 1, open: 5 };
 
 export interface CreateOptionAction {
   label: string;
@@ -24,6 +25,7 @@ export interface CreateOptionAction {
 interface SearchableOptionsProps<Value> {
   title: string;
   options: readonly Option<Value>[];
+  isLoading: boolean;
   renderOption: (option: Option<Value>) => ReactElement;
   createAction?: CreateOptionAction;
   footer?: ReactElement;
@@ -33,6 +35,7 @@ interface SearchableOptionsProps<Value> {
 export function SearchableOptions<Value>({
   title,
   options,
+  isLoading,
   renderOption,
   createAction,
   footer,
@@ -40,6 +43,7 @@ export function SearchableOptions<Value>({
 }: SearchableOptionsProps<Value>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const sheetState = useContext(SheetStateContext) ?? 'open';
   const [search, setSearch] = useState('');
   const name = search.trim();
   const foldedName = foldText(name);
@@ -76,21 +80,23 @@ export function SearchableOptions<Value>({
           onChange={setSearch}
         />
       </PinnedSheetHeader>
-      <BottomSheetFlatList<Option<Value>>
-        data={matches}
-        keyExtractor={option => String(option.value)}
-        renderItem={({ item }) => renderOption(item)}
-        ListFooterComponent={name && createRow ? createRow : footer}
-        ListHeaderComponent={name ? null : createRow || null}
-        ListEmptyComponent={emptyMessage || null}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={RENDER_WINDOW_SIZE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          paddingHorizontal: sizes.gutter,
-          paddingBottom: sizes.gutter + insets.bottom,
-        }}
-      />
+      {!isLoading && (
+        <BottomSheetFlatList<Option<Value>>
+          data={matches}
+          keyExtractor={option => String(option.value)}
+          renderItem={({ item }) => renderOption(item)}
+          ListFooterComponent={name && createRow ? createRow : footer}
+          ListHeaderComponent={name ? null : createRow || null}
+          ListEmptyComponent={emptyMessage || null}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          windowSize={RENDER_WINDOW_SIZES[sheetState]}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            paddingHorizontal: sizes.gutter,
+            paddingBottom: sizes.gutter + insets.bottom,
+          }}
+        />
+      )}
     </>
   );
 }

@@ -1,23 +1,26 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import {
   type PropsWithChildren,
+  useCallback,
   useEffect,
-  useId,
   useRef,
   useState,
 } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { spacing } from '../../theme/scales';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetBackground } from './SheetBackground';
-import { SheetStateContext, useSheetStack } from './sheetContexts';
+import { SheetStateContext } from './sheetContexts';
 import { SheetHandle } from './SheetHandle';
-import { useBackButton } from './useBackButton';
+import { SheetOverlay } from './SheetOverlay';
 
-export const SHEET_ANIMATION = { duration: 220 };
+// The default easing starts slowly, which delays the sheet's first rows.
+export const SHEET_ANIMATION = {
+  duration: 220,
+  easing: Easing.out(Easing.cubic),
+};
 const TALL_SNAP_POINTS = ['100%'];
 
 export interface DisclosureProps {
@@ -41,28 +44,20 @@ export function SheetSurface({
   canSwipeToClose = true,
   children,
 }: SheetSurfaceProps) {
-  const id = useId();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [hasOpened, setHasOpened] = useState(false);
   const animatedIndex = useSharedValue(-1);
-  const { topSheetId, registerSheet } = useSheetStack();
-  const isTopSheet = topSheetId === id;
-  useBackButton(isTopSheet, onClose);
+  const handleChange = useCallback(() => setHasOpened(true), []);
 
   useEffect(() => {
-    if (isOpen) {
-      return registerSheet(id);
+    if (!isOpen) {
+      sheetRef.current?.forceClose();
     }
-    sheetRef.current?.forceClose();
-  }, [id, isOpen, registerSheet]);
+  }, [isOpen]);
 
   return (
-    <Overlay
-      $isOpen={isOpen}
-      aria-hidden={!isTopSheet}
-      style={StyleSheet.absoluteFill}
-    >
+    <SheetOverlay isOpen={isOpen} onBackPress={onClose}>
       <SheetBackdrop animatedIndex={animatedIndex} onPress={onClose} />
       <BottomSheet
         ref={sheetRef}
@@ -79,7 +74,7 @@ export function SheetSurface({
         keyboardBlurBehavior="restore"
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        onChange={() => setHasOpened(true)}
+        onChange={handleChange}
         onClose={isOpen ? onClose : undefined}
       >
         <Content role="dialog" aria-label={title}>
@@ -88,13 +83,9 @@ export function SheetSurface({
           </SheetStateContext>
         </Content>
       </BottomSheet>
-    </Overlay>
+    </SheetOverlay>
   );
 }
-
-const Overlay = styled.View<{ $isOpen: boolean }>`
-  pointer-events: ${({ $isOpen }) => ($isOpen ? 'auto' : 'none')};
-`;
 
 const Content = styled.View`
   flex: 1;
