@@ -12,7 +12,8 @@ export function createQueryClient(): QueryClient {
     },
     mutationCache: new MutationCache({
       onSuccess: () => {
-        void queryClient.invalidateQueries();
+        // The timer lets an editor close first, so that its own queries do not refetch.
+        setTimeout(() => void queryClient.invalidateQueries(), 0);
       },
     }),
   });

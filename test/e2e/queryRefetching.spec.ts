@@ -53,6 +53,21 @@ test('after a save, a tab refetches only once it comes into view', async ({
   await expect.poll(readSql).toContain('nextMilestoneTitle');
 });
 
+test('a save does not refetch the queries of the editor that it closes', async ({
+  page,
+}) => {
+  const categoryListSql = 'from "categories" where "businessId" in';
+  const readOpeningSql = await recordSql(page);
+  await getButton(page, 'Add income').click();
+  await getTextbox(page, 'Amount').fill('40');
+  await expect.poll(readOpeningSql).toContain(categoryListSql);
+  const readSavingSql = await recordSql(page);
+
+  await saveForm(page);
+  await expect(getGroup(page, "Today's profit")).toContainText('$40.00');
+  expect(await readSavingSql()).not.toContain(categoryListSql);
+});
+
 test('a tab follows a change of business that was made while it was out of view', async ({
   page,
 }) => {
