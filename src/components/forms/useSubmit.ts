@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import { useRef } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { ValidationError } from '../../domain/errors';
@@ -48,7 +49,10 @@ export function useSubmit<Values extends FieldValues>(
     isRunningRef.current = true;
     try {
       // An error on a list or a hidden field would otherwise block every retry.
-      form.clearErrors();
+      // Clearing re-renders every field, even if there is no error.
+      if (!isEmpty(form.getErrors())) {
+        form.clearErrors();
+      }
       // Dismisses the error toast of the previous attempt.
       hideToast();
       await form.handleSubmit(values => submit(values), showCheckFieldsToast)();

@@ -29,13 +29,17 @@ export function FilterForm({ values, onApply }: FilterFormProps) {
   const isCustomRange = useWatch({ control, name: 'datePreset' }) === 'custom';
   const anyOption = { value: null, label: t('common.any') };
 
-  const handleApply = useSubmit(form, nextValues => {
+  const validateAndApply = useSubmit(form, nextValues => {
     const { from, to } = nextValues;
-    if (isCustomRange && from && to) {
+    if (from && to) {
       assertOrderedRange({ from, to });
     }
     onApply(nextValues);
   });
+  // Validation re-renders every field, and only a custom range can be invalid.
+  const handleApply = isCustomRange
+    ? validateAndApply
+    : () => onApply(form.getValues());
 
   return (
     <>
