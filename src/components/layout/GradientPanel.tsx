@@ -1,31 +1,13 @@
-import { useId } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import styled, { useTheme } from 'styled-components/native';
+import type { ViewProps } from 'react-native';
+import styled from 'styled-components/native';
 import { getColor } from '../../theme/theme';
+import { GradientBackdrop } from './GradientBackdrop';
 
 /** A view on the diagonal green gradient. Text on it takes the `onHeader` color. */
 export function GradientPanel({ children, ...props }: ViewProps) {
-  const { colors } = useTheme();
-  const gradientId = useId();
   return (
     <Container {...props}>
-      <Backdrop aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox="0 0 1 1"
-          preserveAspectRatio="none"
-        >
-          <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
-              <Stop offset="0" stopColor={colors.headerStart} />
-              <Stop offset="1" stopColor={colors.headerEnd} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="1" height="1" fill={`url(#${gradientId})`} />
-        </Svg>
-      </Backdrop>
+      <GradientBackdrop />
       {children}
     </Container>
   );
@@ -33,8 +15,4 @@ export function GradientPanel({ children, ...props }: ViewProps) {
 
 const Container = styled.View`
   background-color: ${getColor('headerEnd')};
-`;
-
-const Backdrop = styled.View`
-  pointer-events: none;
 `;
