@@ -33,6 +33,7 @@ export function CardList<Item>({
       <FlashList
         ref={listRef}
         CellRendererComponent={ListCell}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         // Otherwise a row that is added at the top stays scrolled out of view.
         maintainVisibleContentPosition={POSITION_OPTIONS}
@@ -45,6 +46,9 @@ export function CardList<Item>({
     </ItemCountContext>
   );
 }
+
+// FlashList's default on a phone. In a browser it would draw twice as far.
+const DRAW_DISTANCE = 250;
 
 const POSITION_OPTIONS = { disabled: true };
 

@@ -1,3 +1,4 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryContent } from '../../components/layout/QueryContent';
@@ -8,11 +9,19 @@ import { ChipGroup } from '../../components/ui/ChipGroup';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SearchBox } from '../../components/ui/SearchBox';
 import { useDebouncedSearch } from '../../components/ui/useDebouncedSearch';
-import { type ContactKind, filterContacts } from '../../domain/contact';
+import {
+  type Contact,
+  type ContactKind,
+  filterContacts,
+} from '../../domain/contact';
 import { useContacts } from '../../state/lookups';
 import { useScope } from '../../state/scope';
 import { useAppNavigation } from '../navigation';
 import { ContactRow } from './ContactRow';
+
+function renderContact({ item }: ListRenderItemInfo<Contact>) {
+  return <ContactRow contact={item} />;
+}
 
 export function ContactsScreen() {
   const { t } = useTranslation();
@@ -77,7 +86,7 @@ export function ContactsScreen() {
             data={matches}
             scrollResetKey={`${kind} ${search}`}
             keyExtractor={contact => contact.id}
-            renderItem={({ item }) => <ContactRow contact={item} />}
+            renderItem={renderContact}
             ListEmptyComponent={emptyState}
             hasFloatingButton
           />

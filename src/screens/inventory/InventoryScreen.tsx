@@ -1,3 +1,4 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { RecordListScreen } from '../../components/layout/RecordListScreen';
@@ -6,12 +7,17 @@ import { NoMatchesState } from '../../components/lists/NoMatchesState';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SearchBox } from '../../components/ui/SearchBox';
+import type { Item } from '../../domain/stock/item';
 import { useItems } from '../../state/lookups';
 import { useScope } from '../../state/scope';
 import { useAppNavigation } from '../navigation';
 import { ItemRow } from './list/ItemRow';
 import { StockValueCard } from './list/StockValueCard';
 import { ITEM_GROUPS, useItemFilter } from './list/useItemFilter';
+
+function renderItem({ item }: ListRenderItemInfo<Item>) {
+  return <ItemRow item={item} />;
+}
 
 export function InventoryScreen() {
   const { t } = useTranslation();
@@ -71,7 +77,7 @@ export function InventoryScreen() {
             data={filter.matches}
             scrollResetKey={`${filter.group} ${filter.search}`}
             keyExtractor={item => item.id}
-            renderItem={({ item }) => <ItemRow item={item} />}
+            renderItem={renderItem}
             ListHeaderComponent={<StockValueCard items={filter.matches} />}
             ListEmptyComponent={emptyState}
           />

@@ -1,7 +1,9 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { QueryContent } from '../../../components/layout/QueryContent';
 import { CardList } from '../../../components/lists/CardList';
 import type { InvoiceFilter } from '../../../domain/invoices/invoiceFilter';
+import type { InvoiceListRow } from '../../../services/storage/repositories/invoices/invoicePages';
 import { useInvoicePages } from '../../../state/invoices';
 import { InvoiceRow } from './InvoiceRow';
 
@@ -11,6 +13,10 @@ interface InvoiceListProps {
   /** Scrolls with the rows, and hides when there are none. */
   header?: ReactElement;
   hasFloatingButton?: boolean;
+}
+
+function renderInvoice({ item }: ListRenderItemInfo<InvoiceListRow>) {
+  return <InvoiceRow row={item} />;
 }
 
 /** Every document that matches `filter`, loaded page by page. */
@@ -32,7 +38,7 @@ export function InvoiceList({
           data={rows}
           scrollResetKey={JSON.stringify(filter)}
           keyExtractor={row => row.id}
-          renderItem={({ item }) => <InvoiceRow row={item} />}
+          renderItem={renderInvoice}
           onEndReached={query.loadNextPage}
           onEndReachedThreshold={1}
           hasFloatingButton={hasFloatingButton}

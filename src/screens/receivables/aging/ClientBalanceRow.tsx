@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardRow } from '../../../components/lists/CardRow';
 import { Badge } from '../../../components/ui/Badge';
@@ -11,7 +12,10 @@ interface ClientBalanceRowProps {
   filter: ReceivableFilter;
 }
 
-export function ClientBalanceRow({ client, filter }: ClientBalanceRowProps) {
+export const ClientBalanceRow = memo(function ClientBalanceRow({
+  client,
+  filter,
+}: ClientBalanceRowProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const navigation = useAppNavigation();
@@ -52,4 +56,4 @@ export function ClientBalanceRow({ client, filter }: ClientBalanceRowProps) {
       onPress={openClient}
     />
   );
-}
+});

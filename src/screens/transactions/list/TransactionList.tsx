@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
 import { Column } from '../../../components/layout/Column';
 import { QueryContent } from '../../../components/layout/QueryContent';
 import { CardList } from '../../../components/lists/CardList';
@@ -11,7 +12,7 @@ import {
   useFilterTotals,
   useTransactionPages,
 } from '../../../state/transactions';
-import { groupByDay } from './groupByDay';
+import { groupByDay, type ListItem } from './groupByDay';
 import { TotalsHeader } from './TotalsHeader';
 import { TransactionRow } from './TransactionRow';
 
@@ -39,6 +40,19 @@ export function TransactionList({
     [pagesQuery.data],
   );
   const isNet = filter.figure === undefined;
+  const renderItem = useCallback(
+    ({ item }: ListRenderItemInfo<ListItem>) =>
+      item.kind === 'day' ? (
+        <TotalsHeader
+          title={formatRelativeDate(item.date, today)}
+          totals={item.totals}
+          isNet={isNet}
+        />
+      ) : (
+        <TransactionRow row={item.row} isContribution={!isNet} />
+      ),
+    [formatRelativeDate, isNet, today],
+  );
 
   return (
     <QueryContent query={pagesQuery}>
@@ -48,17 +62,7 @@ export function TransactionList({
           scrollResetKey={JSON.stringify(filter)}
           keyExtractor={item => item.key}
           getItemType={item => item.kind}
-          renderItem={({ item }) =>
-            item.kind === 'day' ? (
-              <TotalsHeader
-                title={formatRelativeDate(item.date, today)}
-                totals={item.totals}
-                isNet={isNet}
-              />
-            ) : (
-              <TransactionRow row={item.row} isContribution={!isNet} />
-            )
-          }
+          renderItem={renderItem}
           onEndReached={pagesQuery.loadNextPage}
           onEndReachedThreshold={1}
           hasFloatingButton={hasFloatingButton}

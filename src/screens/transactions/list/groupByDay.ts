@@ -7,7 +7,7 @@ interface Page {
   dayTotals: DayTotal[];
 }
 
-type ListItem =
+export type ListItem =
   | { kind: 'day'; key: string; date: IsoDate; totals: DayTotal[] }
   | { kind: 'row'; key: string; row: TransactionListRow };
 
