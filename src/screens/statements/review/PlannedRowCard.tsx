@@ -4,7 +4,6 @@ import { CardRow } from '../../../components/lists/CardRow';
 import { joinDetails } from '../../../components/lists/joinDetails';
 import { Badge } from '../../../components/ui/Badge';
 import { Text } from '../../../components/ui/Text';
-import { isSameYear } from '../../../domain/dates/isoDate';
 import { isImportedRow } from '../../../services/statements/planning/summarizePlan';
 import type { PlannedRow } from '../../../services/statements/planning/types';
 import { useFormatters } from '../../../state/services';
@@ -22,10 +21,10 @@ export const PlannedRowCard = memo(function PlannedRowCard({
   onPress,
 }: PlannedRowCardProps) {
   const { t } = useTranslation();
-  const { formatDate, formatMoney, formatSignedMoney } = useFormatters();
+  const { formatShortDate, formatMoney, formatSignedMoney } = useFormatters();
   const { source, date, amount, fee, currency } = row;
   const { icon, iconColor, detail, badge } = getRowAppearance(row);
-  const isThisYear = isSameYear(date, useToday());
+  const today = useToday();
   return (
     <CardRow
       icon={icon}
@@ -35,10 +34,7 @@ export const PlannedRowCard = memo(function PlannedRowCard({
         source.notes ||
         t('statements.row.line', { line: source.line })
       }
-      subtitle={joinDetails([
-        formatDate(date, isThisYear ? 'dayMonth' : 'medium'),
-        detail,
-      ])}
+      subtitle={joinDetails([formatShortDate(date, today), detail])}
       badges={badge && <Badge {...badge} />}
       value={formatSignedMoney(amount, currency)}
       valueColor={isImportedRow(row) ? getAmountTone(amount) : 'textSecondary'}
