@@ -36,10 +36,14 @@ type RecordTotal<Link extends keyof RankedLinks> = RankedRecord &
   Pick<Figures, RankedLinks[Link]['figures'][number]>;
 
 /**
- * Its parameters are the range's two dates and a JSON array of business ids.
+ * Its parameters are the range's two dates and each business id.
  * A subquery for each record reads one range of an index, with no rows to group.
  */
-function formatLinkQuery(link: keyof RankedLinks, range: DateRange): string {
+function formatLinkQuery(
+  link: keyof RankedLinks,
+  range: DateRange,
+  businessIds: string[],
+): string {
   const { table, columns, figures, hasUnassignedRow } = RANKED_LINKS[link];
   const unassignedRecords = hasUnassignedRow
     ? `UNION ALL SELECT id, ${columns.map(() => 'NULL').join()} FROM businesses`
@@ -61,7 +65,7 @@ function formatLinkQuery(link: keyof RankedLinks, range: DateRange): string {
       HAVING count(*) > 0
     )), ']') AS json
     FROM (SELECT businessId, ${columns.join()} FROM ${table} ${unassignedRecords}) AS records
-    WHERE businessId IN (SELECT value FROM json_each(?))`;
+    WHERE businessId IN (${businessIds.map(() => '?').join()})`;
 }
 
 /** The figures of each category, contact or project that has transactions in the range. */
@@ -71,9 +75,9 @@ export async function listTotalsByLink<Link extends keyof RankedLinks>(
   { businessIds }: CurrencyGroup,
   range: DateRange,
 ): Promise<RecordTotal<Link>[]> {
-  const parameters = [range.from, range.to, JSON.stringify(businessIds)];
+  const parameters = [range.from, range.to, ...businessIds];
   const { rows } = await db.executeQuery<{ json: string }>(
-    CompiledQuery.raw(formatLinkQuery(link, range), parameters),
+    CompiledQuery.raw(formatLinkQuery(link, range, businessIds), parameters),
   );
   return parseJsonRows<RecordTotal<Link>>(rows[0]?.json).map(assertExactRow);
 }
