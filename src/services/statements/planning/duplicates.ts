@@ -1,8 +1,10 @@
 import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
+import sortedIndexBy from 'lodash/sortedIndexBy';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import uniqBy from 'lodash/uniqBy';
-import { type DateRange, isInRange } from '../../../domain/dates/isoDate';
+import type { DateRange, IsoDate } from '../../../domain/dates/isoDate';
 import type { StatementImport } from '../../../domain/statementImport';
 import {
   countRowsInRange,
@@ -10,7 +12,6 @@ import {
   listRowsByAmount,
 } from '../../storage/repositories/imports/importedRows';
 import { listTransactionOwners } from '../../storage/repositories/imports/matchCandidates';
-import { countMatches } from '../reading/counting';
 import {
   hasSameDistinctiveId,
   listDuplicateRules,
@@ -51,17 +52,27 @@ function hasSimilarText([row, earlier]: Pair): boolean {
   return row.keywords === earlier.keywords || hasSharedName(row, earlier);
 }
 
+/** The rows within the days of `earlier`. `rows` must be oldest first. */
+function countCoveredRows(
+  rows: { date: IsoDate }[],
+  earlier: StatementImport,
+): number {
+  return (
+    sortedLastIndexBy(rows, { date: earlier.lastDate }, 'date') -
+    sortedIndexBy(rows, { date: earlier.firstDate }, 'date')
+  );
+}
+
 /** Drops coincidences between two accounts, such as the same monthly fee on both. */
 async function dropFalsePositives(
   { db, rows, range }: PlanningContext,
   earlier: StatementImport,
   pairs: Pair[],
 ) {
-  const earlierRange = { from: earlier.firstDate, to: earlier.lastDate };
   const isSameAccount = (rowCount: number) =>
     pairs.length >=
     Math.max(SAME_ACCOUNT.minPairCount, rowCount * SAME_ACCOUNT.minShare);
-  const ownCount = countMatches(rows, row => isInRange(row.date, earlierRange));
+  const ownCount = countCoveredRows(rows, earlier);
   if (isSameAccount(ownCount)) {
     return pairs;
   }
