@@ -5,6 +5,7 @@ import type { TransactionType } from '../domain/transactions/transaction';
 import { listCategories } from '../services/storage/repositories/categories';
 import {
   getContact,
+  listContactNames,
   listContacts,
 } from '../services/storage/repositories/contacts';
 import {
@@ -15,10 +16,11 @@ import {
 import { listProjects } from '../services/storage/repositories/projects';
 import {
   hasItems,
+  listItemChoices,
   listItems,
   listItemsById,
 } from '../services/storage/repositories/stock/items';
-import { useBooksQuery } from './useBooksQuery';
+import { useBooksQuery, useChoicesQuery } from './useBooksQuery';
 
 // The records that forms in every area choose from.
 
@@ -38,11 +40,9 @@ export function useAssignableCategories(
   );
 }
 
-export function useContacts(businessIds: string[], isEnabled = true) {
-  return useBooksQuery(
-    ['contacts', businessIds],
-    ({ db }) => listContacts(db, businessIds),
-    isEnabled,
+export function useContacts(businessIds: string[]) {
+  return useBooksQuery(['contacts', businessIds], ({ db }) =>
+    listContacts(db, businessIds),
   );
 }
 
@@ -52,7 +52,11 @@ export function useContactChoices(
   selectedId: string | null | undefined,
 ) {
   const [isListEnabled, setIsListEnabled] = useState(false);
-  const { data: contacts, isLoading } = useContacts(businessIds, isListEnabled);
+  const { data: contacts, isLoading } = useChoicesQuery(
+    ['contactNames', businessIds],
+    ({ db }) => listContactNames(db, businessIds),
+    isListEnabled,
+  );
   const { data: selectedContacts = [] } = useBooksQuery(
     ['selectedContacts', selectedId],
     async ({ db }) => (selectedId ? [await getContact(db, selectedId)] : []),
@@ -72,10 +76,16 @@ export function useProjects(businessIds: string[]) {
   );
 }
 
-export function useItems(businessIds: string[], isEnabled = true) {
-  return useBooksQuery(
-    ['items', businessIds],
-    ({ db }) => listItems(db, businessIds),
+export function useItems(businessIds: string[]) {
+  return useBooksQuery(['items', businessIds], ({ db }) =>
+    listItems(db, businessIds),
+  );
+}
+
+export function useItemChoices(businessId: string, isEnabled: boolean) {
+  return useChoicesQuery(
+    ['itemChoices', businessId],
+    ({ db }) => listItemChoices(db, businessId),
     isEnabled,
   );
 }

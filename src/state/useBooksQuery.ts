@@ -32,6 +32,21 @@ export function useBooksQuery<Data>(
   });
 }
 
+/** A picker's live options. They are dropped with its screen, so that the next one opens with current data. */
+export function useChoicesQuery<Data>(
+  queryKey: QueryKey,
+  read: Reader<Data>,
+  isEnabled: boolean,
+) {
+  const services = useServices();
+  return useQuery({
+    queryKey,
+    queryFn: () => read(services),
+    enabled: useFocusCondition(isEnabled),
+    gcTime: 0,
+  });
+}
+
 /** An editor's starting values: read on each opening, and never refetched while the form is mounted. */
 export function useInitialQuery<Data>(queryKey: QueryKey, read: Reader<Data>) {
   const services = useServices();

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Item } from '../../domain/stock/item';
-import { useItems } from '../../state/lookups';
+import type { ItemChoice } from '../../domain/stock/item';
+import { useItemChoices } from '../../state/lookups';
 import { useBusiness } from '../../state/scope';
 import { useFormatters } from '../../state/services';
 import { joinDetails } from '../lists/joinDetails';
@@ -11,7 +11,7 @@ import type { DisclosureProps } from './SheetSurface';
 interface ItemPickerSheetProps extends DisclosureProps {
   businessId: string;
   isPhysicalOnly?: boolean;
-  onSelect: (item: Item) => void;
+  onSelect: (item: ItemChoice) => void;
 }
 
 export function ItemPickerSheet({
@@ -23,16 +23,16 @@ export function ItemPickerSheet({
   const { t } = useTranslation();
   const { formatNumber, formatUnitPrice } = useFormatters();
   const { baseCurrency } = useBusiness(businessId);
-  const { data: items, isLoading } = useItems([businessId], sheetProps.isOpen);
+  const { data: items, isLoading } = useItemChoices(
+    businessId,
+    sheetProps.isOpen,
+  );
   const findItem = (id: string) => items?.find(item => item.id === id);
 
   const options = useMemo(
     () =>
       (items ?? [])
-        .filter(
-          item =>
-            !item.isArchived && (!isPhysicalOnly || item.kind === 'physical'),
-        )
+        .filter(item => !isPhysicalOnly || item.kind === 'physical')
         .map(item => ({
           value: item.id,
           label: item.name,

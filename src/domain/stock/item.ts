@@ -34,6 +34,12 @@ export interface Item {
   isArchived: boolean;
 }
 
+/** What the item picker shows and returns. */
+export type ItemChoice = Pick<
+  Item,
+  'id' | 'name' | 'kind' | 'sku' | 'salePrice' | 'quantity'
+>;
+
 export interface ItemDetails extends Item {
   /** Net of returns. */
   unitsSold: number;

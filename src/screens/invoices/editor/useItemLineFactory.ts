@@ -3,13 +3,13 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import type { LineInput } from '../../../domain/invoices/invoiceInput';
 import { convertSalePrice } from '../../../domain/invoices/stockLines';
 import type { DecimalText } from '../../../domain/money/decimal';
-import type { Item } from '../../../domain/stock/item';
+import type { ItemChoice } from '../../../domain/stock/item';
 import { findSaleTaxRate } from '../../../domain/transactions/taxRateHistory';
 import { useSetting } from '../../../state/settings';
 import { BLANK_LINE, type InvoiceValues } from './invoiceValues';
 
 interface ItemPrice {
-  item: Item;
+  item: ItemChoice;
   /** The converted price that was last written to the item's lines. */
   unitPrice: DecimalText | null;
 }
@@ -27,7 +27,7 @@ export function useItemLineFactory(baseCurrency: string) {
   const lastTaxRates = useSetting('lastTaxRates');
   const pricesByItemIdRef = useRef(new Map<string, ItemPrice>());
 
-  function updateItemPrice(item: Item) {
+  function updateItemPrice(item: ItemChoice) {
     const unitPrice = convertSalePrice(
       item.salePrice,
       { currency, baseCurrency, fxRateToBase, isTaxIncluded },
@@ -52,7 +52,7 @@ export function useItemLineFactory(baseCurrency: string) {
     [currency, baseCurrency, fxRateToBase, isTaxIncluded],
   );
 
-  return (item: Item): LineInput => {
+  return (item: ItemChoice): LineInput => {
     const taxPct = findSaleTaxRate(lastTaxRates, item.id);
     return {
       ...BLANK_LINE,

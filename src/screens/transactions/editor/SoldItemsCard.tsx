@@ -6,7 +6,7 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
 import type { Business } from '../../../domain/business';
-import type { Item, StockMovement } from '../../../domain/stock/item';
+import type { ItemChoice, StockMovement } from '../../../domain/stock/item';
 import { useHasItems, useItemsById } from '../../../state/lookups';
 import { useFormatters } from '../../../state/services';
 import { SoldItemRow } from './SoldItemRow';
@@ -42,7 +42,7 @@ export function SoldItemsCard({
     business.baseCurrency,
   );
 
-  function addItem({ id }: Item) {
+  function addItem({ id }: ItemChoice) {
     const index = fields.findIndex(line => line.itemId === id);
     if (index === -1) {
       append({ itemId: id, quantity: 1 }, { shouldFocus: false });

@@ -1,13 +1,14 @@
 import type { Contact } from '../../../domain/contact';
 import { foldText } from '../../../domain/text';
 import type { Database } from '../schema';
-import { upsertRow, createNotFoundError } from '../sqlHelpers';
+import { createNotFoundError, selectJsonList, upsertRow } from '../sqlHelpers';
+
+function selectContactNames(db: Database) {
+  return db.selectFrom('contacts').select(['id', 'businessId', 'kind', 'name']);
+}
 
 function selectContacts(db: Database) {
-  return db
-    .selectFrom('contacts')
-    .select(['id', 'businessId', 'kind', 'name'])
-    .select(['email', 'phone', 'address', 'taxId']);
+  return selectContactNames(db).select(['email', 'phone', 'address', 'taxId']);
 }
 
 export function listContacts(
@@ -16,6 +17,20 @@ export function listContacts(
 ): Promise<Contact[]> {
   return selectContacts(db)
     .where('businessId', 'in', businessIds)
+    .orderBy('searchText')
+    .execute();
+}
+
+export function listContactNames(db: Database, businessIds: string[]) {
+  return selectContactNames(db)
+    .where('businessId', 'in', businessIds)
+    .orderBy('searchText')
+    .execute();
+}
+
+export function listContactNamesById(db: Database, ids: string[]) {
+  return selectContactNames(db)
+    .where('id', 'in', selectJsonList(ids))
     .orderBy('searchText')
     .execute();
 }

@@ -1,4 +1,5 @@
 import { sql, type SqlBool } from 'kysely';
+import compact from 'lodash/compact';
 import type { IsoDate } from '../../../../domain/dates/isoDate';
 import {
   listBucketCutoffs,
@@ -12,7 +13,7 @@ import type {
 } from '../../../../domain/receivables/receivable';
 import type { Database } from '../../schema';
 import { sumColumn } from '../../sqlHelpers';
-import { listContacts } from '../contacts';
+import { listContactNamesById } from '../contacts';
 import { SENT_CLIENT_NAME } from '../invoices/invoices';
 import { IS_PENDING } from '../transactions/transactionConditions';
 import { getPaymentTimings } from './paymentTimings';
@@ -89,8 +90,11 @@ export async function getAgingReport(
     .select(sumColumn('baseAmount').as('amount'))
     .groupBy(['contactId', 'kind', 'bucket'])
     .execute();
-  const contacts = await listContacts(db, filter.businessIds);
   const timings = await getPaymentTimings(db, filter.businessIds);
+  const contacts = await listContactNamesById(
+    db,
+    compact([...rows.map(row => row.contactId), ...timings.keys()]),
+  );
   return {
     filter,
     aging: summarizeAging(rows),

@@ -3,6 +3,7 @@ import type { DecimalText } from '../../../../domain/money/decimal';
 import {
   type Item,
   ITEM_KINDS,
+  type ItemChoice,
   type ItemKind,
 } from '../../../../domain/stock/item';
 import { foldText } from '../../../../domain/text';
@@ -26,6 +27,20 @@ export function listItems(
 ): Promise<Item[]> {
   return selectItems(db)
     .where('businessId', 'in', businessIds)
+    .orderBy('searchText')
+    .execute();
+}
+
+/** By name, without archived items. */
+export function listItemChoices(
+  db: Database,
+  businessId: string,
+): Promise<ItemChoice[]> {
+  return db
+    .selectFrom('items')
+    .select(['id', 'name', 'kind', 'sku', 'salePrice', 'quantity'])
+    .where('businessId', '=', businessId)
+    .where('isArchived', '=', false)
     .orderBy('searchText')
     .execute();
 }
