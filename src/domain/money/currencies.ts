@@ -1,7 +1,7 @@
 import { data as isoCurrencies } from 'currency-codes';
 import sortBy from 'lodash/sortBy';
 
-export interface Currency {
+interface Currency {
   code: string;
   name: string;
   /** ISO 4217 minor unit exponent. */
